@@ -1,0 +1,1 @@
+"""Engines that make a book. Plain Python: nothing in this package imports Django."""
