@@ -1,0 +1,184 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import DownloadError from '../../src/services/DownloadError';
+
+export const createFakeKeyValueStore = () => {
+  const values = new Map();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
+    getAllKeys: async () => [...values.keys()],
+  };
+};
+
+export const createFakeTokenStore = (initialToken = null) => {
+  let storedToken = initialToken;
+  return {
+    getToken: async () => storedToken,
+    setToken: async token => {
+      storedToken = token;
+    },
+    clearToken: async () => {
+      storedToken = null;
+    },
+  };
+};
+
+/** `setOnline(isOnline)` notifies the subscribers. */
+export const createFakeNetwork = (isInitiallyOnline = true) => {
+  const listeners = new Set();
+  let isOnline = isInitiallyOnline;
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline: nextIsOnline => {
+      isOnline = nextIsOnline;
+      listeners.forEach(listener => listener(isOnline));
+    },
+  };
+};
+
+/** `playback` holds the `uri` and options of the audio that is playing, or null. */
+export const createFakeAudioPlayer = () => {
+  const player = {
+    playback: null,
+    play: jest.fn(async (uri, options) => {
+      player.playback = { uri, ...options };
+    }),
+    stop: jest.fn(async () => {
+      player.playback = null;
+    }),
+  };
+  return player;
+};
+
+/** `recording` holds the options of the running recording, or null. */
+export const createFakeAudioRecorder = () => {
+  const recorder = {
+    recording: null,
+    start: jest.fn(async options => {
+      recorder.recording = options;
+    }),
+    stop: jest.fn(async () => {
+      recorder.recording = null;
+      return { uploadPart: 'recorded audio' };
+    }),
+  };
+  return recorder;
+};
+
+/**
+ * `files` maps a path to its text, or to the URL that it was downloaded from.
+ * A download fails with the code that `getFailureCode(url)` returns, if any.
+ */
+export const createFakeFileSystem = () => {
+  const files = new Map();
+  const listPaths = directory =>
+    [...files.keys()].filter(path => path.startsWith(`${directory}/`));
+  const fileSystem = {
+    files,
+    rootUri: 'file:///documents',
+    getFailureCode: jest.fn(),
+    getUri: path => `${fileSystem.rootUri}/${path}`,
+    hasFile: async path => files.has(path),
+    listDirectory: async directory => [
+      ...new Set(
+        listPaths(directory).map(
+          path => path.slice(directory.length + 1).split('/')[0],
+        ),
+      ),
+    ],
+    readText: async path => files.get(path),
+    writeText: async (path, text) => {
+      files.set(path, text);
+    },
+    downloadFile: jest.fn(async (url, path) => {
+      const failureCode = await fileSystem.getFailureCode(url);
+      if (failureCode) {
+        throw new DownloadError(failureCode, path);
+      }
+      files.set(path, url);
+    }),
+    remove: async path => {
+      [path, ...listPaths(path)].forEach(filePath => files.delete(filePath));
+    },
+  };
+  return fileSystem;
+};
+
+const createFakeBrightness = () => {
+  const brightness = {
+    isDimmed: false,
+    dim: async () => {
+      brightness.isDimmed = true;
+    },
+    restore: async () => {
+      brightness.isDimmed = false;
+    },
+  };
+  return brightness;
+};
+
+const createFakeKeepAwake = () => {
+  const keepAwake = {
+    isActive: false,
+    activate: () => {
+      keepAwake.isActive = true;
+    },
+    deactivate: () => {
+      keepAwake.isActive = false;
+    },
+  };
+  return keepAwake;
+};
+
+const FakePager = ({ ref, ...props }) => {
+  useImperativeHandle(ref, () => {
+    const setPage = position =>
+      props.onPageSelected({ nativeEvent: { position } });
+    return { setPage, setPageWithoutAnimation: setPage };
+  });
+  return <View {...props} />;
+};
+
+/**
+ * In-memory versions of every adapter except `billing`. The factories return
+ * the instances in `audioPlayer` and `audioRecorder`, so a test can drive them.
+ */
+export const createFakeAdapters = (overrides = {}) => {
+  const audioPlayer = createFakeAudioPlayer();
+  const audioRecorder = createFakeAudioRecorder();
+  return {
+    apiUrl: 'http://api.test',
+    keyValueStore: createFakeKeyValueStore(),
+    tokenStore: createFakeTokenStore(),
+    network: createFakeNetwork(),
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({
+        uri: 'file:///photo.jpg',
+        uploadPart: 'picked photo',
+      })),
+    },
+    permissions: {
+      requestPermission: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(async () => {}),
+    },
+    audioPlayer,
+    audioRecorder,
+    createAudioPlayer: () => audioPlayer,
+    createAudioRecorder: () => audioRecorder,
+    fileSystem: createFakeFileSystem(),
+    brightness: createFakeBrightness(),
+    keepAwake: createFakeKeepAwake(),
+    views: { Gradient: View, Lottie: View, Pager: FakePager },
+    ...overrides,
+  };
+};
