@@ -1,0 +1,16 @@
+// The entry point of debug builds on a phone.
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import App from '../src/app/App';
+import { createServices } from '../src/services/createServices';
+import { createNativeAdapters } from '../src/services/native/createNativeAdapters';
+import { createFakeBilling } from './FakeBilling';
+
+const services = createServices({
+  ...createNativeAdapters(),
+  billing: createFakeBilling(),
+});
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);

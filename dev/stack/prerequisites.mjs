@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import net from 'node:net';
+import path from 'node:path';
+import { DATABASE_URL, REDIS_URL, SERVER_DIRECTORY } from './commands.mjs';
+
+const CONNECT_TIMEOUT_MS = 3000;
+
+/** The absolute path of the first of `names` on PATH, or undefined. */
+export const findProgram = (...names) =>
+  names
+    .flatMap(name =>
+      process.env.PATH.split(path.delimiter).map(directory =>
+        path.join(directory, name),
+      ),
+    )
+    .find(existsSync);
+
+const isListening = (host, port) =>
+  new Promise(resolve => {
+    const socket = net.connect({ host, port, timeout: CONNECT_TIMEOUT_MS });
+    const finish = isConnected => {
+      socket.destroy();
+      resolve(isConnected);
+    };
+    socket.on('connect', () => finish(true));
+    socket.on('error', () => finish(false));
+    socket.on('timeout', () => finish(false));
+  });
+
+// A URL with no host names a Unix socket, which the server checks itself.
+const isServiceRunning = (url, defaultPort) => {
+  const { hostname, port } = new URL(url);
+  return !hostname || isListening(hostname, Number(port || defaultPort));
+};
+
+/** Describes the first missing prerequisite in one line; null when none is missing. */
+export const findMissingPrerequisite = async ports => {
+  if (!existsSync(path.join(SERVER_DIRECTORY, '.venv/bin/uvicorn'))) {
+    return "The server's packages are missing. Run: poetry -C server install";
+  }
+  if (!findProgram('ffmpeg')) {
+    return 'ffmpeg is not on PATH. Install it.';
+  }
+  if (!findProgram('RHVoice-test', 'flite')) {
+    return 'No speech engine is on PATH. Install RHVoice or flite.';
+  }
+  if (!(await isServiceRunning(DATABASE_URL, 5432))) {
+    return 'PostgreSQL is not reachable. Start it, or set DATABASE_URL.';
+  }
+  if (!(await isServiceRunning(REDIS_URL, 6379))) {
+    return 'Redis is not reachable. Start it, or set REDIS_URL.';
+  }
+  for (const [name, port] of Object.entries(ports)) {
+    if (await isListening('localhost', port)) {
+      return `Port ${port} (${name}) is in use. Stop the process that listens on it.`;
+    }
+  }
+  return null;
+};
