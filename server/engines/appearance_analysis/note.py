@@ -1,0 +1,80 @@
+"""Extraction of appearance traits from a parent's free-text note."""
+
+from collections.abc import Iterator, Sequence
+from typing import Any
+
+from engines.appearance_analysis.vocabulary import (
+    FUR_COLORS,
+    FURRY_SPECIES,
+    HAIR_STYLE_PRIORITY,
+    Term,
+    Traits,
+    find_terms,
+)
+
+PET_FIELDS = ("species", "coat_color")
+# A field name and its value.
+Mention = tuple[str, Any]
+
+
+def extract_person_traits(note: str) -> Traits:
+    """The first mention of a field wins, except that hair styles follow their priority."""
+    mentions = [mention for mention in _find_mentions(note, ()) if mention[0] not in PET_FIELDS]
+    traits = dict(reversed(mentions))
+    hair_styles = [value for name, value in mentions if name == "hair_style"]
+    if hair_styles:
+        traits["hair_style"] = min(hair_styles, key=HAIR_STYLE_PRIORITY.index)
+    return traits
+
+
+def extract_pet_traits(note: str, default_species: str) -> Traits:
+    """A colour that describes no noun, as in "small and black", is the coat's."""
+    mentions = [item for item in _find_mentions(note, ("coat_color",)) if item[0] in PET_FIELDS]
+    traits = {"species": default_species} | dict(reversed(mentions))
+    if traits["species"] in FURRY_SPECIES and traits.get("coat_color") in FUR_COLORS:
+        traits["coat_color"] = FUR_COLORS[traits["coat_color"]]
+    return traits
+
+
+def find_breed_color(note: str, species: str) -> str | None:
+    breeds = (term for term in find_terms(note) if term.traits.get("species") == species)
+    return next((breed.breed_color for breed in breeds if breed.breed_color), None)
+
+
+def _find_mentions(note: str, fields_without_noun: Sequence[str]) -> Iterator[Mention]:
+    for clause in _split_clauses(find_terms(note)):
+        is_negated = False
+        for index, term in enumerate(clause):
+            is_negated = is_negated or term.kind == "negation"
+            if is_negated:
+                yield from ((name, False) for name, value in term.traits.items() if value is True)
+            elif term.kind == "adjective":
+                noun = _find_described_noun(clause, index)
+                fields = noun.accepted_fields if noun else fields_without_noun
+                yield from (item for item in term.traits.items() if item[0] in fields)
+            else:
+                yield from term.traits.items()
+
+
+def _split_clauses(terms: Sequence[Term]) -> list[list[Term]]:
+    """A run of adjectives continues across separators, as in "long, red and curly hair"."""
+    clauses: list[list[Term]] = [[]]
+    for term in terms:
+        if term.kind != "separator":
+            clauses[-1].append(term)
+        elif not _is_awaiting_noun(clauses[-1]):
+            clauses.append([])
+    return clauses
+
+
+def _is_awaiting_noun(clause: Sequence[Term]) -> bool:
+    kinds = [term.kind for term in clause]
+    is_complete = "noun" in kinds or "negation" in kinds
+    return not is_complete and kinds[-1:] in (["adjective"], ["descriptor"])
+
+
+def _find_described_noun(clause: Sequence[Term], adjective_index: int) -> Term | None:
+    """Returns the next noun ("red hair"), or else the previous one ("hair is red")."""
+    following_terms = clause[adjective_index:]
+    preceding_terms = reversed(clause[:adjective_index])
+    return next((t for t in (*following_terms, *preceding_terms) if t.kind == "noun"), None)
