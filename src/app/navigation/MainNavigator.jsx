@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useCast } from '../../hooks/useCast';
+import LaunchScreen from '../../screens/auth/LaunchScreen';
+import OnboardingScreen from '../../screens/auth/OnboardingScreen';
+import StartingCreditsScreen from '../../screens/auth/StartingCreditsScreen';
+import LibraryScreen from '../../screens/library/LibraryScreen';
+import { AdultCheckProvider } from '../contexts/AdultCheckContext';
+import AppStack, { Stack } from './AppStack';
+
+/** Returns null until the cast is known. A cached empty cast waits for its refetch. */
+const getInitialRouteName = ({ data: cast, isFetching }) => {
+  if (cast?.length > 0) {
+    return 'Library';
+  }
+  return cast && !isFetching ? 'Onboarding' : null;
+};
+
+/** The screens of a signed-in account. */
+const MainNavigator = () => {
+  const castQuery = useCast();
+
+  // Chosen once, so that deleting the last cast member does not interrupt with Onboarding.
+  const [initialRouteName, setInitialRouteName] = useState(null);
+  if (initialRouteName === null) {
+    const routeName = getInitialRouteName(castQuery);
+    if (routeName !== null) {
+      setInitialRouteName(routeName);
+    }
+    return <LaunchScreen query={castQuery} />;
+  }
+
+  return (
+    <AdultCheckProvider>
+      <AppStack initialRouteName={initialRouteName}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="StartingCredits"
+          component={StartingCreditsScreen}
+        />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+      </AppStack>
+    </AdultCheckProvider>
+  );
+};
+
+export default MainNavigator;

@@ -1,0 +1,14 @@
+/** Every query key. A key that extends another is invalidated with it. */
+export const queryKeys = {
+  account: ['account'],
+  voices: ['voices'],
+  cast: ['cast'],
+  appearanceOptions: castId => ['appearanceOptions', castId],
+  books: ['books'],
+  book: bookId => ['book', bookId],
+  cover: (bookId, coverId) => ['cover', bookId, coverId],
+  pageIndex: bookId => ['pageIndex', bookId],
+  transactions: ['transactions'],
+  products: ['products'],
+  imageUrl: imageId => ['imageUrl', imageId],
+};

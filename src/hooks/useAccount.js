@@ -1,0 +1,25 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useServices } from '../app/contexts/ServicesContext';
+import { queryKeys } from '../config/queryKeys';
+
+export const useAccount = () => {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: queryKeys.account,
+    queryFn: api.account.getAccount,
+  });
+};
+
+/** Returns a function that refetches the balance and the history, for use after either changes. */
+export const useRefreshCredits = () => {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: queryKeys.account }),
+        queryClient.invalidateQueries({ queryKey: queryKeys.transactions }),
+      ]),
+    [queryClient],
+  );
+};

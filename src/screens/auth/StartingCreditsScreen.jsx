@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import AppText from '../../ui/components/AppText';
+import Button from '../../ui/components/Button';
+import Screen from '../../ui/components/Screen';
+import Skeleton from '../../ui/components/Skeleton';
+import { radii, spacing } from '../../ui/stylesheets/theme';
+import { formatCount } from '../../utils/format';
+import QueryFallback from '../shared/QueryFallback';
+import CreditStar from './CreditStar';
+
+const StartingCreditsScreen = ({ navigation }) => {
+  const accountQuery = useAccount();
+  const account = accountQuery.data;
+  return (
+    <Screen
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label="Go to my library"
+          variant={account ? 'primary' : 'secondary'}
+          onPress={() => navigation.replace('Library')}
+        />
+      }
+    >
+      {account ? (
+        <>
+          <CreditStar creditCount={account.creditBalance} />
+          <AppText role="heading" variant="title" isCentered>
+            {`Here are your\n${formatCount(
+              account.creditBalance,
+              'free credit',
+            )}`}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {'One credit makes one page,\nwith its picture and narration.'}
+          </AppText>
+        </>
+      ) : (
+        <QueryFallback
+          query={accountQuery}
+          skeleton={
+            <>
+              <Skeleton
+                width={160}
+                height={160}
+                radius={radii.pill}
+                style={styles.skeleton}
+              />
+              <Skeleton width={220} height={76} style={styles.skeleton} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingBottom: spacing.xxl },
+  skeleton: { alignSelf: 'center' },
+});
+
+export default StartingCreditsScreen;

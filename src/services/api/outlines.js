@@ -1,0 +1,14 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export const createOutlinesApi = client => ({
+  /** @type {(uploadPart: object) => Promise<{text: string}>} */
+  transcribeIdea: uploadPart =>
+    client.upload('/transcribe', 'audio', uploadPart),
+
+  /** @type {(request: {ideaText: string, childId: string, castIds: string[], pageCount?: number}) => Promise<Schemas['Outline']>} */
+  createOutline: request => client.post('/outline', request),
+
+  /** @type {(requestId: string) => Promise<Schemas['Outline']>} */
+  regenerateOutline: requestId =>
+    client.post(`/outline/${requestId}/regenerate`),
+});

@@ -1,0 +1,81 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import layout from '../stylesheets/layout';
+import { colors, spacing } from '../stylesheets/theme';
+import Background from './Background';
+import FormScrollView from './FormScrollView';
+
+/**
+ * The frame of a screen: background, safe areas, a fixed `topBar`, scrolling content and a
+ * `footer` that stays above the keyboard. With `isScrollable` false, `children` get the whole
+ * width and the bottom edge, for a list that scrolls itself.
+ */
+const Screen = ({
+  topBar,
+  footer,
+  children,
+  background = <Background />,
+  isScrollable = true,
+  contentStyle,
+  refreshControl,
+}) => {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.md };
+  return (
+    <View style={styles.screen}>
+      {background}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={[
+          layout.fill,
+          {
+            paddingTop: insets.top + spacing.sm,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {topBar && <View style={[layout.column, styles.topBar]}>{topBar}</View>}
+        {isScrollable ? (
+          <FormScrollView
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              layout.column,
+              styles.content,
+              !footer && bottomPadding,
+              contentStyle,
+            ]}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={[layout.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[layout.column, styles.footer, bottomPadding]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.backgroundTop,
+  },
+  topBar: { paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+});
+
+export default Screen;
