@@ -1,9 +1,9 @@
 // The entry point of debug builds on a phone.
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
-import App from '../src/app/App';
 import { createServices } from '../src/services/createServices';
 import { createNativeAdapters } from '../src/services/native/createNativeAdapters';
+import DevApp from './DevApp';
 import { createFakeBilling } from './FakeBilling';
 
 const services = createServices({
@@ -11,6 +11,6 @@ const services = createServices({
   billing: createFakeBilling(),
 });
 
-const Root = () => <App services={services} />;
+const Root = () => <DevApp services={services} />;
 
 AppRegistry.registerComponent(appName, () => Root);

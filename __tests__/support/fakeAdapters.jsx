@@ -178,6 +178,7 @@ export const createFakeAdapters = (overrides = {}) => {
     fileSystem: createFakeFileSystem(),
     brightness: createFakeBrightness(),
     keepAwake: createFakeKeepAwake(),
+    screenReader: { isEnabled: jest.fn(async () => false) },
     views: { Gradient: View, Lottie: View, Pager: FakePager },
     ...overrides,
   };

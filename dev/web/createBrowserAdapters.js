@@ -23,5 +23,7 @@ export const createBrowserAdapters = async apiUrl => ({
   fileSystem: await loadFileSystem(),
   brightness,
   keepAwake: createKeepAwake(),
+  // A browser cannot detect one, and react-native-web always reports true.
+  screenReader: { isEnabled: async () => false },
   views: { Gradient, Lottie, Pager },
 });

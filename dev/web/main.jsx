@@ -1,7 +1,7 @@
 // The browser preview's entry point.
 import { createRoot } from 'react-dom/client';
-import App from '../../src/app/App';
 import { createServices } from '../../src/services/createServices';
+import DevApp from '../DevApp';
 import { createFakeBilling } from '../FakeBilling';
 import { createBrowserAdapters } from './createBrowserAdapters';
 
@@ -10,4 +10,6 @@ const services = createServices({
   billing: createFakeBilling(),
 });
 
-createRoot(document.getElementById('root')).render(<App services={services} />);
+createRoot(document.getElementById('root')).render(
+  <DevApp services={services} />,
+);

@@ -7,7 +7,6 @@ export const queryKeys = {
   books: ['books'],
   book: bookId => ['book', bookId],
   cover: (bookId, coverId) => ['cover', bookId, coverId],
-  pageIndex: bookId => ['pageIndex', bookId],
   transactions: ['transactions'],
   products: ['products'],
   imageUrl: imageId => ['imageUrl', imageId],

@@ -4,6 +4,7 @@ import LaunchScreen from '../../screens/auth/LaunchScreen';
 import OnboardingScreen from '../../screens/auth/OnboardingScreen';
 import StartingCreditsScreen from '../../screens/auth/StartingCreditsScreen';
 import LibraryScreen from '../../screens/library/LibraryScreen';
+import ReaderScreen from '../../screens/reader/ReaderScreen';
 import { AdultCheckProvider } from '../contexts/AdultCheckContext';
 import AppStack, { Stack } from './AppStack';
 
@@ -38,6 +39,12 @@ const MainNavigator = () => {
           component={StartingCreditsScreen}
         />
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen
+          name="Reader"
+          component={ReaderScreen}
+          // The swipe-back gesture would compete with turning pages.
+          options={{ gestureEnabled: false }}
+        />
       </AppStack>
     </AdultCheckProvider>
   );

@@ -3,37 +3,49 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCast } from '../../hooks/useCast';
 import Chip from '../../ui/components/Chip';
 import IconButton from '../../ui/components/IconButton';
-import layout from '../../ui/stylesheets/layout';
 import { colors, radii, spacing } from '../../ui/stylesheets/theme';
 import BalanceChip from '../shared/BalanceChip';
 import CastAvatar from '../shared/CastAvatar';
 
-const MIN_WIDTH_FOR_FULL_BAR = 380;
+const AVATAR_SIZE = 32;
+// Widths in points at the default text size.
+const MIN_WIDTH_FOR_THREE_AVATARS = 385;
+const MIN_WIDTH_FOR_BALANCE_UNIT = 350;
 
-/** The capsule at the top of the Library: the balance, Cast and Settings. */
+/** The Library's capsule: the balance, the cast and Settings. */
 const HomeBar = () => {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const { data: cast = [] } = useCast();
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_BAR;
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const members = cast.slice(
+    0,
+    scaledWidth < MIN_WIDTH_FOR_THREE_AVATARS ? 1 : 3,
+  );
+
+  const avatars = members.length > 0 && (
+    <View style={styles.avatars}>
+      {members.map((member, index) => (
+        <CastAvatar
+          key={member.id}
+          member={member}
+          size={AVATAR_SIZE}
+          style={[styles.avatar, index > 0 && styles.overlapping]}
+        />
+      ))}
+    </View>
+  );
+
   return (
     <View style={styles.bar}>
-      <BalanceChip isCompact={isCompact} style={styles.balance} />
-      <View style={layout.fill} />
+      <BalanceChip
+        isCompact={scaledWidth < MIN_WIDTH_FOR_BALANCE_UNIT}
+        style={styles.balance}
+      />
       <Chip
         label="Cast"
-        leading={
-          <View style={styles.avatars}>
-            {cast.slice(0, isCompact ? 1 : 3).map((member, index) => (
-              <CastAvatar
-                key={member.id}
-                member={member}
-                size={32}
-                style={[styles.avatar, index > 0 && styles.overlapping]}
-              />
-            ))}
-          </View>
-        }
+        leading={avatars}
+        style={styles.cast}
         onPress={() => navigation.navigate('Cast')}
       />
       <IconButton
@@ -49,17 +61,18 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.input,
   },
-  balance: { flexShrink: 1 },
+  balance: { flexShrink: 0, marginRight: 'auto' },
+  cast: { flexShrink: 1 },
   avatars: { flexDirection: 'row' },
   avatar: { borderWidth: 1.5, borderColor: colors.backgroundTop },
-  overlapping: { marginLeft: -spacing.md },
+  overlapping: { marginLeft: -14 },
 });
 
 export default HomeBar;

@@ -4,6 +4,7 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import Lottie from 'lottie-react-native';
+import { AccessibilityInfo } from 'react-native';
 import Config from 'react-native-config';
 import Gradient from 'react-native-linear-gradient';
 import Pager from 'react-native-pager-view';
@@ -29,5 +30,6 @@ export const createNativeAdapters = () => ({
   fileSystem: createFileSystem(),
   brightness: createBrightness(),
   keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+  screenReader: { isEnabled: AccessibilityInfo.isScreenReaderEnabled },
   views: { Gradient, Lottie, Pager },
 });
