@@ -1,3 +1,4 @@
+import { createEmitter } from '../src/utils/createEmitter';
 import { createUuid } from '../src/utils/random';
 
 const SUBSCRIPTION_ID = 'monthly_120';
@@ -15,15 +16,15 @@ export const FAKE_PRODUCTS = [
  * receipt and no consumed pack. The store's state lasts until the app is reloaded.
  */
 export const createFakeBilling = () => {
-  const updateListeners = new Set();
-  const stateListeners = new Set();
+  const updates = createEmitter();
+  const stateChanges = createEmitter();
   let state = { openProductId: null, pendingProductIds: [] };
   let resolvePurchase = null;
   let subscriptionPurchase = null;
 
   const setState = changes => {
     state = { ...state, ...changes };
-    stateListeners.forEach(listener => listener());
+    stateChanges.emit();
   };
 
   const createResult = (status, productId) => {
@@ -38,14 +39,6 @@ export const createFakeBilling = () => {
     return { status, productId, purchase };
   };
 
-  const emitUpdate = result =>
-    updateListeners.forEach(listener => listener(result));
-
-  const addListener = (listeners, listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-
   return {
     getProducts: async () => FAKE_PRODUCTS,
 
@@ -57,11 +50,11 @@ export const createFakeBilling = () => {
 
     restore: async () => (subscriptionPurchase ? [subscriptionPurchase] : []),
 
-    onUpdate: listener => addListener(updateListeners, listener),
+    onUpdate: updates.subscribe,
 
     simulator: {
       getState: () => state,
-      subscribe: listener => addListener(stateListeners, listener),
+      subscribe: stateChanges.subscribe,
 
       /** @param {'success' | 'cancelled' | 'pending' | 'failed'} status */
       finishPurchase: status => {
@@ -80,7 +73,7 @@ export const createFakeBilling = () => {
       finishPendingPurchase: status => {
         const [productId, ...pendingProductIds] = state.pendingProductIds;
         setState({ pendingProductIds });
-        emitUpdate(createResult(status, productId));
+        updates.emit(createResult(status, productId));
       },
 
       /** Issues a new subscription receipt without an update, like a renewal while the app is closed. */

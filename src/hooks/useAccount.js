@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../app/contexts/ServicesContext';
+import { useToast } from '../app/contexts/ToastContext';
 import { queryKeys } from '../config/queryKeys';
 
 export const useAccount = () => {
@@ -22,4 +23,18 @@ export const useRefreshCredits = () => {
       ]),
     [queryClient],
   );
+};
+
+/** A mutation that deletes the account, clears the device and returns to Welcome. */
+export const useDeleteAccount = () => {
+  const { session, purchases } = useServices();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: async () => {
+      const { accountId } = session.getState();
+      await session.deleteAccount();
+      await purchases.removeAccountRecords(accountId);
+    },
+    onSuccess: () => showToast('Your account has been deleted.'),
+  });
 };

@@ -1,3 +1,5 @@
+import { createEmitter } from '../utils/createEmitter';
+
 const ACCOUNT_ID_KEY = 'session.accountId';
 
 /** Keys of `keyValueStore` with this prefix survive sign-out. */
@@ -15,7 +17,7 @@ export const RETAINED_KEY_PREFIX = 'retained.';
  * sign-out, on account deletion and when a different account signs in, but not on a 401.
  */
 export const createSession = ({ api, tokenStore, keyValueStore }) => {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   const cleanups = [];
   let token = null;
   /** @type {SessionState} */
@@ -23,7 +25,7 @@ export const createSession = ({ api, tokenStore, keyValueStore }) => {
 
   const setState = nextState => {
     state = { accountId: null, hasExpired: false, ...nextState };
-    listeners.forEach(listener => listener());
+    emit();
   };
 
   const clearDeviceData = async () => {
@@ -56,11 +58,7 @@ export const createSession = ({ api, tokenStore, keyValueStore }) => {
   return {
     getState: () => state,
     getToken: () => token,
-
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     /** Registers a function that removes a service's share of the account's data. */
     addCleanup: cleanup => {
@@ -101,7 +99,15 @@ export const createSession = ({ api, tokenStore, keyValueStore }) => {
     },
 
     deleteAccount: async () => {
-      await api.account.deleteAccount();
+      try {
+        await api.account.deleteAccount();
+      } catch (error) {
+        // A repeat after a lost response gets 401, because the first attempt ended the token.
+        if (error.status === 401) {
+          await clearDeviceData();
+        }
+        throw error;
+      }
       await endSession();
     },
 

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useCast } from '../../hooks/useCast';
+import { useBackgroundPurchases } from '../../hooks/usePurchases';
 import LaunchScreen from '../../screens/auth/LaunchScreen';
 import OnboardingScreen from '../../screens/auth/OnboardingScreen';
 import StartingCreditsScreen from '../../screens/auth/StartingCreditsScreen';
+import CreditsScreen from '../../screens/credits/CreditsScreen';
 import LibraryScreen from '../../screens/library/LibraryScreen';
 import ReaderScreen from '../../screens/reader/ReaderScreen';
+import SettingsScreen from '../../screens/settings/SettingsScreen';
 import { AdultCheckProvider } from '../contexts/AdultCheckContext';
 import AppStack, { Stack } from './AppStack';
 
@@ -19,6 +22,7 @@ const getInitialRouteName = ({ data: cast, isFetching }) => {
 /** The screens of a signed-in account. */
 const MainNavigator = () => {
   const castQuery = useCast();
+  useBackgroundPurchases();
 
   // Chosen once, so that deleting the last cast member does not interrupt with Onboarding.
   const [initialRouteName, setInitialRouteName] = useState(null);
@@ -45,6 +49,8 @@ const MainNavigator = () => {
           // The swipe-back gesture would compete with turning pages.
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </AppStack>
     </AdultCheckProvider>
   );

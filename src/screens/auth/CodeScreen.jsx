@@ -24,6 +24,9 @@ import CodeInput, { CODE_LENGTH } from './CodeInput';
 // In a shorter window the keyboard leaves no room for the icon.
 const MIN_HEIGHT_FOR_ICON = 700;
 
+// The server ends a code after this many wrong attempts, and still answers `code_invalid`.
+const MAX_ATTEMPTS_PER_CODE = 5;
+
 const CodeScreen = ({ navigation, route }) => {
   const { email, resendTime } = route.params;
   const { height } = useWindowDimensions();
@@ -33,6 +36,7 @@ const CodeScreen = ({ navigation, route }) => {
   const input = useRef(null);
   const [code, setCode] = useState('');
   const [unlockTime, setUnlockTime] = useState(0);
+  const [wrongAttemptCount, setWrongAttemptCount] = useState(0);
   const resendSeconds = useCountdown(resendTime);
   const lockSeconds = useCountdown(unlockTime);
 
@@ -47,7 +51,9 @@ const CodeScreen = ({ navigation, route }) => {
   const verifyCode = enteredCode =>
     verification.mutate(enteredCode, {
       onError: error => {
-        if (error.code === 'too_many_attempts') {
+        if (error.code === 'code_invalid') {
+          setWrongAttemptCount(count => count + 1);
+        } else if (error.code === 'too_many_attempts') {
           setUnlockTime(Date.now() + error.retryAfterSeconds * 1000);
           clearCode();
         }
@@ -64,6 +70,7 @@ const CodeScreen = ({ navigation, route }) => {
     const newDigits = isRestart ? digits.slice(CODE_LENGTH) : digits;
     const nextCode = newDigits.slice(0, CODE_LENGTH);
     setCode(nextCode);
+    codeRequest.reset();
     verification.reset();
     if (nextCode.length === CODE_LENGTH) {
       verifyCode(nextCode);
@@ -77,6 +84,7 @@ const CodeScreen = ({ navigation, route }) => {
         navigation.setParams({ resendTime: result.resendTime });
         if (result.isSent) {
           setCode('');
+          setWrongAttemptCount(0);
           showToast('We sent you a new code.');
           input.current.focus();
         }
@@ -113,10 +121,14 @@ const CodeScreen = ({ navigation, route }) => {
         />
       );
     }
+    const codeError =
+      wrongAttemptCount >= MAX_ATTEMPTS_PER_CODE
+        ? 'That code no longer works. Please send a new one.'
+        : getErrorMessage(verification.error);
     return (
       <ErrorText
         isCentered
-        message={getErrorMessage(verification.error ?? codeRequest.error)}
+        message={getErrorMessage(codeRequest.error) ?? codeError}
       />
     );
   };

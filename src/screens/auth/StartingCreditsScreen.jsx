@@ -7,7 +7,7 @@ import Skeleton from '../../ui/components/Skeleton';
 import { radii, spacing } from '../../ui/stylesheets/theme';
 import { formatCount } from '../../utils/format';
 import QueryFallback from '../shared/QueryFallback';
-import CreditStar from './CreditStar';
+import CreditStar from '../shared/CreditStar';
 
 const StartingCreditsScreen = ({ navigation }) => {
   const accountQuery = useAccount();

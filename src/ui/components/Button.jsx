@@ -60,14 +60,16 @@ const Button = ({
       {icon && !isLoading && (
         <Icon name={icon} size={isSmall ? 18 : 21} color={color} />
       )}
-      <AppText
-        variant={getTextVariant(variant, isSmall)}
-        color={color}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <AppText
+          variant={getTextVariant(variant, isSmall)}
+          color={color}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 };

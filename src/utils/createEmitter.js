@@ -1,0 +1,13 @@
+/** `subscribe(listener)` returns the unsubscribe function; `emit(value)` calls every listener. */
+export const createEmitter = () => {
+  const listeners = new Set();
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => listeners.forEach(listener => listener(value)),
+  };
+};
