@@ -1,0 +1,5 @@
+from django.urls import path
+
+from credits.views import TransactionListView
+
+urlpatterns = [path("credits/transactions", TransactionListView.as_view())]
