@@ -1,0 +1,1 @@
+"""Development settings, stand-ins and commands. A release runs with this package deleted."""
