@@ -25,14 +25,19 @@ class Acting:
     gaze: Point = (0.6, 0)
     draw_held_prop: DrawFunction | None = None
     medium: Medium = "land"
+    grip: Grip = "none"
 
 
 @dataclass(frozen=True)
 class SpeciesInfo:
-    """`breathes_air` adds a helmet under water and in space."""
+    """`breathes_air` adds a helmet under water and in space.
+
+    A flyer that `can_land` is on the ground when it sits or sleeps.
+    """
 
     locomotion: Locomotion
     breathes_air: bool = True
+    can_land: bool = True
 
 
 @dataclass(frozen=True)
@@ -48,11 +53,13 @@ class VehicleInfo:
     """Riders sit along the bottom of `cabin`, and their faces must stay inside it.
 
     The front part hides what is between `cabin.bottom` and `floor_y`. Riders are clipped below.
+    They need no helmets when the vehicle `is_sealed`.
     """
 
     cabin: Box
     floor_y: float
     locomotion: Locomotion
+    is_sealed: bool = False
 
 
 @dataclass(frozen=True)
@@ -80,7 +87,10 @@ COVER = PageFormat("cover", 1000, 1333, horizon_y=820, floor_y=1020, ground_y=11
 
 @dataclass(frozen=True)
 class Stage:
-    """`seed` is constant within a book and `variant` increases by one on each page."""
+    """`seed` is constant within a book and `variant` increases by one on each page.
+
+    `subjects` lists the scene's species and props, which the scenery does not duplicate.
+    """
 
     location: str
     page_format: PageFormat
@@ -90,3 +100,4 @@ class Stage:
     seed: str = ""
     variant: int = 0
     vehicle: str | None = None
+    subjects: tuple[str, ...] = ()

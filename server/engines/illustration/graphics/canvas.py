@@ -22,6 +22,7 @@ from engines.illustration.graphics.patterns import create_glow_pattern, create_p
 from engines.illustration.graphics.shapes import Shape
 
 UNIT_BOX = Box(-1, -1, 1, 1)
+UNBOUNDED_BOX = Box(-math.inf, -math.inf, math.inf, math.inf)
 
 
 class Canvas:
@@ -37,7 +38,7 @@ class Canvas:
         self.heads: list[Circle] = []
         self.drawn_boxes: list[Box] = []
         self._color_filter: ColorFilter | None = None
-        self._clip_depth = 0
+        self._clip_box = UNBOUNDED_BOX
         self._size_px = round(width * pixel_scale), round(height * pixel_scale)
         self._surface = cairo.ImageSurface(cairo.FORMAT_RGB24, *self._size_px)
         self._context = cairo.Context(self._surface)
@@ -78,12 +79,13 @@ class Canvas:
 
     @contextmanager
     def clip_to(self, shape: Shape) -> Iterator[None]:
-        self._clip_depth += 1
+        previous_box = self._clip_box
+        self._clip_box = previous_box.get_intersection(self._map_box(shape.bounds))
         with self._context:
             self._context.append_path(shape.segments)
             self._context.clip()
             yield
-        self._clip_depth -= 1
+        self._clip_box = previous_box
 
     @contextmanager
     def use_color_filter(self, color_filter: ColorFilter | None) -> Iterator[None]:
@@ -208,8 +210,9 @@ class Canvas:
         return self.width > 0 and page_box.intersects(Box(0, 0, self.width, self.height))
 
     def _record_box(self, box: Box) -> bool:
-        """Add `box` to `drawn_boxes` unless it is clipped, and return whether it is on the page."""
-        page_box = self._map_box(box)
-        if not self._clip_depth:
-            self.drawn_boxes.append(page_box)
+        """Add the unclipped part of `box` to `drawn_boxes`; return whether it is on the page."""
+        page_box = self._map_box(box).get_intersection(self._clip_box)
+        if page_box.width < 0 or page_box.height < 0:
+            return False
+        self.drawn_boxes.append(page_box)
         return self._is_on_page(page_box)

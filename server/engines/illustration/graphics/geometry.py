@@ -40,6 +40,15 @@ class Box(NamedTuple):
             and other.top < self.bottom
         )
 
+    def get_intersection(self, other: "Box") -> "Box":
+        """The result has a negative width or height when the boxes are disjoint."""
+        return Box(
+            max(self.left, other.left),
+            max(self.top, other.top),
+            min(self.right, other.right),
+            min(self.bottom, other.bottom),
+        )
+
     def contains(self, other: "Box") -> bool:
         return (
             self.left <= other.left

@@ -118,9 +118,9 @@ def sample_spline(
     return [*samples, tuple(points[-1])]
 
 
-def build_tapered_shape(points: Sequence[Sequence[float]]) -> Shape:
+def build_tapered_shape(points: Sequence[Sequence[float]], step_count: int = 8) -> Shape:
     """Return the round-capped outline of a spline whose `points` are (x, y, radius)."""
-    samples = sample_spline(points)
+    samples = sample_spline(points, step_count)
     neighbors = zip([samples[0], *samples[:-1]], [*samples[1:], samples[-1]], strict=True)
     angles = [math.atan2(end[1] - start[1], end[0] - start[0]) for start, end in neighbors]
     normals = [angle - math.pi / 2 for angle in angles]

@@ -1,0 +1,113 @@
+"""Scales and positions a group of figures on the page, and points the camera at the location."""
+
+import random
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from engines.illustration.contracts import PageFormat
+from engines.illustration.graphics.geometry import Box, clamp, enclose_boxes
+from engines.illustration.layout.figure import Placement
+from engines.scene import Shot
+
+TEXT_BAND_RATIO = 0.28
+WIDEST_SCREEN_RATIO = 16 / 9
+DRIFT_ZOOM = 1.06
+COVER_TITLE_RATIO = 0.27
+CAST_SCALES: dict[str, dict[Shot, float]] = {
+    "portrait": {"wide": 1.02, "medium": 1.45, "close": 2.3},
+    "landscape": {"wide": 0.88, "medium": 1.28, "close": 2.1},
+    "cover": {"wide": 1.3, "medium": 1.5, "close": 1.6},
+}
+BACKGROUND_ZOOMS: dict[Shot, float] = {"wide": 1.02, "medium": 1.18, "close": 1.5}
+# How far the front feet may be below `ground_y`, as a fraction of the page height.
+GROUND_DROP_RATIOS: dict[Shot, float] = {"wide": 0.015, "medium": 0.06, "close": 0.6}
+MAX_PROP_DROP_RATIO = 0.07
+# A small cast, such as one mouse, is enlarged as if it were this tall.
+MIN_CAST_HEIGHT = 380
+
+
+@dataclass(frozen=True)
+class View:
+    """Maps a point to the page as `(x, y) + scale * point`."""
+
+    x: float
+    y: float
+    scale: float
+
+
+def get_face_area(page_format: PageFormat) -> Box:
+    """Return the area that a 16:9 screen shows above the text band, at the Reader's full zoom."""
+    width, height = page_format.width, page_format.height
+    if page_format.name == "cover":
+        return Box(20, height * COVER_TITLE_RATIO, width - 20, height - 60)
+    half_width = min(width, height * WIDEST_SCREEN_RATIO) / 2 / DRIFT_ZOOM
+    half_height = min(height, width * WIDEST_SCREEN_RATIO) / 2 / DRIFT_ZOOM
+    bottom = height / 2 + half_height * (1 - 2 * TEXT_BAND_RATIO)
+    return Box(width / 2 - half_width, height / 2 - half_height, width / 2 + half_width, bottom)
+
+
+def get_cast_scale(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> float:
+    """Return the shot's scale, reduced until everything that matters is in the face area."""
+    area, subject = get_face_area(page_format), _get_subject_box(placements, page_format, shot)
+    tallest_height = max(placement.bounds.height for placement in placements)
+    magnification = clamp(MIN_CAST_HEIGHT / tallest_height, 1, 1.5)
+    return min(
+        CAST_SCALES[page_format.name][shot] * magnification,
+        area.width / subject.width,
+        *(
+            (limit - area.top) / (y - subject.top)
+            for y, limit in _list_lower_limits(placements, page_format, shot)
+        ),
+    )
+
+
+def frame_cast(
+    placements: Sequence[Placement], page_format: PageFormat, shot: Shot, generator: random.Random
+) -> View:
+    area, subject = get_face_area(page_format), _get_subject_box(placements, page_format, shot)
+    scale = get_cast_scale(placements, page_format, shot)
+    spare_width = area.width - subject.width * scale
+    x = area.center[0] - subject.center[0] * scale + spare_width * generator.uniform(-0.16, 0.16)
+    limits = _list_lower_limits(placements, page_format, shot)
+    lowest_y = min(limit - y * scale for y, limit in limits)
+    top_margin = area.height * (0.34 if page_format.name == "portrait" else 0.07)
+    preferred_y = area.top + top_margin - subject.top * scale
+    y = min(lowest_y, max(preferred_y, page_format.ground_y))
+    return View(x, y, scale)
+
+
+def frame_background(
+    page_format: PageFormat, shot: Shot, back_feet_y: float, generator: random.Random
+) -> View:
+    """Zoom and pan within the location, keeping its floor line behind `back_feet_y`."""
+    width, height, floor_y = page_format.width, page_format.height, page_format.floor_y - 10
+    shot = "wide" if page_format.name == "cover" else shot
+    zoom = max(BACKGROUND_ZOOMS[shot], (height - back_feet_y) / (height - floor_y))
+    y = min(page_format.horizon_y * (1 - zoom), back_feet_y - floor_y * zoom)
+    return View(width * (1 - zoom) * generator.uniform(0.15, 0.85), y, zoom)
+
+
+def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:
+    """Return the box that must be visible. A close shot may crop bodies, but not heads or props."""
+    boxes = []
+    for placement in placements:
+        boxes += placement.face_boxes + placement.head_boxes
+        left, top, right, bottom = placement.bounds
+        is_croppable = shot == "close" and placement.figure.faces and page_format.name != "cover"
+        inset = placement.bounds.width * (0.1 if is_croppable else 0.02)
+        boxes.append(Box(left + inset, top, right - inset, bottom))
+    return enclose_boxes(boxes)
+
+
+def _list_lower_limits(
+    placements: Sequence[Placement], page_format: PageFormat, shot: Shot
+) -> list[tuple[float, float]]:
+    """Return pairs of a y in cast units and the lowest page y at which it may appear."""
+    face_limit = get_face_area(page_format).bottom
+    drop_ratio = GROUND_DROP_RATIOS["medium" if page_format.name == "cover" else shot]
+    limits = []
+    for placement in placements:
+        limits += [(box.bottom, face_limit) for box in placement.face_boxes]
+        ratio = drop_ratio if placement.figure.faces else min(drop_ratio, MAX_PROP_DROP_RATIO)
+        limits.append((placement.y, page_format.ground_y + page_format.height * ratio))
+    return limits

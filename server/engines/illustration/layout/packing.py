@@ -1,0 +1,123 @@
+"""Positions figures one at a time, each in the free position that suits the page best."""
+
+import math
+import random
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+from engines.illustration.contracts import PageFormat
+from engines.illustration.graphics.geometry import Box, clamp, enclose_boxes
+from engines.illustration.layout.figure import Figure, Placement, get_clearance
+from engines.illustration.layout.framing import get_cast_scale
+from engines.scene import Shot
+
+# Ground lines of the back, middle and front rows, in cast units.
+ROW_OFFSETS = {"portrait": (-120, 0, 110), "landscape": (-56, 0, 44), "cover": (-70, 0, 60)}
+WATER_ROW_OFFSET = 300
+GAPS = {"portrait": 8, "landscape": 56, "cover": 8}
+ELEVATIONS = (110, 220, 330, 450, 580, 720, 860)
+LARGE_FLYER_HEIGHT = 400
+PROTECTED_HEIGHT_RATIO = 0.5
+
+
+def pack_figures(
+    figures: Sequence[Figure],
+    page_format: PageFormat,
+    shot: Shot,
+    generator: random.Random,
+    *,
+    is_travelling: bool = False,
+) -> list[Placement]:
+    """Return placements from back to front, in which no figure covers another's face.
+
+    Figures turn towards the first one, unless they are all `is_travelling` towards +x.
+    """
+    anchor, *others = sorted(figures, key=lambda figure: not figure.faces)
+    placements = [Placement(anchor, elevation=ELEVATIONS[0] if anchor.footing == "air" else 0)]
+    for figure in others:
+        candidates = list(_list_candidates(figure, placements, page_format, is_travelling))
+        costs = [
+            _get_cost(candidate, placements, page_format, shot) + generator.uniform(0, 0.04)
+            for candidate in candidates
+        ]
+        placements.append(candidates[costs.index(min(costs))])
+    return sorted(_direct_gazes(placements, is_travelling), key=lambda placement: placement.y)
+
+
+def _list_candidates(
+    figure: Figure, placements: Sequence[Placement], page_format: PageFormat, is_travelling: bool
+) -> Iterator[Placement]:
+    positions = [(y, 0) for y in ROW_OFFSETS[page_format.name]]
+    if figure.footing == "air":
+        positions = [(0, elevation) for elevation in ELEVATIONS]
+    elif figure.footing == "water" and page_format.name == "portrait":
+        positions.append((WATER_ROW_OFFSET, 0))
+    for y, elevation in positions:
+        for side in (1, -1):
+            is_flipped = side > 0 and bool(figure.faces) and not is_travelling
+            candidate = Placement(figure, 0, y, elevation, is_flipped=is_flipped)
+            min_distance = 0.22 * (placements[0].bounds.width + candidate.bounds.width)
+            distance = max(
+                min(min_distance, 150) + side * placements[0].bounds.center[0],
+                *(_get_distance(other, candidate, side, page_format) for other in placements),
+            )
+            yield replace(candidate, x=side * distance)
+
+
+def _get_distance(fixed: Placement, moving: Placement, side: int, page_format: PageFormat) -> float:
+    """Figures in one row do not touch. A nearer row may hide only the lower body of another."""
+    gap = GAPS[page_format.name]
+    is_any_airborne = "air" in (fixed.figure.footing, moving.figure.footing)
+    if fixed.y == moving.y or is_any_airborne:
+        fixed_boxes = [box.expand(gap / 2) for box in fixed.silhouette] + fixed.face_boxes
+        moving_boxes = [box.expand(gap / 2) for box in moving.silhouette] + moving.face_boxes
+        return get_clearance(fixed_boxes, moving_boxes, side)
+    if fixed.y < moving.y:
+        return get_clearance(_get_protected_boxes(fixed), moving.silhouette, side)
+    return get_clearance(fixed.silhouette, _get_protected_boxes(moving), side)
+
+
+def _get_protected_boxes(placement: Placement) -> list[Box]:
+    limit = placement.bounds.top + placement.bounds.height * PROTECTED_HEIGHT_RATIO
+    upper_body = [box for box in placement.silhouette if box.top < limit]
+    return upper_body + placement.face_boxes
+
+
+def _get_cost(
+    candidate: Placement, placements: Sequence[Placement], page_format: PageFormat, shot: Shot
+) -> float:
+    anchor, figure = placements[0], candidate.figure
+    cost = -math.log(get_cast_scale([*placements, candidate], page_format, shot))
+    cost += abs(candidate.bounds.center[0] - anchor.bounds.center[0]) / 3000
+    # The second character, and a prop, belong in front of the first character's eyes.
+    if candidate.x < 0 and (len(placements) == 1 or not figure.faces):
+        cost += 0.3 if len(placements) == 1 else 0.04
+    if figure.footing == "air":
+        eye_height = -enclose_boxes(anchor.head_boxes or [anchor.bounds]).center[1]
+        is_level = figure.bounds.height > LARGE_FLYER_HEIGHT or anchor.figure.footing == "air"
+        preferred_height = eye_height + (-60 if is_level else 90)
+        return cost + abs(-candidate.bounds.center[1] - preferred_height) / 1500
+    height_ratio = figure.bounds.height / anchor.bounds.height
+    preferred_row = -1 if height_ratio > 1.15 else 1 if height_ratio < 0.7 else 0
+    row = (candidate.y > 0) - (candidate.y < 0)
+    return cost + 0.07 * abs(row - preferred_row) + (0.05 if row else 0)
+
+
+def _direct_gazes(placements: list[Placement], is_travelling: bool) -> list[Placement]:
+    """Everyone looks at the first figure, which looks at the nearest figure in front of it."""
+    anchor, *others = placements
+    ahead = [other for other in others if other.x > 0]
+    target = min(ahead, key=lambda other: (not other.figure.faces, other.x), default=None)
+    anchor = _look_at(anchor, target) if target else replace(anchor, gaze=(0.45, -0.15))
+    return [
+        anchor,
+        *(other if is_travelling and other.x > 0 else _look_at(other, anchor) for other in others),
+    ]
+
+
+def _look_at(placement: Placement, target: Placement) -> Placement:
+    (x, y), (target_x, target_y) = (
+        enclose_boxes(item.face_boxes or [item.bounds]).center for item in (placement, target)
+    )
+    slope = (target_y - y) / max(abs(target_x - x), 120)
+    return replace(placement, gaze=(0.85, clamp(slope * 1.2, -0.9, 0.9)))

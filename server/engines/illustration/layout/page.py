@@ -1,0 +1,68 @@
+"""Lays out one scene for each page format."""
+
+import random
+from collections.abc import Sequence
+from contextlib import AbstractContextManager
+from dataclasses import dataclass, replace
+
+from engines.illustration.contracts import PageFormat, Stage
+from engines.illustration.graphics.canvas import Canvas
+from engines.illustration.layout.figure import Figure, Placement
+from engines.illustration.layout.framing import View, frame_background, frame_cast
+from engines.illustration.layout.packing import pack_figures
+from engines.illustration.layout.staging import build_figures, resolve_scene
+from engines.scene import Scene
+
+
+@dataclass(frozen=True)
+class PageLayout:
+    """`placements` run from back to front, in cast units."""
+
+    stage: Stage
+    placements: Sequence[Placement]
+    cast_view: View
+    background_view: View
+    is_mirrored: bool
+
+    def enter_cast_view(self, canvas: Canvas) -> AbstractContextManager[None]:
+        view = self.cast_view
+        x = self.stage.page_format.width - view.x if self.is_mirrored else view.x
+        return canvas.apply_transform(x, view.y, view.scale, is_flipped=self.is_mirrored)
+
+
+def lay_out_scene(
+    scene: Scene, seed: str, page_index: int, page_formats: Sequence[PageFormat]
+) -> list[PageLayout]:
+    scene = resolve_scene(scene)
+    stage = Stage(
+        location=scene.location,
+        page_format=page_formats[0],
+        time_of_day=scene.time_of_day,
+        weather=scene.weather,
+        shot=scene.shot,
+        seed=seed,
+        variant=page_index,
+        vehicle=scene.vehicle,
+        subjects=(*(item.appearance.species for item in scene.characters), *scene.props),
+    )
+    figures = build_figures(scene, stage)
+    return [
+        _lay_out_page(scene, replace(stage, page_format=page_format), figures)
+        for page_format in page_formats
+    ]
+
+
+def _lay_out_page(scene: Scene, stage: Stage, figures: Sequence[Figure]) -> PageLayout:
+    page_format, shot = stage.page_format, stage.shot
+    generator = random.Random(f"{stage.seed} {stage.variant} {page_format.name}")
+    if not figures:
+        return PageLayout(stage, [], View(0, 0, 1), View(0, 0, 1), is_mirrored=False)
+    is_travelling = bool(scene.characters) and all(item.pose == "walk" for item in scene.characters)
+    placements = pack_figures(figures, page_format, shot, generator, is_travelling=is_travelling)
+    cast_view = frame_cast(placements, page_format, shot, generator)
+    back_feet_y = cast_view.y + placements[0].y * cast_view.scale
+    background_view = frame_background(page_format, shot, back_feet_y, generator)
+    # Travellers head towards the next page. Otherwise the cast turns round on every page.
+    is_odd_page = (random.Random(stage.seed).getrandbits(1) + stage.variant) % 2 == 1
+    is_mirrored = is_odd_page and not is_travelling
+    return PageLayout(stage, placements, cast_view, background_view, is_mirrored)
