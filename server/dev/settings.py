@@ -1,6 +1,7 @@
 """Development settings: the real engines, sandbox receipts and failures on request."""
 
 import os
+from copy import deepcopy
 from ctypes.util import find_library
 from pathlib import Path
 
@@ -36,5 +37,7 @@ WRAPPED_WRITER_ENGINE = production.WRITER_ENGINE
 WRITER_ENGINE = "dev.failing_writer.FailOnRequestWriter"
 CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")
 
-production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
-production.LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
+REST_FRAMEWORK = deepcopy(production.REST_FRAMEWORK)
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
+LOGGING = deepcopy(production.LOGGING)
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
