@@ -10,6 +10,7 @@ from engines.appearance_analysis.colors import (
     classify_coat_color,
     classify_hair_color,
     classify_skin_tone,
+    has_skin_color,
 )
 from engines.appearance_analysis.face import detect_face
 from engines.appearance_analysis.interface import AppearanceRequest, AppearanceResult
@@ -34,7 +35,7 @@ def _derive_person_appearance(
 ) -> AppearanceResult:
     appearance = request.defaults
     face = detect_face(normalize_lighting(photo)) if photo else None
-    if face:
+    if face and has_skin_color(face):
         appearance = replace(
             appearance,
             skin_tone=classify_skin_tone(face),

@@ -15,16 +15,20 @@ LabPixels = NDArray[np.float64]
 LabColor = tuple[float, float, float]
 
 # These describe photographs. The illustrator's palette is brighter and more saturated.
-SKIN_LIGHTNESS = {
-    "porcelain": 81,
-    "peach": 73,
-    "golden": 66,
-    "olive": 61,
-    "tan": 56,
-    "brown": 49,
-    "umber": 41,
-    "deep": 32,
+# A skin score is L* less a share of b*, because melanin makes skin both darker and more yellow.
+SKIN_SCORES = {
+    "porcelain": 60,
+    "peach": 51,
+    "golden": 46.5,
+    "olive": 43.5,
+    "tan": 40,
+    "brown": 35,
+    "umber": 29,
+    "deep": 22,
 }
+SKIN_YELLOWNESS_WEIGHT = 0.6
+# Darker pixels of a face are eyes, hair and shadow, and lighter ones are teeth and shine.
+SKIN_LIGHTNESS_PERCENTILES = (30, 60)
 HAIR_COLORS: dict[str, LabColor] = {
     "black": (12, 2, 2),
     "brown": (27, 7, 10),
@@ -52,18 +56,28 @@ FEATHER_AND_SCALE_COLORS: dict[str, LabColor] = FUR_COLORS | {
 }
 
 # Left, top, right and bottom, as fractions of the face's square.
-CHEEKS_REGION = (0.2, 0.48, 0.8, 0.66)
-HAIR_REGION = (0.2, -0.22, 0.8, 0.02)
+SKIN_REGION = (0.15, 0.1, 0.85, 0.9)
+HAIR_REGION = (0.2, -0.28, 0.8, 0.02)
 BACKGROUND_REGIONS = ((-0.4, -0.4, -0.15, -0.1), (1.15, -0.4, 1.4, -0.1))
 
-MIN_COLOR_DISTANCE = 12
+MIN_SKIN_REDNESS = 2
+MIN_COLOR_DISTANCE = 11
+# Light and shade on one surface change L* far more than a* or b*.
+SHADING_TOLERANT_WEIGHTS = (0.45, 1, 1)
 MIN_FOREGROUND_SHARE = 0.2
 PET_PHOTO_SIZE = 60
 
 
+def has_skin_color(face: Face) -> bool:
+    """False for a face in a greyscale photo, whose tones say little about its colours."""
+    _, redness, _ = _measure_skin_color(face)
+    return bool(redness >= MIN_SKIN_REDNESS)
+
+
 def classify_skin_tone(face: Face) -> str:
-    lightness = _measure_skin_color(face)[0]
-    return min(SKIN_LIGHTNESS, key=lambda tone: abs(SKIN_LIGHTNESS[tone] - lightness))
+    lightness, _, yellowness = _measure_skin_color(face)
+    score = lightness - SKIN_YELLOWNESS_WEIGHT * yellowness
+    return min(SKIN_SCORES, key=lambda tone: abs(SKIN_SCORES[tone] - score))
 
 
 def classify_hair_color(face: Face) -> str | None:
@@ -91,7 +105,9 @@ def classify_coat_color(photo: Image.Image, species: str) -> str:
 
 
 def _measure_skin_color(face: Face) -> LabPixels:
-    return np.asarray(np.median(_convert_to_lab(face.crop_region(*CHEEKS_REGION)), axis=0))
+    pixels = _convert_to_lab(face.crop_region(*SKIN_REGION))
+    minimum, maximum = np.percentile(pixels[:, 0], SKIN_LIGHTNESS_PERCENTILES)
+    return np.asarray(pixels[(pixels[:, 0] >= minimum) & (pixels[:, 0] <= maximum)].mean(axis=0))
 
 
 def _convert_to_lab(image: Image.Image) -> LabPixels:
@@ -99,8 +115,9 @@ def _convert_to_lab(image: Image.Image) -> LabPixels:
 
 
 def _exclude_colors(pixels: LabPixels, colors: list[LabPixels]) -> LabPixels:
-    distances = np.linalg.norm(pixels[:, np.newaxis] - np.array(colors), axis=2)
-    return pixels[distances.min(axis=1) > MIN_COLOR_DISTANCE]
+    differences = pixels[:, np.newaxis] - np.array(colors)
+    distances = np.linalg.norm(differences * SHADING_TOLERANT_WEIGHTS, axis=2)
+    return pixels.compress(distances.min(axis=1) > MIN_COLOR_DISTANCE, axis=0)
 
 
 def _find_nearest_color(pixels: LabPixels, colors: Mapping[str, LabColor]) -> str:

@@ -24,14 +24,14 @@ class Face:
 
     def crop_region(self, left: float, top: float, right: float, bottom: float) -> Image.Image:
         """The arguments are fractions of the square. The result is clipped to the photo."""
-        columns = np.clip(self.left + self.size * np.array([left, right]), 0, self.photo.width)
-        rows = np.clip(self.top + self.size * np.array([top, bottom]), 0, self.photo.height)
-        return self.photo.crop((columns[0], rows[0], columns[1], rows[1]))
+        origin = np.array([self.left, self.top])
+        corners = origin + self.size * np.array([[left, top], [right, bottom]])
+        return self.photo.crop(corners.clip(0, self.photo.size).astype(int).ravel().tolist())
 
 
 def detect_face(photo: Image.Image) -> Face | None:
     """Returns the largest face."""
-    cascade = Cascade(lbp_frontal_face_cascade_filename())
+    cascade = Cascade(lbp_frontal_face_cascade_filename())  # type: ignore[no-untyped-call]
     for degrees in ROTATION_DEGREES:
         rotated_photo = photo.rotate(degrees, Image.Resampling.BILINEAR)
         thumbnail = rotated_photo.convert("L")

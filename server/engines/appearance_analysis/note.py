@@ -1,6 +1,7 @@
 """Extraction of appearance traits from a parent's free-text note."""
 
 from collections.abc import Iterator, Sequence
+from itertools import groupby
 from typing import Any
 
 from engines.appearance_analysis.vocabulary import (
@@ -57,20 +58,26 @@ def _find_mentions(note: str, fields_without_noun: Sequence[str]) -> Iterator[Me
 
 
 def _split_clauses(terms: Sequence[Term]) -> list[list[Term]]:
-    """A run of adjectives continues across separators, as in "long, red and curly hair"."""
-    clauses: list[list[Term]] = [[]]
-    for term in terms:
-        if term.kind != "separator":
-            clauses[-1].append(term)
-        elif not _is_awaiting_noun(clauses[-1]):
-            clauses.append([])
+    clauses: list[list[Term]] = []
+    for is_separator, group in groupby(terms, key=lambda term: term.kind == "separator"):
+        if is_separator:
+            continue
+        phrase = list(group)
+        if clauses and _is_continuation(clauses[-1], phrase):
+            clauses[-1] += phrase
+        else:
+            clauses.append(phrase)
     return clauses
 
 
-def _is_awaiting_noun(clause: Sequence[Term]) -> bool:
+def _is_continuation(clause: Sequence[Term], phrase: Sequence[Term]) -> bool:
+    """True for "never | wears glasses", "long | red hair" and "hair is long | and black"."""
     kinds = [term.kind for term in clause]
-    is_complete = "noun" in kinds or "negation" in kinds
-    return not is_complete and kinds[-1:] in (["adjective"], ["descriptor"])
+    if "negation" in kinds:
+        return kinds[-1] == "negation"
+    if "noun" in kinds:
+        return kinds[-1] == "adjective" and all(term.kind == "adjective" for term in phrase)
+    return kinds[-1] in ("adjective", "descriptor")
 
 
 def _find_described_noun(clause: Sequence[Term], adjective_index: int) -> Term | None:

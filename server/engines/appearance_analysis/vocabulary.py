@@ -29,8 +29,8 @@ class Term:
 
 
 def _load_terms() -> Iterator[tuple[str, Term]]:
-    yield "|".join(_DATA["separators"].split()), Term("separator")
-    yield "|".join(_DATA["negations"].split()), Term("negation")
+    yield _DATA["separators"], Term("separator")
+    yield _DATA["negations"], Term("negation")
     for synonyms, traits in _DATA["adjectives"].items():
         yield synonyms, Term("adjective", traits)
     for synonyms, traits in _DATA["descriptors"].items():

@@ -13,9 +13,9 @@ from engines.narration.programs import run_program
 class FliteNarrator(SentenceNarrator):
     sample_rate = 16_000
     voice_profiles = {
-        "willow": VoiceProfile("slt", gain_db=0, seconds_per_weight=0.05),
-        "robin": VoiceProfile("awb", gain_db=0, seconds_per_weight=0.05),
-        "ash": VoiceProfile("rms", gain_db=0, seconds_per_weight=0.05),
+        "willow": VoiceProfile("slt", gain_db=-3.8, seconds_per_weight=0.0449),
+        "robin": VoiceProfile("awb", gain_db=0.6, seconds_per_weight=0.0455),
+        "ash": VoiceProfile("rms", gain_db=1.7, seconds_per_weight=0.0511),
     }
 
     def synthesize_sentences(

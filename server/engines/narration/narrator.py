@@ -17,7 +17,7 @@ SILENT_PAGE_SECONDS = 1
 
 @dataclass(frozen=True)
 class VoiceProfile:
-    """`gain_db` brings the voice to -18 LUFS. `seconds_per_weight` is its speed at rate 1.
+    """`gain_db` brings the voice to -20 LUFS. `seconds_per_weight` is its speed at rate 1.
 
     `benchmarks.narration` prints both calibration values.
     """

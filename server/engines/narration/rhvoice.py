@@ -13,9 +13,9 @@ from engines.narration.programs import run_program
 class RHVoiceNarrator(SentenceNarrator):
     sample_rate = rhvoice_process.SAMPLE_RATE
     voice_profiles = {
-        "willow": VoiceProfile("clb", gain_db=0, seconds_per_weight=0.05),
-        "robin": VoiceProfile("slt", gain_db=0, seconds_per_weight=0.05),
-        "ash": VoiceProfile("bdl", gain_db=0, seconds_per_weight=0.05),
+        "willow": VoiceProfile("clb", gain_db=-3.7, seconds_per_weight=0.0487),
+        "robin": VoiceProfile("slt", gain_db=-0.3, seconds_per_weight=0.0434),
+        "ash": VoiceProfile("bdl", gain_db=1.6, seconds_per_weight=0.0438),
     }
 
     def synthesize_sentences(

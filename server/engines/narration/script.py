@@ -22,7 +22,7 @@ MAX_WORD_LENGTH = 30
 
 @dataclass(frozen=True)
 class Token:
-    """One `text.split()` item. `words` is empty for an item that is not spoken, such as an emoji."""
+    """One `text.split()` item. `words` is empty for an unspoken item, such as an emoji."""
 
     words: tuple[str, ...]
     punctuation: str
@@ -39,7 +39,7 @@ class Sentence:
     @property
     def spoken_text(self) -> str:
         items = (" ".join(token.words) + token.punctuation for token in self.tokens)
-        return " ".join(items).replace(" ,", ",").strip(" ,")
+        return " ".join(filter(None, items)).replace(" ,", ",").strip(" ,")
 
 
 def split_sentences(text: str) -> list[Sentence]:

@@ -12,10 +12,10 @@ from engines.narration.script import Sentence, Token
 
 WORDS_PER_MINUTE = 135
 PREFERRED_RATE = 0.9
-MIN_RATE, MAX_RATE = 0.78, 1.2
+MIN_RATE, MAX_RATE = 0.7, 1.2
 # The rate leaves `PREFERRED_RATE` only when the pauses would otherwise leave this range.
 MIN_PLANNED_PAUSE_SECONDS, MAX_PLANNED_PAUSE_SECONDS = 0.35, 0.7
-MIN_PAUSE_SECONDS, MAX_PAUSE_SECONDS = 0.2, 1.0
+MIN_PAUSE_SECONDS, MAX_PAUSE_SECONDS = 0.2, 1.3
 
 WORD_WEIGHT = 0.5
 SYLLABLE_WEIGHT = 1.0

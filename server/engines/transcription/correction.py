@@ -12,7 +12,7 @@ WORD_PATTERN = re.compile(r"[^\W\d_]+")
 # Zipf frequencies: "the" is 7.7, "dragon" 4.4, "Maya" 3.7 and "triceratops" 2.3.
 MAX_UNKNOWN_WORD_FREQUENCY = 2.0
 MAX_NAME_FREQUENCY = 4.0
-MIN_KNOWN_WORD_SIMILARITY = 0.85
+MIN_KNOWN_WORD_SIMILARITY = 0.9
 MIN_UNKNOWN_WORD_SIMILARITY = 0.75
 
 # Applied in order, these map different spellings of one sound to the same letters.

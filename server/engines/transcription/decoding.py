@@ -15,6 +15,8 @@ TIMEOUT_SECONDS = 10
 # Self-contained containers only: a playlist demuxer would open the files or URLs that it lists.
 # "mov" covers .m4a, .mp4 and .3gp, and ignores external data references by default.
 DEMUXERS = "mov,aac,wav,flac,mp3,ogg,matroska,caf"
+# The last filter raises a distant voice to a level at which the recogniser detects it.
+FILTERS = f"aformat=sample_rates={SAMPLE_RATE}:channel_layouts=mono,dynaudnorm=maxgain=30"
 
 
 def decode_recording(audio: bytes) -> bytes:
@@ -30,7 +32,7 @@ def decode_recording(audio: bytes) -> bytes:
             *("ffmpeg", "-nostdin", "-v", "error"),
             *("-protocol_whitelist", "file", "-format_whitelist", DEMUXERS, "-i", input_file.name),
             *("-map", "0:a:0", "-t", str(MAX_RECORDING_SECONDS + 1)),
-            *("-ac", "1", "-ar", str(SAMPLE_RATE), "-f", "f32le", "pipe:"),
+            *("-af", FILTERS, "-f", "f32le", "pipe:"),
         ]
         try:
             pcm = subprocess.run(
