@@ -1,0 +1,134 @@
+"""Draws a location behind the cast, and its framing foliage and weather in front of it."""
+
+import random
+from contextlib import AbstractContextManager
+from dataclasses import replace
+from functools import partial
+
+from engines.illustration.contracts import LocationInfo, Stage
+from engines.illustration.graphics.canvas import Canvas
+from engines.illustration.graphics.colors import mix_colors
+from engines.illustration.graphics.geometry import enclose_points
+from engines.illustration.graphics.paints import Light
+from engines.illustration.graphics.svg_renderer import DrawOptions, draw_artwork
+from engines.illustration.scenery.arrangement import Instance, arrange_layer, get_page_x
+from engines.illustration.scenery.locations import Layer, list_location_ids, load_location
+from engines.illustration.scenery.palettes import load_palette
+from engines.illustration.scenery.pieces import load_piece, measure_piece
+from engines.illustration.scenery.terrain import draw_terrain, get_ridge_offset
+
+FOREGROUND_SCALE_FACTORS = (1, 0.8, 0.6)
+FACE_MARGIN = 12
+SNOW_COLOR = "#f4f8ff"
+SNOW_COVER_RATIO = 0.85
+
+
+def list_locations() -> list[str]:
+    return list_location_ids()
+
+
+def get_location_info(location_id: str) -> LocationInfo:
+    location = load_location(location_id)
+    return LocationInfo(location.medium, location.is_indoors)
+
+
+def draw_background(canvas: Canvas, stage: Stage) -> Light:
+    painter = _Painter(canvas, stage)
+    canvas.light = painter.get_light()
+    painter.draw_layers(is_foreground=False)
+    return canvas.light
+
+
+def draw_foreground(canvas: Canvas, stage: Stage) -> None:
+    """A piece that would cover one of `canvas.faces` is drawn smaller or left out."""
+    _Painter(canvas, stage).draw_layers(is_foreground=True)
+
+
+class _Painter:
+    def __init__(self, canvas: Canvas, stage: Stage) -> None:
+        self.canvas, self.stage = canvas, stage
+        self.location = load_location(stage.location)
+        weather = stage.weather if self.location.medium in ("land", "water") else "clear"
+        self.flags = {stage.time_of_day, weather, stage.page_format.name, *stage.subjects}
+        if stage.vehicle:
+            self.flags |= {stage.vehicle, "vehicle"}
+        book_generator = random.Random(f"{stage.seed}:{stage.location}")
+        self.color_scheme = book_generator.choice(self.location.color_schemes)
+        compositions = [
+            composition
+            for composition in self.location.compositions
+            if self.flags.isdisjoint(composition.unless)
+        ]
+        view_index = book_generator.randrange(2 * len(compositions)) + stage.variant
+        cycle_index, composition_index = divmod(view_index, len(compositions))
+        self.composition = compositions[composition_index]
+        self.is_mirrored = self.location.can_mirror and cycle_index % 2 == 1
+        self.has_snow_cover = weather == "snow" and not self.location.is_indoors
+        self.palette = load_palette(self.composition.palette, stage.time_of_day, weather)
+
+    def get_light(self) -> Light:
+        light_x = -self.composition.light_x if self.is_mirrored else self.composition.light_x
+        return Light(
+            x=get_page_x(self.stage.page_format, light_x),
+            rim_color=self.palette.rim_color,
+            rim_opacity=self.palette.rim_opacity,
+            shadow_color=self.palette.shadow_color,
+            ambient_color=self.palette.ambient_color,
+        )
+
+    def draw_layers(self, *, is_foreground: bool) -> None:
+        offset_x = self.stage.page_format.width if self.is_mirrored else 0
+        with self.canvas.apply_transform(offset_x, is_flipped=self.is_mirrored):
+            for index, layer in enumerate(self.composition.layers):
+                if layer.is_foreground == is_foreground:
+                    seed = f"{self.stage.seed}:{self.stage.variant}:{index}"
+                    self._draw_layer(layer, random.Random(seed))
+
+    def _draw_layer(self, layer: Layer, generator: random.Random) -> None:
+        page_format, terrain = self.stage.page_format, layer.terrain
+        if terrain:
+            colors = [self._get_terrain_color(color, layer.haze) for color in terrain.colors]
+            draw_terrain(self.canvas, terrain, page_format, colors, generator)
+        with self.canvas.use_color_filter(partial(self.palette.grade_color, haze=layer.haze)):
+            for instance in arrange_layer(layer, page_format, self.flags, generator):
+                offset_y = get_ridge_offset(terrain, page_format, instance.x) if terrain else 0
+                grounded_instance = replace(instance, y=instance.y + offset_y)
+                if layer.is_foreground:
+                    self._draw_clear_of_faces(grounded_instance)
+                else:
+                    self._draw_instance(grounded_instance)
+
+    def _get_terrain_color(self, name: str, haze: float) -> str:
+        """`name` is a palette swatch, a colour of the scheme or a `#rrggbb` daylight colour."""
+        if name in self.palette.swatches:
+            return self.palette.swatches[name]
+        color = self.color_scheme.get(name, name)
+        if self.has_snow_cover:
+            color = mix_colors(color, SNOW_COLOR, SNOW_COVER_RATIO)
+        return self.palette.grade_color(color, haze)
+
+    def _draw_clear_of_faces(self, instance: Instance) -> None:
+        for factor in FOREGROUND_SCALE_FACTORS:
+            scaled_instance = replace(instance, scale=instance.scale * factor)
+            if not self._covers_face(scaled_instance):
+                self._draw_instance(scaled_instance)
+                return
+
+    def _covers_face(self, instance: Instance) -> bool:
+        corners = measure_piece(instance.piece).corners
+        with self._apply_instance_transform(instance):
+            bounds = enclose_points(self.canvas.map_to_page(*corner) for corner in corners)
+        return any(face.intersects(bounds.expand(FACE_MARGIN)) for face in self.canvas.faces)
+
+    def _draw_instance(self, instance: Instance) -> None:
+        colors = dict(self.palette.swatches)
+        if instance.color:
+            colors["main"] = self.color_scheme.get(instance.color, instance.color)
+        options = DrawOptions(colors=colors, flags=self.flags)
+        with self._apply_instance_transform(instance):
+            draw_artwork(self.canvas, load_piece(instance.piece), options=options)
+
+    def _apply_instance_transform(self, instance: Instance) -> AbstractContextManager[None]:
+        return self.canvas.apply_transform(
+            instance.x, instance.y, instance.scale, instance.degrees, is_flipped=instance.is_flipped
+        )
