@@ -11,6 +11,7 @@ from engines.illustration.contracts import PageFormat
 from engines.illustration.scenery.locations import Element, Layer, Placement, Position, Scatter
 
 SCALE_JITTER = 0.18
+COVER_SCALE = 0.8
 
 
 @dataclass(frozen=True)
@@ -62,11 +63,12 @@ def _arrange_placement(
     values = placement.wide if page_format.name == "landscape" else placement.tall
     if values:
         position = Position(*values)
+        factor = COVER_SCALE if page_format.name == "cover" else 1
         yield Instance(
             piece=placement.piece,
             x=get_page_x(page_format, position.x),
-            y=get_page_y(page_format, position.y) - position.lift,
-            scale=position.scale,
+            y=get_page_y(page_format, position.y) - position.lift * factor,
+            scale=position.scale * factor,
             color=_choose_color(placement, generator),
             is_flipped=placement.is_flipped,
         )

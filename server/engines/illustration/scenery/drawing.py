@@ -3,7 +3,7 @@
 import random
 from contextlib import AbstractContextManager
 from dataclasses import replace
-from functools import partial
+from functools import cache, partial
 
 from engines.illustration.contracts import LocationInfo, Stage
 from engines.illustration.graphics.canvas import Canvas
@@ -89,7 +89,8 @@ class _Painter:
         if terrain:
             colors = [self._get_terrain_color(color, layer.haze) for color in terrain.colors]
             draw_terrain(self.canvas, terrain, page_format, colors, generator)
-        with self.canvas.use_color_filter(partial(self.palette.grade_color, haze=layer.haze)):
+        color_filter = cache(partial(self.palette.grade_piece_color, haze=layer.haze))
+        with self.canvas.use_color_filter(color_filter):
             for instance in arrange_layer(layer, page_format, self.flags, generator):
                 offset_y = get_ridge_offset(terrain, page_format, instance.x) if terrain else 0
                 grounded_instance = replace(instance, y=instance.y + offset_y)
@@ -105,7 +106,7 @@ class _Painter:
         color = self.color_scheme.get(name, name)
         if self.has_snow_cover:
             color = mix_colors(color, SNOW_COLOR, SNOW_COVER_RATIO)
-        return self.palette.grade_color(color, haze)
+        return self.palette.grade_terrain_color(color, haze)
 
     def _draw_clear_of_faces(self, instance: Instance) -> None:
         for factor in FOREGROUND_SCALE_FACTORS:

@@ -6,37 +6,52 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from engines.illustration.graphics.colors import get_luma, mix_colors, multiply_colors
+from engines.illustration.graphics.colors import get_luma, mix_colors, multiply_colors, parse_color
+from engines.illustration.graphics.geometry import clamp
 from engines.illustration.graphics.svg_loader import ARTWORK_DIRECTORY
 from engines.scene import TimeOfDay, Weather
 
 PALETTES_PATH = ARTWORK_DIRECTORY / "scenery" / "palettes.toml"
 BASE_PALETTE = "outdoors"
+FOLIAGE_GREEN_EXCESS = 0.05
+
+
+@dataclass(frozen=True)
+class Grade:
+    """`ramp` runs from the darkest colour to the lightest."""
+
+    tint: str
+    ramp: Sequence[str]
+    ramp_ratio: float
+
+    def apply_to(self, color: str) -> str:
+        """Multiply `color` by `tint`, then mix in the ramp colour at its luma."""
+        position = get_luma(color) * (len(self.ramp) - 1)
+        index = min(int(position), len(self.ramp) - 2)
+        ramp_color = mix_colors(self.ramp[index], self.ramp[index + 1], position - index)
+        return mix_colors(multiply_colors(color, self.tint), ramp_color, self.ramp_ratio)
 
 
 @dataclass(frozen=True)
 class Palette:
-    """`swatches` are final colours, such as the sky's. Every other colour is graded.
-
-    `ramp` runs from the darkest colour to the lightest.
-    """
+    """`swatches` are final colours. `land` grades terrain and foliage, and `objects` the rest."""
 
     swatches: Mapping[str, str]
-    tint: str
-    ramp: Sequence[str]
-    ramp_ratio: float
+    land: Grade
+    objects: Grade
     rim_color: str
     rim_opacity: float
     shadow_color: str
     ambient_color: str
 
-    def grade_color(self, color: str, haze: float = 0) -> str:
-        """Mix the tinted `color` with the ramp colour of its luma, then with the haze swatch."""
-        position = get_luma(color) * (len(self.ramp) - 1)
-        index = min(int(position), len(self.ramp) - 2)
-        ramp_color = mix_colors(self.ramp[index], self.ramp[index + 1], position - index)
-        graded_color = mix_colors(multiply_colors(color, self.tint), ramp_color, self.ramp_ratio)
-        return mix_colors(graded_color, self.swatches["haze"], haze)
+    def grade_terrain_color(self, color: str, haze: float) -> str:
+        return mix_colors(self.land.apply_to(color), self.swatches["haze"], haze)
+
+    def grade_piece_color(self, color: str, haze: float) -> str:
+        """Green and hazy colours take the land grade, so that they match the terrain."""
+        land_ratio = min(1, _get_greenness(color) + haze)
+        graded = mix_colors(self.objects.apply_to(color), self.land.apply_to(color), land_ratio)
+        return mix_colors(graded, self.swatches["haze"], haze)
 
 
 @cache
@@ -44,8 +59,13 @@ def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette
     """Override the base palette with the tables for `name` and then for `weather`."""
     tables = tomllib.loads(PALETTES_PATH.read_text())
     fields: dict[str, Any] = {}
-    swatches: dict[str, str] = {}
     for table in (tables[BASE_PALETTE], tables[name], tables["weather"].get(weather, {})):
-        fields |= table.get(time_of_day, {})
-        swatches |= fields["swatches"]
-    return Palette(**fields | {"swatches": swatches})
+        for key, value in table.get(time_of_day, {}).items():
+            fields[key] = fields.get(key, {}) | value if isinstance(value, dict) else value
+    return Palette(**fields | {key: Grade(**fields[key]) for key in ("land", "objects")})
+
+
+def _get_greenness(color: str) -> float:
+    """Return 1 for a foliage green, falling to 0 towards yellow, cyan and grey."""
+    red, green, blue = parse_color(color)
+    return clamp(min(green - red, green - blue) / FOLIAGE_GREEN_EXCESS, 0, 1)

@@ -22,7 +22,7 @@ def get_ridge_offset(terrain: Terrain, page_format: PageFormat, x: float) -> flo
     angle = (x - page_format.width / 2) / terrain.wavelength * math.tau + terrain.phase
     if terrain.profile == "wave":
         angle += 0.7 * math.sin(angle * 0.37)
-        return -terrain.amplitude * (math.cos(angle) + 0.24 * math.cos(2 * angle))
+        return terrain.amplitude * (2 * math.hypot(math.sin(angle / 2), 0.16) - 1)
     return -terrain.amplitude * (math.cos(angle) + 0.28 * math.sin(angle * 2.3 + terrain.phase))
 
 
