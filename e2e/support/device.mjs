@@ -10,14 +10,20 @@ export const VIEWPORTS = {
 
 // Longer than a transition, so that a screenshot shows its last frame.
 const TRANSITION_TIMEOUT_MS = 600;
-const LONG_PRESS_MS = 900;
+const LONG_PRESS_MS = 1500;
+const CACHE_WRITE_TIMEOUT_MS = 1500;
 
 /** Starts the app with the token of `account` in its token store. */
 export const openApp = async (page, account) => {
+  const { id } = await account.request('GET', '/account');
   await page.goto('/');
+  await page.getByLabel('Your e-mail address').waitFor();
   await page.evaluate(
-    token => localStorage.setItem('token', token),
-    account.token,
+    ([token, accountId]) => {
+      localStorage.setItem('token', token);
+      localStorage.setItem('value:session.accountId', accountId);
+    },
+    [account.token, id],
   );
   await page.reload();
 };
@@ -62,3 +68,9 @@ export const takeScreenshot = async (page, name, viewportNames = ['phone']) => {
 /** Saves a main state at phone, small phone and tablet size. */
 export const takeMainScreenshots = (page, name) =>
   takeScreenshot(page, name, ['phone', 'small', 'tablet']);
+
+/** Restarts the app, after the throttled write of its query cache. */
+export const restartApp = async page => {
+  await page.waitForTimeout(CACHE_WRITE_TIMEOUT_MS);
+  await page.reload();
+};

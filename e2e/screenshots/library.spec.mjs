@@ -1,0 +1,113 @@
+import {
+  getBookTile,
+  getButton,
+  passAdultCheck,
+} from '../support/controls.mjs';
+import {
+  longPress,
+  openApp,
+  setAirplaneMode,
+  takeMainScreenshots,
+  takeScreenshot,
+} from '../support/device.mjs';
+import { closeReader, openBook } from '../support/reader.mjs';
+import { API_URL } from '../support/stack.mjs';
+import { expect, test } from '../support/test.mjs';
+
+const BOOKS_URL = `${API_URL}/books`;
+
+/** Freezes the newest book halfway, since a real one is ready within seconds. */
+const reportNewestBookAsGenerating = page =>
+  page.route(BOOKS_URL, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    Object.assign(json.results[0], { status: 'generating', pagesDone: 3 });
+    await route.fulfill({ response, json });
+  });
+
+test('Library without books', async ({ page, account }) => {
+  await account.addChild();
+  let rejectRequest;
+  await page.route(BOOKS_URL, route => {
+    rejectRequest = () => route.fulfill({ status: 500 });
+  });
+  await openApp(page, account);
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  await takeScreenshot(page, 'library-loading');
+
+  await rejectRequest();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await takeScreenshot(page, 'library-error');
+
+  await page.unroute(BOOKS_URL);
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, 'Create your first story')).toBeVisible();
+  await takeScreenshot(page, 'library-empty', [
+    'phone',
+    'small',
+    'tablet',
+    'landscape',
+  ]);
+});
+
+test('Library with books', async ({ page, account }) => {
+  const child = await account.addChild();
+  const grandpa = await account.addCastMember({
+    name: 'Grandpa',
+    role: 'grandparent',
+    pronouns: 'he',
+    appearanceNote: 'white beard, glasses',
+  });
+  const dog = await account.addCastMember({
+    name: 'Biscuit',
+    role: 'pet',
+    appearanceNote: 'a beagle',
+  });
+  await account.buyProduct('pack_30');
+  const createBook = (ideaText, title) =>
+    account.createBook({
+      child,
+      ideaText,
+      title,
+      castIds: [grandpa.id, dog.id],
+    });
+  await createBook('a day at the beach with a friendly crab');
+  await createBook('building a snowman', 'A Snow Day [fail]');
+  await createBook('a fox who lost her song in the forest');
+  const book = await createBook('a brave little cloud');
+  await createBook('a trip to the moon');
+  await openApp(page, account);
+  await openBook(page, book);
+  await closeReader(page);
+  await expect(getBookTile(page, book)).toHaveAccessibleName(/Downloaded/);
+  await takeMainScreenshots(page, 'library-books');
+
+  await longPress(getBookTile(page, book));
+  await takeMainScreenshots(page, 'library-menu');
+  await getButton(page, 'Rename').click();
+  await expect(page.getByLabel('Title')).toBeVisible();
+  await takeScreenshot(page, 'library-rename');
+  await getButton(page, 'Dismiss').click();
+
+  await longPress(getBookTile(page, book));
+  await getButton(page, 'Delete').click();
+  await passAdultCheck(page);
+  await expect(getButton(page, 'Delete book')).toBeVisible();
+  await takeScreenshot(page, 'library-delete', ['phone', 'small']);
+  await getButton(page, 'Keep it').click();
+
+  await setAirplaneMode(page, true);
+  await expect(page.getByText('Downloaded books still play.')).toBeVisible();
+  await takeScreenshot(page, 'library-offline');
+
+  await reportNewestBookAsGenerating(page);
+  await setAirplaneMode(page, false);
+  await expect(page.getByText(/^Page 4 of/)).toBeVisible();
+  await takeScreenshot(page, 'library-badges', [
+    'phone',
+    'small',
+    'tablet',
+    'landscape',
+  ]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
