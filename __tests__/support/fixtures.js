@@ -94,3 +94,24 @@ export const VOICES = [
     sampleUrl: 'http://api.test/media/robin.m4a',
   },
 ];
+
+/** Four words of one second each. `signature` stands for the expiring part of a media URL. */
+export const buildPage = (
+  index,
+  { signature = 'first', ...overrides } = {},
+) => ({
+  index,
+  text: `This is page ${index + 1}.`,
+  imageUrl: `http://api.test/media/${index}-portrait?${signature}`,
+  landscapeImageUrl: `http://api.test/media/${index}-landscape?${signature}`,
+  audioUrl: `http://api.test/media/${index}-audio?${signature}`,
+  audioDurationMs: 4000,
+  wordTimings: [0, 1000, 2000, 3000].map(startMs => ({
+    startMs,
+    endMs: startMs + 900,
+  })),
+  ...overrides,
+});
+
+export const buildPages = overrides =>
+  [0, 1, 2].map(index => buildPage(index, overrides));

@@ -31,7 +31,7 @@ export const createCommands = ({ ports, apiHost, serverEnv, scheduleFile }) => {
     vite: args =>
       createAppCommand(`vite ${args} --config dev/web/vite.config.mjs`),
     api: createServerCommand(
-      `uvicorn config.asgi:application --host ${apiHost} --port ${ports.api} --no-access-log`,
+      `uvicorn config.asgi:application --host ${apiHost} --port ${ports.api} --no-access-log --log-level warning`,
     ),
     worker: createServerCommand('celery --app config worker'),
     beat: createServerCommand(

@@ -11,35 +11,26 @@ import {
   takeScreenshot,
 } from '../support/device.mjs';
 import { closeReader, openBook } from '../support/reader.mjs';
-import { API_URL } from '../support/stack.mjs';
+import {
+  failRequests,
+  holdRequests,
+  overrideResponses,
+} from '../support/requests.mjs';
 import { expect, test } from '../support/test.mjs';
-
-const BOOKS_URL = `${API_URL}/books`;
-
-/** Freezes the newest book halfway, since a real one is ready within seconds. */
-const reportNewestBookAsGenerating = page =>
-  page.route(BOOKS_URL, async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    Object.assign(json.results[0], { status: 'generating', pagesDone: 3 });
-    await route.fulfill({ response, json });
-  });
 
 test('Library without books', async ({ page, account }) => {
   await account.addChild();
-  let rejectRequest;
-  await page.route(BOOKS_URL, route => {
-    rejectRequest = () => route.fulfill({ status: 500 });
-  });
+  const stopFailing = await failRequests(page, '/books', 500, 'server_error');
+  const releaseRequests = await holdRequests(page, '/books');
   await openApp(page, account);
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
   await takeScreenshot(page, 'library-loading');
 
-  await rejectRequest();
+  releaseRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await takeScreenshot(page, 'library-error');
 
-  await page.unroute(BOOKS_URL);
+  await stopFailing();
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Create your first story')).toBeVisible();
   await takeScreenshot(page, 'library-empty', [
@@ -64,15 +55,16 @@ test('Library with books', async ({ page, account }) => {
     appearanceNote: 'a beagle',
   });
   await account.buyProduct('pack_30');
-  const createBook = (ideaText, title) =>
+  const createBook = ideaText =>
     account.createBook({
       child,
       ideaText,
-      title,
       castIds: [grandpa.id, dog.id],
     });
   await createBook('a day at the beach with a friendly crab');
-  await createBook('building a snowman', 'A Snow Day [fail]');
+  await account.waitForBook(
+    await account.startBook({ child, title: 'A Snow Day [fail]' }),
+  );
   await createBook('a fox who lost her song in the forest');
   const book = await createBook('a brave little cloud');
   await createBook('a trip to the moon');
@@ -100,7 +92,10 @@ test('Library with books', async ({ page, account }) => {
   await expect(page.getByText('Downloaded books still play.')).toBeVisible();
   await takeScreenshot(page, 'library-offline');
 
-  await reportNewestBookAsGenerating(page);
+  // A real book is ready within seconds, so the newest one is reported as half made.
+  const { results } = await account.request('GET', '/books');
+  Object.assign(results[0], { status: 'generating', pagesDone: 3 });
+  await overrideResponses(page, '/books', { results });
   await setAirplaneMode(page, false);
   await expect(page.getByText(/^Page 4 of/)).toBeVisible();
   await takeScreenshot(page, 'library-badges', [

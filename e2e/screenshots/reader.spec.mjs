@@ -5,6 +5,7 @@ import {
   takeScreenshot,
 } from '../support/device.mjs';
 import { openBook, pressReaderControl } from '../support/reader.mjs';
+import { failRequests, holdRequests } from '../support/requests.mjs';
 import { API_URL } from '../support/stack.mjs';
 import { expect, test } from '../support/test.mjs';
 
@@ -101,15 +102,14 @@ test('Reader before a book has arrived, and on a page without audio', async ({
   await expect(page.getByText('Connect to download this book')).toBeVisible();
   await takeScreenshot(page, 'reader-not-downloaded', ALL_VIEWPORTS);
 
-  let rejectRequest;
-  await page.route(PAGES_URL, route => {
-    rejectRequest = () => route.fulfill({ status: 500 });
-  });
+  const pagesPath = `/books/${book.id}/pages`;
+  await failRequests(page, pagesPath, 500, 'server_error');
+  const releaseRequests = await holdRequests(page, pagesPath);
   await setAirplaneMode(page, false);
   await expect(page.getByText('Getting your story ready')).toBeVisible();
   await takeScreenshot(page, 'reader-downloading', ORIENTATIONS);
 
-  await rejectRequest();
+  releaseRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await takeScreenshot(page, 'reader-download-failed', ORIENTATIONS);
 

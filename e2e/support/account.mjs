@@ -85,7 +85,11 @@ export const createAccount = async (email = createEmail()) => {
     return getBook();
   };
 
-  const createBook = async options => waitForBook(await startBook(options));
+  const createBook = async options => {
+    const book = await waitForBook(await startBook(options));
+    expect(book).toMatchObject({ status: 'ready', errorCode: null });
+    return book;
+  };
 
   return {
     email,

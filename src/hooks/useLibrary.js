@@ -30,9 +30,8 @@ export const useLibrary = () => {
 
   // Only loaded pages are available offline, so they must reach every downloaded book.
   const canLoadMore = hasNextPage && isOnline && !isFetching;
-  const isDownloadUnlisted = [...downloadedIds].some(
-    id => !joinedIds?.includes(id),
-  );
+  const listedDownloads = books?.filter(({ id }) => downloadedIds.has(id));
+  const isDownloadUnlisted = listedDownloads?.length < downloadedIds.size;
   useEffect(() => {
     if (canLoadMore && isDownloadUnlisted && !isError) {
       fetchNextPage();

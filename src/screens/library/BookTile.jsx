@@ -51,9 +51,9 @@ const BookTile = ({ book, width, availability, onAction }) => {
         .filter(Boolean)
         .join(', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={event =>
-        onAction(event.nativeEvent.actionName, book)
-      }
+      onAccessibilityAction={({ nativeEvent }) => {
+        onAction(nativeEvent.actionName, book);
+      }}
       onPress={() => onAction('open', book)}
       onLongPress={() => onAction('menu', book)}
       style={[styles.tile, { width }]}
