@@ -8,12 +8,10 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../app/contexts/ServicesContext';
 import { useToast } from '../app/contexts/ToastContext';
 import { queryKeys } from '../config/queryKeys';
+import { isOrderCurrent } from '../services/purchaseStore';
 import { getErrorMessage } from '../utils/errorMessages';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
-
-// A store can let an approval request lapse without reporting it.
-const PENDING_ORDER_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** The server's products, each with the store's `price`, or null if the store does not offer it. */
 export const useProducts = () => {
@@ -65,7 +63,7 @@ export const useUnfinishedPurchases = () => {
   return {
     pendingProductIds: pendingOrders
       .filter(order => order.accountId === accountId)
-      .filter(order => Date.now() - order.startTime < PENDING_ORDER_LIFETIME_MS)
+      .filter(isOrderCurrent)
       .map(order => order.productId),
     uncreditedProductIds: receipts
       .filter(entry => entry.accountId === accountId)

@@ -3,6 +3,12 @@ import { RETAINED_KEY_PREFIX } from './session';
 
 const STORAGE_KEY = `${RETAINED_KEY_PREFIX}purchases`;
 
+// A store can let an approval request lapse without reporting it.
+const PENDING_ORDER_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
+
+export const isOrderCurrent = pendingOrder =>
+  Date.now() - pendingOrder.startTime < PENDING_ORDER_LIFETIME_MS;
+
 /**
  * @typedef {object} PurchaseRecords
  * @property {{accountId: string | null, purchase: import('./billing').Purchase}[]} receipts

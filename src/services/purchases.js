@@ -1,5 +1,5 @@
 import { createEmitter } from '../utils/createEmitter';
-import { createPurchaseStore } from './purchaseStore';
+import { createPurchaseStore, isOrderCurrent } from './purchaseStore';
 import { createReceiptQueue } from './receiptQueue';
 
 /**
@@ -27,11 +27,9 @@ export const createPurchases = ({
       buyerIds: { ...buyerIds, [productId]: accountId },
     }));
 
-  const removePendingOrder = productId =>
+  const removePendingOrder = order =>
     store.updateRecords(({ pendingOrders }) => ({
-      pendingOrders: pendingOrders.filter(
-        order => order.productId !== productId,
-      ),
+      pendingOrders: pendingOrders.filter(other => other !== order),
     }));
 
   /** @returns {Promise<PurchaseOutcome>} */
@@ -50,7 +48,7 @@ export const createPurchases = ({
     if (status === 'pending') {
       const order = { accountId, productId, startTime: Date.now() };
       await store.updateRecords(({ pendingOrders }) => ({
-        pendingOrders: [...pendingOrders, order],
+        pendingOrders: [...pendingOrders.filter(isOrderCurrent), order],
       }));
     } else {
       await setBuyerId(productId, buyerIds[productId]);
@@ -62,13 +60,16 @@ export const createPurchases = ({
     if (status === 'pending') {
       return;
     }
-    const { buyerIds } = await store.loadRecords();
-    const accountId = buyerIds[productId] ?? getAccountId();
+    const { buyerIds, pendingOrders } = await store.loadRecords();
+    const order = pendingOrders
+      .filter(isOrderCurrent)
+      .find(candidate => candidate.productId === productId);
+    const accountId = order?.accountId ?? buyerIds[productId] ?? getAccountId();
     const [outcome] = await Promise.all([
       status === 'success'
         ? queue.submitReceipt({ accountId, purchase })
         : { status: 'failed', productId },
-      removePendingOrder(productId),
+      removePendingOrder(order),
     ]);
     if (accountId === getAccountId()) {
       reportOutcome(outcome);

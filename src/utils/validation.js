@@ -7,7 +7,8 @@ export const INVALID_EMAIL_MESSAGE =
 
 export const normalizeEmail = text => text.trim().toLowerCase();
 
-export const extractDigits = text => text.replace(/\D/g, '');
+/** Full-width digits, which East Asian keyboards type, count as digits. */
+export const extractDigits = text => text.normalize('NFKC').replace(/\D/g, '');
 
 /** Returns the wording of the problem with an e-mail address, or null. */
 export const validateEmail = text => {

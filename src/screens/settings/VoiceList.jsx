@@ -39,7 +39,6 @@ const VoiceList = ({ voiceId, speed, isDisabled, onChange }) => {
             />
             <ListRow
               role="radio"
-              aria-label={`${voice.name}, ${voice.description}`}
               aria-checked={isSelected}
               title={voice.name}
               subtitle={voice.description}

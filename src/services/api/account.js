@@ -4,7 +4,7 @@ export const createAccountApi = client => ({
   /** @type {() => Promise<Schemas['User']>} */
   getAccount: () => client.get('/account'),
 
-  /** @type {(changes: Partial<Schemas['User']>) => Promise<Schemas['User']>} */
+  /** @type {(changes: Schemas['PatchedAccountSettingsRequest']) => Promise<Schemas['User']>} */
   updateAccount: changes => client.patch('/account', changes),
 
   /** @type {() => Promise<void>} */

@@ -4,10 +4,10 @@ export const createAuthApi = client => ({
   /** @type {(email: string) => Promise<void>} */
   requestCode: email => client.post('/auth/code', { email }),
 
-  /** @type {(email: string, code: string) => Promise<{token: string, isNew: boolean, accountId: string}>} */
+  /** @type {(email: string, code: string) => Promise<Schemas['SignIn']>} */
   verifyCode: (email, code) => client.post('/auth/verify', { email, code }),
 
-  /** @type {() => Promise<{token: string}>} */
+  /** @type {() => Promise<Schemas['Token']>} */
   refreshToken: () => client.post('/auth/refresh'),
 
   /** @type {() => Promise<void>} */

@@ -3,14 +3,14 @@
 export const createBooksApi = client => ({
   /**
    * `pageUrl` is the `next` of the previous page, or null for the first page.
-   * @type {(pageUrl?: string | null) => Promise<{results: Schemas['Book'][], next: string | null}>}
+   * @type {(pageUrl?: string | null) => Promise<Schemas['PaginatedBookList']>}
    */
   listBooks: pageUrl => client.get(pageUrl ?? '/books'),
 
   /** @type {(bookId: string) => Promise<Schemas['Book']>} */
   getBook: bookId => client.get(`/books/${bookId}`),
 
-  /** @type {(outline: object) => Promise<Schemas['Book']>} */
+  /** @type {(outline: Schemas['CreateBookRequest']) => Promise<Schemas['Book']>} */
   createBook: outline => client.post('/books', outline),
 
   /** @type {(bookId: string, title: string) => Promise<Schemas['Book']>} */

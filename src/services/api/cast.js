@@ -6,11 +6,11 @@ export const createCastApi = client => ({
 
   /**
    * With a client-made `id` in `fields`, a repeat returns the member of the first call.
-   * @type {(fields: Partial<Schemas['CastMember']>) => Promise<Schemas['CastMember']>}
+   * @type {(fields: Schemas['CreateCastMemberRequest']) => Promise<Schemas['CastMember']>}
    */
   createMember: fields => client.post('/cast', fields),
 
-  /** @type {(castId: string, changes: Partial<Schemas['CastMember']>) => Promise<Schemas['CastMember']>} */
+  /** @type {(castId: string, changes: Schemas['PatchedUpdateCastMemberRequest']) => Promise<Schemas['CastMember']>} */
   updateMember: (castId, changes) => client.patch(`/cast/${castId}`, changes),
 
   /** @type {(castId: string) => Promise<void>} */

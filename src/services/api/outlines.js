@@ -1,11 +1,11 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const createOutlinesApi = client => ({
-  /** @type {(uploadPart: object) => Promise<{text: string}>} */
+  /** @type {(uploadPart: object) => Promise<Schemas['Transcript']>} */
   transcribeIdea: uploadPart =>
     client.upload('/transcribe', 'audio', uploadPart),
 
-  /** @type {(request: {ideaText: string, childId: string, castIds: string[], pageCount?: number}) => Promise<Schemas['Outline']>} */
+  /** @type {(request: Schemas['IdeaRequest']) => Promise<Schemas['Outline']>} */
   createOutline: request => client.post('/outline', request),
 
   /** @type {(requestId: string) => Promise<Schemas['Outline']>} */

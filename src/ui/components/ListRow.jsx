@@ -19,7 +19,11 @@ const ListRow = ({
   const Container = props.onPress ? Touchable : View;
   const titleColor = props.isDisabled ? 'textDisabled' : color;
   return (
-    <Container style={[layout.row, styles.row, style]} {...props}>
+    <Container
+      aria-label={props.onPress && [title, subtitle].filter(Boolean).join(', ')}
+      style={[layout.row, styles.row, style]}
+      {...props}
+    >
       {leading}
       {icon && <Icon name={icon} color={titleColor} />}
       <View style={layout.fill}>
