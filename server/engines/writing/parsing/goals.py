@@ -1,0 +1,50 @@
+"""Extraction of what the idea's main character wants to do."""
+
+from collections.abc import Sequence
+
+from engines.writing.grammar import WORD_CLASSES
+from engines.writing.parsing.events import join_parts
+from engines.writing.parsing.mentions import get_token
+from engines.writing.parsing.tagger import get_verb_lemma
+from engines.writing.parsing.tokens import Token
+
+MAX_GOAL_WORD_COUNT = 6
+WISH_VERBS = frozenset({"want", "wish", "dream", "hope", "long"})
+EFFORT_VERBS = frozenset({"learn", "try", "need"})
+INABILITY_MODALS = frozenset({"can't", "cannot", "couldn't"})
+PHRASE_END_TAGS = frozenset({"punctuation", "conjunction", "subordinator", "relative"})
+FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "we", "us", "our"})
+
+
+def read_verb_phrase(clause: Sequence[Token], index: int, verb: str | None = None) -> list[str]:
+    """Return the words from `index` to the end of the phrase, with `verb` or its lemma first."""
+    token = get_token(clause, index)
+    if token.tag != "verb":
+        return []
+    words = [verb or get_verb_lemma(token.word) or token.word]
+    for later in clause[index + 1 :]:
+        if later.tag in PHRASE_END_TAGS:
+            break
+        words.append(later.text.replace("'", "’"))
+    return words
+
+
+def find_goal(clause: Sequence[Token]) -> tuple[str | None, bool]:
+    """Return the goal in `clause`, and whether the clause says no more than that it is wished."""
+    index = next((index for index, token in enumerate(clause) if token.is_finite), None)
+    if index is None:
+        return None, False
+    lemma = get_verb_lemma(clause[index].word)
+    words: list[str] = []
+    if lemma in WISH_VERBS | EFFORT_VERBS and get_token(clause, index + 1).word in {"to", "of"}:
+        words = read_verb_phrase(clause, index + 2)
+    elif clause[index].word in INABILITY_MODALS:
+        words = read_verb_phrase(clause, index + 1)
+    elif lemma == "lose":
+        words = read_verb_phrase(clause, index, "find")
+    elif lemma in WORD_CLASSES["job_verb"]:
+        words = read_verb_phrase(clause, index)
+    if not words or len(words) > MAX_GOAL_WORD_COUNT or FIRST_PERSON_WORDS & set(words):
+        return None, False
+    is_whole_clause = index + 2 + len(words) == len(clause)
+    return join_parts(words), is_whole_clause and lemma in WISH_VERBS | EFFORT_VERBS

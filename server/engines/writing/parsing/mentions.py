@@ -1,0 +1,160 @@
+"""Noun phrases in tagged tokens, each resolved to a `Subject`."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from engines.writing.grammar import WORD_CLASSES
+from engines.writing.interface import CastProfile
+from engines.writing.lexicon import CharacterEntry, PlaceEntry, ThingEntry, find_curated_entry
+from engines.writing.parsing.idea import Subject
+from engines.writing.parsing.normalization import NAMING_WORDS
+from engines.writing.parsing.subjects import (
+    find_noun_entry,
+    get_singular,
+    link_family,
+    resolve_name,
+)
+from engines.writing.parsing.tagger import get_verb_lemma
+from engines.writing.parsing.tokens import Token
+
+MAX_MODIFIER_COUNT = 2
+COPULAS = frozenset({"is", "am", "are", "was", "were", "be", "become", "becomes", "became"})
+PET_KINDS = frozenset({"animal", "water"})
+DISCARDED_MODIFIERS = frozenset({"same", "own", "whole", "first", "last", "next", "pet", "best"})
+END_TOKEN = Token(".", "punctuation")
+
+
+@dataclass(frozen=True)
+class Mention:
+    """`start` and `end` delimit the phrase's tokens. `is_predicate` marks "X is a PHRASE"."""
+
+    start: int
+    end: int
+    subject: Subject
+    is_predicate: bool = False
+
+
+def get_token(tokens: Sequence[Token], index: int) -> Token:
+    return tokens[index] if 0 <= index < len(tokens) else END_TOKEN
+
+
+def is_compound(first: Token, second: Token, has_determiner: bool) -> bool:
+    """Return whether the adjacent nouns name one subject ("robot dog") and not two."""
+    first_entry, second_entry = (
+        find_curated_entry(get_singular(token.word)) for token in (first, second)
+    )
+    if first.word != get_singular(first.word):
+        return False
+    if first_entry is None or isinstance(second_entry, CharacterEntry):
+        return True
+    if isinstance(first_entry, CharacterEntry):
+        return has_determiner and second_entry is None
+    is_same_kind = getattr(first_entry, "kind", None) == getattr(second_entry, "kind", "")
+    is_material = isinstance(first_entry, ThingEntry) and isinstance(second_entry, PlaceEntry)
+    return has_determiner or is_same_kind or is_material
+
+
+def find_head_index(tokens: Sequence[Token], index: int, has_determiner: bool) -> int:
+    """Return the index of the head of the compound noun that starts at `index`."""
+    is_pair = get_token(tokens, index + 1).tag == "noun"
+    is_joined = is_pair and is_compound(tokens[index], tokens[index + 1], has_determiner)
+    return index + is_joined
+
+
+def find_phrase_start(tokens: Sequence[Token], index: int, min_index: int) -> int:
+    while index > min_index and (
+        tokens[index - 1].tag == "adjective"
+        or (tokens[index - 1].word in {"very", "really"} and tokens[index].tag == "adjective")
+        or (tokens[index - 1].text == "," and get_token(tokens, index - 2).tag == "adjective")
+    ):
+        index -= 1
+    has_opener = get_token(tokens, index - 1).tag in {"determiner", "possessive", "number"}
+    return index - (has_opener and index > min_index)
+
+
+def find_next_verb(tokens: Sequence[Token], index: int) -> str | None:
+    """Return the lemma of the verb whose subject ends before `index`."""
+    while get_token(tokens, index).tag in {"relative", "adverb", "modal"}:
+        index += 1
+    token = get_token(tokens, index)
+    return get_verb_lemma(token.word) if token.tag == "verb" else None
+
+
+def is_animate(tokens: Sequence[Token], start: int, end: int) -> bool:
+    following = get_token(tokens, end)
+    is_feeling = any(
+        token.word in WORD_CLASSES["animate_adjective"] for token in tokens[start : end - 1]
+    )
+    is_clause_subject = get_token(tokens, start - 1).tag in {"punctuation", "conjunction"}
+    is_acting = is_clause_subject and find_next_verb(tokens, end) in WORD_CLASSES["animate_verb"]
+    is_known = find_curated_entry(get_singular(tokens[end - 1].word)) is not None
+    return (is_feeling and is_known) or is_acting or following.word == "who"
+
+
+def read_noun_phrase(tokens: Sequence[Token], index: int, min_index: int) -> Mention:
+    start = find_phrase_start(tokens, index, min_index)
+    head_index = find_head_index(tokens, index, tokens[start].tag in {"determiner", "possessive"})
+    head = tokens[head_index]
+    noun = get_singular(head.word)
+    end = head_index + 1
+    is_first = not any(token.tag in {"noun", "name", "verb"} for token in tokens[:start])
+    preposition = get_token(tokens, start - 1).word
+    entry = find_noun_entry(noun, preposition, is_animate(tokens, start, end), is_first)
+    modifiers = [
+        token.text
+        for token in tokens[start:head_index]
+        if token.tag in {"adjective", "noun"} and token.word not in DISCARDED_MODIFIERS
+    ]
+    is_owned = tokens[start].tag == "possessive" or preposition == "'s"
+    subject = Subject(
+        noun=noun,
+        text=head.text,
+        entry=entry,
+        modifiers=tuple(dict.fromkeys(modifiers))[-MAX_MODIFIER_COUNT:],
+        is_plural=noun != head.word or noun in WORD_CLASSES["plural_only"],
+        is_pet=is_owned and isinstance(entry, CharacterEntry) and entry.kind in PET_KINDS,
+    )
+    name_index = end + (get_token(tokens, end).word in NAMING_WORDS)
+    name = get_token(tokens, name_index)
+    if name.tag == "name" and (isinstance(entry, CharacterEntry) or name_index > end):
+        named_entry = find_noun_entry(noun, "", is_animate=True, is_first=True)
+        subject = replace(subject, entry=named_entry, name=name.text, cast_id=name.cast_id)
+        end = name_index + 1
+    return Mention(start, end, subject)
+
+
+def read_name_phrase(tokens: Sequence[Token], index: int, min_index: int) -> Mention:
+    name = tokens[index]
+    start = find_phrase_start(tokens, index, min_index)
+    if name.cast_id:
+        return Mention(index, index + 1, Subject("", "", name=name.text, cast_id=name.cast_id))
+    noun_index = index + 2 + (get_token(tokens, index + 2).tag == "adjective")
+    if get_token(tokens, index + 1).word == "the" and get_token(tokens, noun_index).tag == "noun":
+        apposition = read_noun_phrase(tokens, noun_index, index + 1)
+        if isinstance(apposition.subject.entry, CharacterEntry):
+            return Mention(start, apposition.end, replace(apposition.subject, name=name.text))
+    subject = resolve_name(name.text, get_token(tokens, start - 1).word)
+    modifiers = tuple(token.word for token in tokens[start:index] if token.tag == "adjective")
+    return Mention(start, index + 1, replace(subject, modifiers=modifiers[-MAX_MODIFIER_COUNT:]))
+
+
+def is_after_copula(tokens: Sequence[Token], start: int) -> bool:
+    index = start - 1
+    while get_token(tokens, index).tag == "adverb":
+        index -= 1
+    is_existential = get_token(tokens, index - 1).word == "there"
+    return get_token(tokens, index).word in COPULAS and not is_existential
+
+
+def find_mentions(tokens: Sequence[Token], cast: Sequence[CastProfile]) -> list[Mention]:
+    mentions: list[Mention] = []
+    for index, token in enumerate(tokens):
+        min_index = mentions[-1].end if mentions else 0
+        if index < min_index or token.tag not in {"noun", "name"}:
+            continue
+        read_phrase = read_noun_phrase if token.tag == "noun" else read_name_phrase
+        mention = read_phrase(tokens, index, min_index)
+        subject = link_family(mention.subject, cast)
+        is_predicate = is_after_copula(tokens, mention.start)
+        mentions.append(Mention(mention.start, mention.end, subject, is_predicate))
+    return mentions

@@ -1,0 +1,118 @@
+"""The plot, casting and idea that remain once the parent's edits are applied."""
+
+from dataclasses import dataclass, replace
+
+from engines.writing.casting import Caster, Casting, get_kind, list_subjects
+from engines.writing.catalogue import RETELLING_PLOT_ID, Catalogue
+from engines.writing.characters import Character
+from engines.writing.descriptions import read_place, write_setting_phrase
+from engines.writing.edits import edit_characters
+from engines.writing.event_text import drop_removed_events
+from engines.writing.fields import build_fields
+from engines.writing.interface import Outline, StoryBrief
+from engines.writing.lexicon import PlaceEntry
+from engines.writing.outlines import fill_all, write_setting
+from engines.writing.parsing.idea import ParsedIdea
+from engines.writing.plots import Plot
+from engines.writing.selection import list_general_plots, rank_plots, select_plot, split_plot_id
+
+
+@dataclass(frozen=True)
+class Revision:
+    """`notes` are sentences that tell the part of an edited setting that `{place}` cannot."""
+
+    plot: Plot
+    casting: Casting
+    idea: ParsedIdea
+    notes: tuple[str, ...] = ()
+
+
+def find_plot(brief: StoryBrief, outline: Outline, idea: ParsedIdea, catalogue: Catalogue) -> Plot:
+    """Select afresh if the outline's plot has since left the catalogue."""
+    name, _ = split_plot_id(outline.plot_id)
+    if name == RETELLING_PLOT_ID:
+        return catalogue.retelling
+    return catalogue.plots.get(name) or select_plot(idea, brief, catalogue)
+
+
+def remove_characters(idea: ParsedIdea, proposed: Casting, edited: Casting) -> ParsedIdea:
+    kept_keys = {character.key for character in edited.characters}
+    removed = [character for character in proposed.characters if character.key not in kept_keys]
+    removed_keys = {character.key for character in removed}
+    return replace(
+        idea,
+        subjects=tuple(subject for subject in idea.subjects if subject.key not in removed_keys),
+        events=tuple(drop_removed_events(idea.events, removed_keys)),
+        excluded_words=idea.excluded_words | {c.noun for c in removed if not c.cast_id},
+        goal=idea.goal if edited.friend else None,
+    )
+
+
+def find_understudy(plot: Plot, casting: Casting) -> Character | None:
+    """Return the friend, or else an invented character who can take the role."""
+    slot = plot.slots.get("friend")
+    candidates = [c for c in casting.characters[1:] if not c.role and c is not casting.lost]
+    for character in filter(None, (casting.friend, *candidates)):
+        if slot and slot.accepts_kind(character.entry.kind):
+            return character
+    return None
+
+
+def can_tell(plot: Plot, casting: Casting, idea: ParsedIdea) -> bool:
+    if not plot.pages:
+        return bool(idea.events)
+    has_friend = "friend" not in plot.slots or find_understudy(plot, casting) is not None
+    has_lost = "lost" not in plot.slots or casting.lost is not None
+    has_place = bool(plot.lessons) or plot.slots["place"].accepts_kind(get_kind(casting.place))
+    return has_friend and has_lost and has_place
+
+
+def replace_plot(brief: StoryBrief, revision: Revision, catalogue: Catalogue) -> Revision:
+    """Move the edited characters and place to the best general plot that can use them."""
+    casting, idea = revision.casting, revision.idea
+    plots = rank_plots(list_general_plots(catalogue), idea, brief)
+    plots.sort(key=lambda plot: "friend" in plot.slots and not find_understudy(plot, casting))
+    plot = next((plot for plot in plots if can_tell(plot, casting, idea)), plots[0])
+    casting = replace(
+        Caster(brief, idea).cast_plot(plot),
+        characters=casting.characters,
+        place=casting.place,
+        friend=casting.friend,
+        lost=None,
+    )
+    return replace(revision, plot=plot, casting=casting)
+
+
+def edit_setting(revision: Revision, setting: str, catalogue: Catalogue) -> Revision:
+    place = read_place(setting, revision.casting.place)
+    casting = replace(revision.casting, place=place)
+    fields = build_fields(casting, {})
+    max_word_count = catalogue.band.max_note_word_count - 3
+    fields["setting"] = write_setting_phrase(setting, fields["place.in"], max_word_count)
+    notes = fill_all(catalogue.spare_lines["setting"], fields, 0)[:1] if fields["setting"] else []
+    old_places = list_subjects(revision.idea, PlaceEntry)
+    idea = replace(
+        revision.idea,
+        subjects=tuple(s for s in revision.idea.subjects if s not in old_places),
+        events=tuple(
+            replace(event, subjects=tuple(s for s in event.subjects if s not in old_places[:1]))
+            for event in revision.idea.events
+        ),
+    )
+    return Revision(revision.plot, casting, idea, tuple(notes))
+
+
+def revise_story(
+    brief: StoryBrief, outline: Outline, idea: ParsedIdea, catalogue: Catalogue
+) -> Revision:
+    plot = find_plot(brief, outline, idea, catalogue)
+    caster = Caster(brief, idea)
+    proposed = caster.cast_plot(plot)
+    casting = edit_characters(brief, outline.characters, plot, proposed, catalogue.band)
+    revision = Revision(plot, casting, remove_characters(idea, proposed, casting))
+    if outline.setting.strip() != write_setting(plot, proposed, caster.offset):
+        revision = edit_setting(revision, outline.setting, catalogue)
+    if not can_tell(plot, revision.casting, revision.idea):
+        revision = replace_plot(brief, revision, catalogue)
+    friend = find_understudy(revision.plot, revision.casting) if revision.plot.pages else None
+    return replace(revision, casting=replace(revision.casting, friend=friend))

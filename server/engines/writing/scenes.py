@@ -1,0 +1,120 @@
+"""The picture for each finished page, and the cover."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from engines.appearance import Appearance
+from engines.scene import MAX_SCENE_CHARACTER_COUNT, Scene, SceneCharacter, Shot
+from engines.writing.casting import Casting
+from engines.writing.characters import Character
+from engines.writing.drafts import Draft
+from engines.writing.lexicon import CHARACTERS
+from engines.writing.parsing.idea import Subject
+from engines.writing.scene_specs import FigureSpec
+
+MAX_PROP_COUNT = 3
+MAX_CLOSE_SHOT_CHARACTER_COUNT = 3
+MAX_COVER_CHARACTER_COUNT = 4
+ALTERNATIVE_SHOTS: dict[Shot, Shot] = {"wide": "medium", "medium": "wide", "close": "medium"}
+SHARED_POSES = frozenset({"walk", "sit", "cheer", "wave"})
+
+
+def get_artwork(subject: Subject | None, column: str) -> str | None:
+    return getattr(subject.entry, column, None) or None if subject else None
+
+
+def resolve_prop(prop: str | None, casting: Casting) -> str | None:
+    slots = {"thing": casting.thing, "activity": casting.activity}
+    return get_artwork(slots[prop], "prop") if prop in slots else prop
+
+
+def build_figure(character: Character, spec: FigureSpec, casting: Casting) -> SceneCharacter | None:
+    if character.appearance is None:
+        return None
+    held_prop = resolve_prop(spec.held_prop, casting) or character.prop
+    pose = "stand" if spec.pose == "hold" and held_prop is None else spec.pose
+    return SceneCharacter(character.appearance, pose, spec.expression, held_prop, character.cast_id)
+
+
+def list_thing_figures(things: Sequence[Subject]) -> list[SceneCharacter]:
+    """A bus or a teddy has no prop, but it has a character's artwork."""
+    species = [
+        CHARACTERS[thing.noun].artwork
+        for thing in things
+        if thing.noun in CHARACTERS and not get_artwork(thing, "vehicle")
+    ]
+    return [SceneCharacter(Appearance(species=name)) for name in dict.fromkeys(species) if name]
+
+
+def list_page_characters(draft: Draft) -> dict[str, tuple[Character, FigureSpec]]:
+    """Return the characters on the page by key, most important first."""
+    specs = draft.source.page.scene.figures
+    characters = {
+        draft.roles[spec.role].key: (draft.roles[spec.role], spec)
+        for spec in specs
+        if spec.role in draft.roles
+    }
+    lead = specs[0] if specs else FigureSpec("hero")
+    is_bedtime = draft.source.page.scene.vehicle == "bed" and lead.pose == "sleep"
+    expression = lead.expression if lead.expression not in {"sad", "sleepy"} else "content"
+    bystander = FigureSpec("", lead.pose if lead.pose in SHARED_POSES else "stand", expression)
+    supporting = draft.source.casting.supporting_characters
+    others = [] if is_bedtime else [*draft.figures, *filter(draft.mentions_character, supporting)]
+    if any(spec.role == "all" for spec in specs):
+        others += supporting
+    for character in others:
+        characters.setdefault(character.key, (character, bystander))
+    return characters
+
+
+def build_scene(draft: Draft) -> Scene:
+    spec, casting = draft.source.page.scene, draft.source.casting
+    characters = list_page_characters(draft).values()
+    figures = [build_figure(character, figure, casting) for character, figure in characters]
+    is_thing_shown = "thing" in (*spec.props, spec.vehicle, *(f.held_prop for f in spec.figures))
+    things = [*draft.things, *([casting.thing] if casting.thing and is_thing_shown else [])]
+    drawn = [*filter(None, figures), *list_thing_figures(things)][:MAX_SCENE_CHARACTER_COUNT]
+    props = [character.prop for character, _ in characters if character.appearance is None]
+    props += [resolve_prop(prop, casting) for prop in spec.props]
+    props += [get_artwork(thing, "prop") for thing in things]
+    held_props = {figure.held_prop for figure in drawn}
+    vehicle = get_artwork(casting.thing, "vehicle") if spec.vehicle == "thing" else spec.vehicle
+    vehicles = [vehicle, *(get_artwork(thing, "vehicle") for thing in draft.things)]
+    is_crowded = spec.shot == "close" and len(drawn) > MAX_CLOSE_SHOT_CHARACTER_COUNT
+    story_location = get_artwork(casting.place, "location") or "meadow"
+    return Scene(
+        location=story_location if spec.location == "place" else spec.location,
+        time_of_day=spec.time_of_day,
+        shot="medium" if is_crowded else spec.shot,
+        characters=tuple(drawn),
+        props=tuple(p for p in dict.fromkeys(props) if p and p not in held_props)[:MAX_PROP_COUNT],
+        weather=spec.weather,
+        vehicle=next(filter(None, vehicles), None),
+    )
+
+
+def vary_shots(scenes: Sequence[Scene]) -> list[Scene]:
+    varied: list[Scene] = []
+    for scene in scenes:
+        is_repeat = bool(varied) and varied[-1].shot == scene.shot
+        varied.append(replace(scene, shot=ALTERNATIVE_SHOTS[scene.shot]) if is_repeat else scene)
+    return varied
+
+
+def build_cover(casting: Casting) -> Scene:
+    invented = [c for c in casting.supporting_characters if not c.cast_id]
+    ordered = [casting.hero, *filter(None, [casting.friend]), *invented, *casting.characters]
+    characters = list({character.key: character for character in ordered}.values())
+    specs = [FigureSpec("hero", "wave"), *[FigureSpec("")] * len(characters)]
+    figures = [build_figure(c, spec, casting) for c, spec in zip(characters, specs, strict=False)]
+    props = [c.prop for c in characters if c.appearance is None]
+    props += [get_artwork(casting.thing, "prop"), get_artwork(casting.activity, "prop")]
+    thing_figures = list_thing_figures([casting.thing] if casting.thing else [])
+    return Scene(
+        location=get_artwork(casting.place, "location") or "meadow",
+        time_of_day="sunset",
+        shot="medium",
+        characters=(*filter(None, figures), *thing_figures)[:MAX_COVER_CHARACTER_COUNT],
+        props=tuple(dict.fromkeys(filter(None, props)))[:MAX_PROP_COUNT],
+        vehicle=get_artwork(casting.thing, "vehicle"),
+    )

@@ -1,0 +1,34 @@
+"""The pages of a book before their wording is fitted to the word limit."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+
+from engines.writing.casting import Casting
+from engines.writing.characters import Character
+from engines.writing.parsing.idea import Subject
+from engines.writing.plots import PlotPage
+
+
+@dataclass(frozen=True)
+class ScriptPage:
+    """`event` fills `{event}`. `figures` and `things` are what that event puts in the picture."""
+
+    page: PlotPage
+    casting: Casting
+    event: str = ""
+    figures: tuple[Character, ...] = ()
+    things: tuple[Subject, ...] = ()
+
+
+@dataclass(frozen=True)
+class Script:
+    """`premise` and `notes` are sentences to fit in early. `items` each need a line."""
+
+    pages: tuple[ScriptPage, ...]
+    casting: Casting
+    variant_number: int
+    premise: tuple[str, ...] = ()
+    notes: tuple[str, ...] = ()
+    items: tuple[Subject, ...] = ()
+    extras: Mapping[str, Character] = field(default_factory=dict)
+    definitions: Mapping[str, str] = field(default_factory=dict)

@@ -1,0 +1,123 @@
+"""The choice of a plot for an idea."""
+
+import random
+from collections.abc import Sequence
+
+from engines.writing.casting import find_main_character, get_kind, list_subjects
+from engines.writing.catalogue import Catalogue
+from engines.writing.interface import StoryBrief
+from engines.writing.lexicon import PLACES, ActivityEntry, CharacterEntry, PlaceEntry, ThingEntry
+from engines.writing.parsing.idea import ParsedIdea
+from engines.writing.parsing.lessons import LESSONS
+from engines.writing.plots import Plot
+from engines.writing.templates import get_stable_hash
+
+FRIEND_SCORE = 12
+GOAL_SCORE = 8
+THING_SCORE = 6
+ACTIVITY_SCORE = 7
+THEME_SCORE = 3
+UNFILLED_SLOT_PENALTY = 2
+RECENT_PENALTY = 24
+MISFIT_PENALTY = 40
+JITTER = 3
+RECENT_BOOK_COUNT = 10
+VARIANT_SEPARATOR = "#"
+VARIANT_COUNT = 60
+
+
+def split_plot_id(plot_id: str) -> tuple[str, int]:
+    """Return the plot's file name and the number that selects its wording."""
+    name, _, number = plot_id.partition(VARIANT_SEPARATOR)
+    return name, int(number) if number.isdecimal() else 0
+
+
+def build_plot_id(plot: Plot, brief: StoryBrief) -> str:
+    """Give a plot that the child has heard before the wording that follows the last one."""
+    numbers = [n for name, n in map(split_plot_id, brief.recent_plot_ids) if name == plot.id]
+    number = numbers[0] + 1 if numbers else get_stable_hash(brief.request_id, plot.id)
+    return f"{plot.id}{VARIANT_SEPARATOR}{(number + brief.regeneration_count) % VARIANT_COUNT}"
+
+
+def is_retold(idea: ParsedIdea, catalogue: Catalogue) -> bool:
+    """Return whether `idea` has enough events to be the plot itself."""
+    action_count = sum(not event.is_state for event in idea.events)
+    min_event_count = 2 if catalogue.band.id == "2-4" else 3
+    return idea.lesson is None and action_count >= 2 and len(idea.events) >= min_event_count
+
+
+def mentions_any(plot: Plot, words: frozenset[str]) -> bool:
+    """Return whether `plot` cannot be told without one of `words`."""
+    fixed_texts = [text for page in plot.pages for text in page.texts] if words else []
+    fixed_texts += [extra.kind for extra in plot.extras] + list(plot.titles)
+    plot_words = {word.strip("“”.,!?[]<>").lower() for word in " ".join(fixed_texts).split()}
+    has_no_default = any(
+        slot.defaults and words.issuperset(slot.defaults) for slot in plot.slots.values()
+    )
+    return has_no_default or any({word, f"{word}s"} & plot_words for word in words)
+
+
+def score_slots(plot: Plot, idea: ParsedIdea) -> float:
+    main_character = find_main_character(idea)
+    candidates = {
+        "friend": ([main_character] if main_character else [], FRIEND_SCORE),
+        "thing": (list_subjects(idea, ThingEntry), THING_SCORE),
+        "activity": (list_subjects(idea, ActivityEntry), ACTIVITY_SCORE),
+    }
+    score = 0.0
+    for name, (subjects, bonus) in candidates.items():
+        if slot := plot.slots.get(name):
+            is_filled = any(slot.accepts_kind(get_kind(subject)) for subject in subjects)
+            is_displaced = name == "friend" and subjects and not is_filled
+            score += (
+                bonus if is_filled else -UNFILLED_SLOT_PENALTY - FRIEND_SCORE * bool(is_displaced)
+            )
+    if "goal" in plot.slots:
+        score += GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY
+    return score
+
+
+def is_misfit(plot: Plot, idea: ParsedIdea) -> bool:
+    """Return whether `plot` rules out the idea's place or habitat, or needs what it excludes."""
+    place_kinds = [get_kind(place) for place in list_subjects(idea, PlaceEntry)]
+    main_character = find_main_character(idea)
+    entry = main_character.entry if main_character else None
+    if isinstance(entry, CharacterEntry) and entry.kind == "water":
+        place_kinds.append(PLACES[entry.place].kind)
+    is_place_wrong = bool(place_kinds) and not any(
+        map(plot.slots["place"].accepts_kind, place_kinds)
+    )
+    return is_place_wrong or mentions_any(plot, idea.excluded_words)
+
+
+def score_plot(plot: Plot, idea: ParsedIdea, brief: StoryBrief) -> float:
+    score = score_slots(plot, idea) + THEME_SCORE * len(idea.themes.intersection(plot.themes))
+    recent_names = [split_plot_id(plot_id)[0] for plot_id in brief.recent_plot_ids]
+    if plot.id in recent_names[:RECENT_BOOK_COUNT]:
+        score -= RECENT_PENALTY + RECENT_BOOK_COUNT - recent_names.index(plot.id)
+    jitter = random.Random(f"{brief.request_id}/{plot.id}").uniform(0, JITTER)
+    return score + jitter - MISFIT_PENALTY * is_misfit(plot, idea)
+
+
+def rank_plots(plots: Sequence[Plot], idea: ParsedIdea, brief: StoryBrief) -> list[Plot]:
+    return sorted(plots, key=lambda plot: -score_plot(plot, idea, brief))
+
+
+def list_general_plots(catalogue: Catalogue) -> list[Plot]:
+    return [plot for plot in catalogue.plots.values() if not plot.lessons]
+
+
+def list_suitable_plots(idea: ParsedIdea, catalogue: Catalogue) -> list[Plot]:
+    if is_retold(idea, catalogue):
+        return [catalogue.retelling]
+    for lesson_id in (idea.lesson, *LESSONS[idea.lesson].related_ids) if idea.lesson else ():
+        if plots := [plot for plot in catalogue.plots.values() if lesson_id in plot.lessons]:
+            return plots
+    return list_general_plots(catalogue)
+
+
+def select_plot(idea: ParsedIdea, brief: StoryBrief, catalogue: Catalogue) -> Plot:
+    """Each regeneration takes the next best plot."""
+    plots = rank_plots(list_suitable_plots(idea, catalogue), idea, brief)
+    plots = [plot for plot in plots if not is_misfit(plot, idea)] or plots
+    return plots[brief.regeneration_count % len(plots)]
