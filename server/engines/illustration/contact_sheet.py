@@ -1,9 +1,10 @@
 """Arranges drawings and images in a labelled grid for review."""
 
 import math
+import textwrap
 from collections.abc import Sequence
 
-from PIL import Image, ImageDraw
+from PIL import Image, ImageDraw, ImageOps
 
 from engines.illustration.graphics.canvas import Canvas
 from engines.illustration.graphics.geometry import enclose_boxes
@@ -12,7 +13,8 @@ from engines.illustration.graphics.svg_renderer import DrawFunction
 
 SHEET_COLOR = "#fbf3e4"
 GAP_PX = 8
-LABEL_HEIGHT_PX = 20
+LINE_HEIGHT_PX = 19
+CHARACTER_WIDTH_PX = 7
 
 
 def render_drawing(
@@ -37,12 +39,13 @@ def build_sheet(
     """Lay out `cells`, each a label and an image, at the first image's aspect ratio."""
     cell_width = (width_px - GAP_PX) // column_count - GAP_PX
     cell_height = round(cell_width * cells[0][1].height / cells[0][1].width)
-    row_height = cell_height + LABEL_HEIGHT_PX
+    labels = [textwrap.wrap(label, cell_width // CHARACTER_WIDTH_PX) for label, _ in cells]
+    row_height = cell_height + GAP_PX + LINE_HEIGHT_PX * max(len(lines) for lines in labels)
     height_px = math.ceil(len(cells) / column_count) * row_height + GAP_PX
     sheet = Image.new("RGB", (width_px, height_px), SHEET_COLOR)
-    for index, (label, image) in enumerate(cells):
+    for index, (lines, (_, image)) in enumerate(zip(labels, cells, strict=True)):
         row, column = divmod(index, column_count)
         x, y = GAP_PX + column * (cell_width + GAP_PX), GAP_PX + row * row_height
-        sheet.paste(image.resize((cell_width, cell_height), Image.Resampling.LANCZOS), (x, y))
-        ImageDraw.Draw(sheet).text((x, y + cell_height), label, "#2a1626", font_size=15)
+        sheet.paste(ImageOps.pad(image, (cell_width, cell_height), color=SHEET_COLOR), (x, y))
+        ImageDraw.Draw(sheet).text((x, y + cell_height), "\n".join(lines), "#2a1626", font_size=15)
     return sheet

@@ -11,7 +11,8 @@ from engines.illustration.layout.page import PageLayout
 from engines.illustration.scenery.drawing import draw_background, draw_foreground
 
 FOOTPRINT_HEIGHT = 80
-NIGHT_BACKLIGHT_COLOR = "#9c9cf0"
+MAX_SHADOW_DEPTH = 34
+BACKLIGHTS = {"day": ("#fff8dc", 0.4), "sunset": ("#ffc890", 0.36), "night": ("#9c9cf0", 0.4)}
 
 
 def render_page(layout: PageLayout, pixel_scale: float) -> Canvas:
@@ -23,8 +24,7 @@ def render_page(layout: PageLayout, pixel_scale: float) -> Canvas:
     with layout.enter_cast_view(canvas):
         for placement in layout.placements:
             _draw_shadow(canvas, placement)
-            if stage.time_of_day == "night":
-                _draw_backlight(canvas, placement)
+            _draw_backlight(canvas, placement, *BACKLIGHTS[stage.time_of_day])
         with canvas.use_color_filter(partial(multiply_colors, light.ambient_color)):
             for placement in layout.placements:
                 placement.draw(canvas)
@@ -38,10 +38,15 @@ def _draw_shadow(canvas: Canvas, placement: Placement) -> None:
     footprint = enclose_boxes(
         box for box in placement.silhouette if box.bottom > placement.y - FOOTPRINT_HEIGHT
     )
-    canvas.draw_contact_shadow(footprint.center[0], placement.y, footprint.width * 0.56 + 12)
+    radius = footprint.width * 0.8 + 20
+    depth = min(radius * 0.17, MAX_SHADOW_DEPTH)
+    x, y = footprint.center[0], placement.y - depth * 0.2
+    canvas.draw_glow(x, y, radius, canvas.light.shadow_color, 0.55, depth / radius)
 
 
-def _draw_backlight(canvas: Canvas, placement: Placement) -> None:
-    """Separate dark hair and fur from a dark sky."""
+def _draw_backlight(canvas: Canvas, placement: Placement, color: str, opacity: float) -> None:
+    """Separate each head from busy scenery, and dark hair from a dark sky."""
     for head in placement.head_boxes:
-        canvas.draw_glow(*head.center, head.width * 1.1, NIGHT_BACKLIGHT_COLOR, 0.4)
+        canvas.draw_glow(
+            *head.center, head.width * 1.15, color, opacity / len(placement.head_boxes) ** 0.5
+        )

@@ -14,17 +14,17 @@ from engines.scene import Expression
 
 SIZE = 400
 GAZE = (0.1, 0)
-PERSON_HEAD_RADIUS = 146
-CREATURE_HEAD_RADIUS = 136
+HEAD_RADIUS = 142
+TYPICAL_HAIR_RADIUS = 118
 # Keyed by outfit or coat colour, which each background contrasts with.
 BACKGROUND_COLORS = {
     "yellow": "#7cc4cc",
     "orange": "#9cc0e8",
-    "red": "#a8d8c8",
+    "red": "#a4d4e0",
     "pink": "#a8d0a0",
-    "purple": "#f8d484",
-    "blue": "#f4b880",
-    "teal": "#f4b0a8",
+    "purple": "#a8d8c8",
+    "blue": "#b4dcb4",
+    "teal": "#d4bce8",
     "green": "#c8b0e0",
     "black": "#f8d484",
     "grey": "#f4b880",
@@ -45,10 +45,14 @@ def render_portrait(appearance: Appearance, size_px: int, expression: Expression
 
     def draw(canvas: Canvas, _gaze: Point) -> None:
         draw_character = draw_person if is_person else draw_creature
-        draw_character(canvas, appearance, Acting("stand", expression, GAZE))
+        draw_character(
+            canvas, appearance, Acting("stand" if is_person else "sit", expression, GAZE)
+        )
 
     head = measure_figure(draw).heads[0]
-    scale = (PERSON_HEAD_RADIUS if is_person else CREATURE_HEAD_RADIUS) / head.radius
-    with canvas.apply_transform(SIZE / 2 - head.x * scale, SIZE * 0.45 - head.y * scale, scale):
+    # Big hair may approach the edge, so that the face stays large.
+    radius = (head.radius + TYPICAL_HAIR_RADIUS * 0.6) / 1.6 if is_person else head.radius
+    scale = HEAD_RADIUS / radius
+    with canvas.apply_transform(SIZE / 2 - head.x * scale, SIZE * 0.46 - head.y * scale, scale):
         draw(canvas, GAZE)
     return canvas

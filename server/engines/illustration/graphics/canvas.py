@@ -109,13 +109,13 @@ class Canvas:
     def fill_shape(
         self, shape: Shape, paint: Paint, opacity: float = 1, *, is_even_odd: bool = False
     ) -> None:
-        if self._record_box(shape.bounds):
+        if self._record_shape(shape):
             self._set_paint(paint, shape.bounds, opacity)
             self._context.append_path(shape.segments)
             self._fill_path(is_even_odd=is_even_odd)
 
     def stroke_shape(self, shape: Shape, paint: Paint, width: float, opacity: float = 1) -> None:
-        if self._record_box(shape.bounds.expand(width / 2)):
+        if self._record_shape(shape, width / 2):
             self._set_paint(paint, shape.bounds, opacity)
             self._context.set_line_width(width)
             self._context.append_path(shape.segments)
@@ -137,7 +137,7 @@ class Canvas:
 
     def draw_crescents(self, shape: Shape, color: str, shading: Shading | None = None) -> None:
         """Draw the shadow crescent and rim light. The default widths follow the shape's size."""
-        if not self._record_box(shape.bounds):
+        if not self._record_shape(shape):
             return
         size = min(shape.bounds.width, shape.bounds.height)
         shading = shading or Shading(min(size * 0.09, 18), min(size * 0.035, 4))
@@ -209,9 +209,21 @@ class Canvas:
     def _is_on_page(self, page_box: Box) -> bool:
         return self.width > 0 and page_box.intersects(Box(0, 0, self.width, self.height))
 
-    def _record_box(self, box: Box) -> bool:
-        """Add the unclipped part of `box` to `drawn_boxes`; return whether it is on the page."""
-        page_box = self._map_box(box).get_intersection(self._clip_box)
+    def _measure_shape(self, shape: Shape, margin: float) -> Box:
+        """The mapped box of a rotated shape is too large, so an empty page measures its outline."""
+        if self.width > 0 or self._matrix[1] == 0:
+            return self._map_box(shape.bounds.expand(margin))
+        with self._context:
+            self._context.append_path(shape.segments)
+            self._context.identity_matrix()
+            extents = self._context.path_extents()
+            self._context.new_path()
+        box = Box(*(value / self.pixel_scale for value in extents))
+        return box.expand(margin * math.hypot(*self._matrix[:2]))
+
+    def _record_shape(self, shape: Shape, margin: float = 0) -> bool:
+        """Add the unclipped bounds to `drawn_boxes`; return whether they are on the page."""
+        page_box = self._measure_shape(shape, margin).get_intersection(self._clip_box)
         if page_box.width < 0 or page_box.height < 0:
             return False
         self.drawn_boxes.append(page_box)

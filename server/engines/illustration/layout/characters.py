@@ -7,20 +7,23 @@ from engines.appearance import HUMAN_SPECIES
 from engines.illustration.contracts import Acting, Grip, Medium, SpeciesInfo
 from engines.illustration.creatures.drawing import draw_creature, get_species_info
 from engines.illustration.graphics.canvas import Canvas
-from engines.illustration.graphics.geometry import Point
+from engines.illustration.graphics.geometry import Box, Point
 from engines.illustration.graphics.svg_loader import load_artwork
 from engines.illustration.graphics.svg_renderer import DrawFunction, DrawOptions, draw_artwork
 from engines.illustration.layout import water
 from engines.illustration.layout.figure import Figure, Footing, measure_figure
-from engines.illustration.people.drawing import Blocking, draw_person
+from engines.illustration.people.drawing import draw_person
 from engines.illustration.people.rig import get_proportions
-from engines.illustration.props.drawing import draw_prop, get_prop_info
+from engines.illustration.people.skeleton import Blocking
+from engines.illustration.props.drawing import draw_prop, draw_resting_prop, get_prop_info
 from engines.scene import SceneCharacter
 
 HELMET_RADIUS = 100
 HELMET_MARGIN_RATIO = 1.1
 MAX_BOWL_OCCUPANT_SIZE = 340
-MAX_CARRIED_WIDTH = 190
+MAX_CARRIED_WIDTH = 150
+MAX_UNCROPPED_WIDTH = 330
+FOCUS_MARGIN = 40
 
 
 def is_person(character: SceneCharacter) -> bool:
@@ -55,6 +58,8 @@ def build_character_figure(character: SceneCharacter, medium: Medium) -> Figure:
     footing = get_footing(character, medium)
     blocking = Blocking("none" if footing == "air" else "ground")
     figure = build_posed_figure(character, medium, blocking)
+    if not is_person(character) and figure.bounds.width > MAX_UNCROPPED_WIDTH:
+        figure = replace(figure, focus=figure.heads[0].bounds.expand(FOCUS_MARGIN))
     if footing != "water":
         return replace(figure, footing=footing)
     is_small = max(figure.bounds.width, figure.bounds.height) <= MAX_BOWL_OCCUPANT_SIZE
@@ -77,6 +82,12 @@ def build_posed_figure(character: SceneCharacter, medium: Medium, blocking: Bloc
         grip=grip,
     )
 
+    if character.held_prop:
+        width = _measure_held_prop(character.held_prop).width
+        blocking = replace(
+            blocking, carried_width=width * _get_prop_scale(character, character.held_prop)
+        )
+
     def draw_body(canvas: Canvas, gaze: Point) -> None:
         if is_person(character):
             draw_person(canvas, character.appearance, replace(acting, gaze=gaze), blocking)
@@ -84,12 +95,17 @@ def build_posed_figure(character: SceneCharacter, medium: Medium, blocking: Bloc
             draw_creature(canvas, character.appearance, replace(acting, gaze=gaze))
 
     figure = measure_figure(draw_body)
-    return _add_helmet(figure, medium) if has_helmet else figure
+    return _add_helmet(figure, medium) if has_helmet and figure.heads else figure
 
 
 @cache
 def build_prop_figure(prop: str) -> Figure:
-    return measure_figure(lambda canvas, _gaze: draw_prop(canvas, prop))
+    return measure_figure(lambda canvas, _gaze: draw_resting_prop(canvas, prop))
+
+
+@cache
+def _measure_held_prop(prop: str) -> Box:
+    return measure_figure(lambda canvas, _gaze: draw_prop(canvas, prop)).bounds
 
 
 def _bind_prop(character: SceneCharacter) -> DrawFunction | None:
@@ -97,11 +113,7 @@ def _bind_prop(character: SceneCharacter) -> DrawFunction | None:
     prop = character.held_prop
     if prop is None:
         return None
-    info, bounds = get_prop_info(prop), build_prop_figure(prop).bounds
-    scale = 1.0
-    if info.grip == "arms" and is_person(character):
-        max_height = get_proportions(character.appearance.age_group).torso * 0.86
-        scale = min(1, max_height / bounds.height, MAX_CARRIED_WIDTH / bounds.width)
+    info, scale = get_prop_info(prop), _get_prop_scale(character, prop)
 
     def draw(canvas: Canvas) -> None:
         x, y = info.grip_point
@@ -109,6 +121,15 @@ def _bind_prop(character: SceneCharacter) -> DrawFunction | None:
             draw_prop(canvas, prop)
 
     return draw
+
+
+def _get_prop_scale(character: SceneCharacter, prop: str) -> float:
+    """Shrink a prop that a person carries in both hands until it fits under their chin."""
+    if get_prop_info(prop).grip != "arms" or not is_person(character):
+        return 1
+    bounds = _measure_held_prop(prop)
+    max_height = get_proportions(character.appearance.age_group).torso * 0.8
+    return min(1, max_height / bounds.height, MAX_CARRIED_WIDTH / bounds.width)
 
 
 def _add_helmet(figure: Figure, medium: Medium) -> Figure:

@@ -23,13 +23,17 @@ FACE_MARGIN = 12
 
 @dataclass(frozen=True)
 class Figure:
-    """`silhouette` is one box per horizontal band. A prop has no `faces` or `heads`."""
+    """`silhouette` is one box per horizontal band. A prop has no `faces` or `heads`.
+
+    A close shot may crop the figure to `focus`.
+    """
 
     draw: DrawFigure
     footing: Footing
     silhouette: tuple[Box, ...]
     faces: tuple[Circle, ...]
     heads: tuple[Circle, ...]
+    focus: Box | None = None
 
     @cached_property
     def bounds(self) -> Box:
@@ -109,6 +113,23 @@ def get_clearance(fixed_boxes: Iterable[Box], moving_boxes: Sequence[Box], side:
         ),
         default=-math.inf,
     )
+
+
+def get_hidden_ratio(back: Placement, front: Placement) -> float:
+    """Return the fraction of `back`'s silhouette that `front` covers."""
+    if not back.bounds.intersects(front.bounds):
+        return 0
+    overlaps = [
+        back_box.get_intersection(front_box)
+        for back_box in back.silhouette
+        for front_box in front.silhouette
+        if back_box.intersects(front_box)
+    ]
+    return _sum_areas(overlaps) / _sum_areas(back.silhouette)
+
+
+def _sum_areas(boxes: Iterable[Box]) -> float:
+    return sum(box.width * box.height for box in boxes)
 
 
 def _build_silhouette(boxes: Iterable[Box]) -> tuple[Box, ...]:

@@ -20,8 +20,12 @@ CAST_SCALES: dict[str, dict[Shot, float]] = {
 }
 BACKGROUND_ZOOMS: dict[Shot, float] = {"wide": 1.02, "medium": 1.18, "close": 1.5}
 # How far the front feet may be below `ground_y`, as a fraction of the page height.
-GROUND_DROP_RATIOS: dict[Shot, float] = {"wide": 0.015, "medium": 0.06, "close": 0.6}
-MAX_PROP_DROP_RATIO = 0.07
+GROUND_DROP_RATIOS: dict[Shot, float] = {"wide": 0.015, "medium": 0.085, "close": 0.6}
+MAX_PROP_DROP_RATIO = 0.09
+CROP_RATIOS: dict[Shot, float] = {"wide": 0.05, "medium": 0.5, "close": 1}
+HEADROOM = 16
+FLOOR_MARGIN = 24
+AIRBORNE_DROP_RATIO = 0.1
 # A small cast, such as one mouse, is enlarged as if it were this tall.
 MIN_CAST_HEIGHT = 380
 
@@ -80,23 +84,25 @@ def frame_background(
     page_format: PageFormat, shot: Shot, back_feet_y: float, generator: random.Random
 ) -> View:
     """Zoom and pan within the location, keeping its floor line behind `back_feet_y`."""
-    width, height, floor_y = page_format.width, page_format.height, page_format.floor_y - 10
+    width, height, floor_y = page_format.width, page_format.height, page_format.floor_y
     shot = "wide" if page_format.name == "cover" else shot
-    zoom = max(BACKGROUND_ZOOMS[shot], (height - back_feet_y) / (height - floor_y))
-    y = min(page_format.horizon_y * (1 - zoom), back_feet_y - floor_y * zoom)
+    floor_limit = back_feet_y - FLOOR_MARGIN
+    zoom = max(BACKGROUND_ZOOMS[shot], (height - floor_limit) / (height - floor_y))
+    y = min(page_format.horizon_y * (1 - zoom), floor_limit - floor_y * zoom)
     return View(width * (1 - zoom) * generator.uniform(0.15, 0.85), y, zoom)
 
 
 def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:
-    """Return the box that must be visible. A close shot may crop bodies, but not heads or props."""
+    """Return the box that must be visible. The closer the shot, the more it crops to each focus."""
+    ratio = CROP_RATIOS["medium" if page_format.name == "cover" else shot]
     boxes = []
     for placement in placements:
         boxes += placement.face_boxes + placement.head_boxes
-        left, top, right, bottom = placement.bounds
-        is_croppable = shot == "close" and placement.figure.faces and page_format.name != "cover"
-        inset = placement.bounds.width * (0.1 if is_croppable else 0.02)
-        boxes.append(Box(left + inset, top, right - inset, bottom))
-    return enclose_boxes(boxes)
+        focus = placement.map_box(placement.figure.focus or placement.figure.bounds)
+        edges = zip(placement.bounds, focus, strict=True)
+        boxes.append(Box(*(outer + (inner - outer) * ratio for outer, inner in edges)))
+    subject = enclose_boxes(boxes)
+    return subject._replace(top=subject.top - HEADROOM)
 
 
 def _list_lower_limits(
@@ -109,5 +115,6 @@ def _list_lower_limits(
     for placement in placements:
         limits += [(box.bottom, face_limit) for box in placement.face_boxes]
         ratio = drop_ratio if placement.figure.faces else min(drop_ratio, MAX_PROP_DROP_RATIO)
+        ratio += AIRBORNE_DROP_RATIO if placement.figure.footing == "air" else 0
         limits.append((placement.y, page_format.ground_y + page_format.height * ratio))
     return limits

@@ -7,14 +7,14 @@ from dataclasses import replace
 
 from engines.illustration.contracts import PageFormat
 from engines.illustration.graphics.geometry import Box, clamp, enclose_boxes
-from engines.illustration.layout.figure import Figure, Placement, get_clearance
+from engines.illustration.layout.figure import Figure, Placement, get_clearance, get_hidden_ratio
 from engines.illustration.layout.framing import get_cast_scale
 from engines.scene import Shot
 
 # Ground lines of the back, middle and front rows, in cast units.
 ROW_OFFSETS = {"portrait": (-120, 0, 110), "landscape": (-56, 0, 44), "cover": (-70, 0, 60)}
 WATER_ROW_OFFSET = 300
-GAPS = {"portrait": 8, "landscape": 56, "cover": 8}
+GAPS = {"portrait": 8, "landscape": 64, "cover": 8}
 ELEVATIONS = (110, 220, 330, 450, 580, 720, 860)
 LARGE_FLYER_HEIGHT = 400
 PROTECTED_HEIGHT_RATIO = 0.5
@@ -52,26 +52,30 @@ def _list_candidates(
         positions = [(0, elevation) for elevation in ELEVATIONS]
     elif figure.footing == "water" and page_format.name == "portrait":
         positions.append((WATER_ROW_OFFSET, 0))
+    gap = GAPS[page_format.name]
     for y, elevation in positions:
         for side in (1, -1):
             is_flipped = side > 0 and bool(figure.faces) and not is_travelling
             candidate = Placement(figure, 0, y, elevation, is_flipped=is_flipped)
             min_distance = 0.22 * (placements[0].bounds.width + candidate.bounds.width)
-            distance = max(
-                min(min_distance, 150) + side * placements[0].bounds.center[0],
-                *(_get_distance(other, candidate, side, page_format) for other in placements),
-            )
-            yield replace(candidate, x=side * distance)
+            nearest = min(min_distance, 150) + side * placements[0].bounds.center[0]
+            apart = max(_get_distance_apart(other, candidate, side, gap) for other in placements)
+            close = max(_get_distance(other, candidate, side, gap) for other in placements)
+            for distance in sorted({max(nearest, apart), max(nearest, close)}):
+                yield replace(candidate, x=side * distance)
 
 
-def _get_distance(fixed: Placement, moving: Placement, side: int, page_format: PageFormat) -> float:
+def _get_distance_apart(fixed: Placement, moving: Placement, side: int, gap: float) -> float:
+    fixed_boxes = [box.expand(gap / 2) for box in fixed.silhouette] + fixed.face_boxes
+    moving_boxes = [box.expand(gap / 2) for box in moving.silhouette] + moving.face_boxes
+    return get_clearance(fixed_boxes, moving_boxes, side)
+
+
+def _get_distance(fixed: Placement, moving: Placement, side: int, gap: float) -> float:
     """Figures in one row do not touch. A nearer row may hide only the lower body of another."""
-    gap = GAPS[page_format.name]
     is_any_airborne = "air" in (fixed.figure.footing, moving.figure.footing)
     if fixed.y == moving.y or is_any_airborne:
-        fixed_boxes = [box.expand(gap / 2) for box in fixed.silhouette] + fixed.face_boxes
-        moving_boxes = [box.expand(gap / 2) for box in moving.silhouette] + moving.face_boxes
-        return get_clearance(fixed_boxes, moving_boxes, side)
+        return _get_distance_apart(fixed, moving, side, gap)
     if fixed.y < moving.y:
         return get_clearance(_get_protected_boxes(fixed), moving.silhouette, side)
     return get_clearance(fixed.silhouette, _get_protected_boxes(moving), side)
@@ -95,11 +99,14 @@ def _get_cost(
     if figure.footing == "air":
         eye_height = -enclose_boxes(anchor.head_boxes or [anchor.bounds]).center[1]
         is_level = figure.bounds.height > LARGE_FLYER_HEIGHT or anchor.figure.footing == "air"
-        preferred_height = eye_height + (-60 if is_level else 90)
+        preferred_height = eye_height + (-60 if is_level else 130)
         return cost + abs(-candidate.bounds.center[1] - preferred_height) / 1500
     height_ratio = figure.bounds.height / anchor.bounds.height
     preferred_row = -1 if height_ratio > 1.15 else 1 if height_ratio < 0.7 else 0
     row = (candidate.y > 0) - (candidate.y < 0)
+    for other in placements:
+        back, front = sorted((other, candidate), key=lambda placement: placement.y)
+        cost += get_hidden_ratio(back, front) * (1.3 if back is anchor else 0.8)
     return cost + 0.07 * abs(row - preferred_row) + (0.05 if row else 0)
 
 

@@ -57,7 +57,9 @@ def _lay_out_page(scene: Scene, stage: Stage, figures: Sequence[Figure]) -> Page
     generator = random.Random(f"{stage.seed} {stage.variant} {page_format.name}")
     if not figures:
         return PageLayout(stage, [], View(0, 0, 1), View(0, 0, 1), is_mirrored=False)
-    is_travelling = bool(scene.characters) and all(item.pose == "walk" for item in scene.characters)
+    is_travelling = 2 * sum(item.pose == "walk" for item in scene.characters) > len(
+        scene.characters
+    )
     placements = pack_figures(figures, page_format, shot, generator, is_travelling=is_travelling)
     cast_view = frame_cast(placements, page_format, shot, generator)
     back_feet_y = cast_view.y + placements[0].y * cast_view.scale

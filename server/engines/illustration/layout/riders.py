@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from engines.illustration.contracts import Medium, Stage
+from engines.illustration.contracts import Medium, Stage, VehicleInfo
 from engines.illustration.graphics.canvas import Canvas
 from engines.illustration.graphics.geometry import Box, Point, enclose_boxes
 from engines.illustration.graphics.shapes import build_polygon
@@ -14,7 +14,7 @@ from engines.illustration.layout.characters import (
     is_person,
 )
 from engines.illustration.layout.figure import Figure, Placement, get_clearance, measure_figure
-from engines.illustration.people.drawing import Blocking
+from engines.illustration.people.skeleton import Blocking, Support
 from engines.illustration.vehicles.drawing import (
     draw_vehicle_back,
     draw_vehicle_front,
@@ -25,8 +25,12 @@ from engines.scene import SceneCharacter
 BED = "bed"
 MAX_RIDER_SIZE = (360, 480)
 MAX_VISIBLE_BODY_HEIGHT = 130
-VISIBLE_BODY_RATIO = 0.72
-RIDER_GAP = 14
+VISIBLE_BODY_RATIO = 0.8
+WAIST_DEPTH = 14
+LYING_DEPTH = 44
+MAX_PET_SIZE = 260
+BLANKET_SAG = 26
+FOCUS_MARGIN = 90
 
 
 def build_vehicle_figure(
@@ -35,15 +39,26 @@ def build_vehicle_figure(
     info = get_vehicle_info(vehicle)
     placements = arrange_riders(vehicle, riders, medium)
     visible_area = build_polygon(_get_visible_outline(info.cabin, info.floor_y, info.is_sealed))
+    on_top = [
+        placement
+        for rider, placement in zip(riders, placements, strict=True)
+        if _is_on_blanket(vehicle, rider, riders)
+    ]
 
     def draw(canvas: Canvas, _gaze: Point) -> None:
         draw_vehicle_back(canvas, vehicle, stage)
         with canvas.clip_to(visible_area):
             for placement in placements:
-                placement.draw(canvas)
+                if placement not in on_top:
+                    placement.draw(canvas)
         draw_vehicle_front(canvas, vehicle, stage)
+        for placement in on_top:
+            placement.draw(canvas)
 
     figure = measure_figure(draw)
+    if riders:
+        heads = enclose_boxes(head.bounds for head in figure.heads)
+        figure = replace(figure, focus=heads.expand(FOCUS_MARGIN))
     if info.locomotion == "fly" or (info.locomotion == "swim" and medium == "underwater"):
         return replace(figure, footing="air")
     if info.locomotion == "swim" and medium != "space":
@@ -54,7 +69,7 @@ def build_vehicle_figure(
 def arrange_riders(
     vehicle: str, riders: Sequence[SceneCharacter], medium: Medium
 ) -> list[Placement]:
-    """Return a row, from back to front in the vehicle's coordinates, that fits the cabin."""
+    """Return a row that fits the cabin, in drawing order and the vehicle's coordinates."""
     if not riders:
         return []
     info = get_vehicle_info(vehicle)
@@ -62,47 +77,71 @@ def arrange_riders(
     # The first rider is at the pillow of a bed, and at the front of any other vehicle.
     side = 1 if vehicle == BED else -1
     row: list[Placement] = []
-    for index, rider in enumerate(riders):
-        is_lying = vehicle == BED and index == 0
-        placement = _seat_rider(rider, medium, is_lying=is_lying)
-        placement = replace(placement, is_flipped=vehicle == BED and index > 0)
+    for rider in riders:
+        if _is_on_blanket(vehicle, rider, riders):
+            placement = _seat_on_blanket(rider, medium)
+        else:
+            placement = _seat_rider(rider, medium, "bed" if vehicle == BED else "seat")
+        is_flipped = vehicle == BED and bool(row) and not _is_lying(rider)
+        placement = replace(placement, is_flipped=is_flipped)
         distance = max((_get_distance(other, placement, side) for other in row), default=0)
         row.append(replace(placement, x=side * distance))
-    return _fit_row(row, info.cabin, is_left_aligned=vehicle == BED)
+    return _fit_row(row, info, is_bed=vehicle == BED)
 
 
-def _seat_rider(rider: SceneCharacter, medium: Medium, *, is_lying: bool) -> Placement:
+def _is_lying(rider: SceneCharacter) -> bool:
+    return is_person(rider) and rider.pose == "sleep"
+
+
+def _is_on_blanket(vehicle: str, rider: SceneCharacter, riders: Sequence[SceneCharacter]) -> bool:
+    return vehicle == BED and not is_person(rider) and is_person(riders[0])
+
+
+def _seat_on_blanket(rider: SceneCharacter, medium: Medium) -> Placement:
+    resting_rider = rider if rider.pose == "sleep" else replace(rider, pose="sit")
+    figure = build_posed_figure(resting_rider, medium, Blocking())
+    scale = min(0.85, MAX_PET_SIZE / max(figure.bounds.width, figure.bounds.height))
+    return Placement(figure, y=BLANKET_SAG, scale=scale)
+
+
+def _seat_rider(rider: SceneCharacter, medium: Medium, support: Support) -> Placement:
     """Return a placement whose y = 0 is the rim of the vehicle."""
-    figure = build_posed_figure(rider, medium, Blocking("bed" if is_lying else "seat"))
+    if support == "bed":
+        rider = replace(rider, appearance=replace(rider.appearance, outfit="pyjamas"))
+    figure = build_posed_figure(rider, medium, Blocking(support))
     if get_character_info(rider).locomotion == "swim" and medium != "underwater":
         figure = water.put_in_bowl(figure)
-    scale = 1.0
-    if not is_person(rider):
-        bounds = figure.bounds
-        scale = min(1, MAX_RIDER_SIZE[0] / bounds.width, MAX_RIDER_SIZE[1] / bounds.height)
+    if is_person(rider):
+        return Placement(
+            figure, y=LYING_DEPTH if support == "bed" and _is_lying(rider) else WAIST_DEPTH
+        )
+    bounds = figure.bounds
+    scale = min(1, MAX_RIDER_SIZE[0] / bounds.width, MAX_RIDER_SIZE[1] / bounds.height)
     chin_height = -figure.faces[0].bounds.bottom * scale
     visible_height = min(chin_height * VISIBLE_BODY_RATIO, MAX_VISIBLE_BODY_HEIGHT)
-    if is_person(rider):
-        visible_height = max(visible_height, chin_height - 60)
     return Placement(figure, y=max(0, chin_height - visible_height), scale=scale)
 
 
 def _get_distance(fixed: Placement, moving: Placement, side: int) -> float:
     """Return the offset at which the heads are apart and `moving` leaves `fixed`'s face clear."""
-    head_offset = side * (fixed.head_boxes[0].center[0] - moving.head_boxes[0].center[0])
-    head_distance = 0.4 * (fixed.head_boxes[0].width + moving.head_boxes[0].width)
+    fixed_head, moving_head = fixed.head_boxes[0], moving.head_boxes[0]
+    head_offset = side * (fixed_head.center[0] - moving_head.center[0])
+    head_distance = 0.36 * (fixed_head.width + moving_head.width)
     clearance = get_clearance(fixed.face_boxes, moving.silhouette, side)
-    return max(clearance, head_offset + head_distance + RIDER_GAP)
+    return max(clearance, head_offset + head_distance)
 
 
-def _fit_row(row: list[Placement], cabin: Box, *, is_left_aligned: bool) -> list[Placement]:
-    heads = [box for placement in row for box in (*placement.head_boxes, *placement.face_boxes)]
-    bodies = [Box(placement.x - 60, 0, placement.x + 60, 0) for placement in row]
-    extent = enclose_boxes(heads + bodies)
-    scale = min(1, cabin.width / extent.width, cabin.height / -extent.top)
+def _fit_row(row: list[Placement], info: VehicleInfo, *, is_bed: bool) -> list[Placement]:
+    """Heads may overhang the ends of an open vehicle."""
+    cabin = info.cabin
+    boxes = [box for placement in row for box in placement.face_boxes]
+    boxes += [Box(placement.x - 60, 0, placement.x + 60, 0) for placement in row]
+    heads = enclose_boxes(box for placement in row for box in placement.head_boxes)
+    extent = enclose_boxes([*boxes, heads] if info.is_sealed else boxes)
+    scale = min(1, cabin.width / extent.width, cabin.height / -min(heads.top, extent.top))
     spare_width = cabin.width - extent.width * scale
-    spread = min(spare_width / len(row), 70) * (1 if is_left_aligned else -1)
-    margin = 0 if is_left_aligned else (spare_width - spread * (len(row) - 1)) / 2
+    spread = min(spare_width / (len(row) + 1), 90) * (1 if is_bed else -1)
+    margin = 0 if is_bed else (spare_width - spread * (len(row) - 1)) / 2
     return [
         replace(
             placement,

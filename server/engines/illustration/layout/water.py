@@ -1,5 +1,7 @@
 """Puts a figure in water: a bowl, a pool or the open sea."""
 
+from dataclasses import replace
+
 from engines.illustration.graphics.canvas import Canvas
 from engines.illustration.graphics.geometry import Point, clamp
 from engines.illustration.graphics.shapes import build_rectangle
@@ -9,8 +11,8 @@ from engines.illustration.layout.figure import Figure, measure_figure
 
 WATER_PATH = "effects/water.svg"
 BOWL_WATER_CENTER_Y = -84
-BOWL_WATER_SIZE = (156, 112)
-MAX_BOWL_SCALE = 1.7
+BOWL_WATER_SIZE = (164, 122)
+MAX_BOWL_SCALE = 1.4
 RIPPLES_WIDTH = 150
 MAX_SUBMERGED_RATIO = 0.3
 
@@ -56,4 +58,5 @@ def put_at_waterline(figure: Figure, depth: float, *, has_pool: bool) -> Figure:
             figure.draw(canvas, gaze)
         draw_water(canvas, "ripples")
 
-    return measure_figure(draw, "water")
+    focus = figure.focus and figure.focus._replace(top=figure.focus.top + depth, bottom=0)
+    return replace(measure_figure(draw, "water"), focus=focus)

@@ -14,6 +14,7 @@ from engines.illustration.people.model import PersonModel
 
 LIMB_SHADING = Shading(7, 0, 0.26)
 PALM_OFFSET = 18
+FOLDED_REACH_RATIO = 0.55
 SOLE_DEPTH = 27
 
 
@@ -24,6 +25,7 @@ class Limb:
     root: Point
     joint: Point
     end: Point
+    hand_shape: str = ""
 
     @property
     def end_degrees(self) -> float:
@@ -40,25 +42,22 @@ class Limb:
         return sample_spline([(*point, radius) for point, radius in points], step_count=3)
 
 
-def solve_arm(shoulder: Point, wrist: Point, length: float, side: int) -> Limb:
+def solve_elbow(shoulder: Point, wrist: Point, length: float, side: int) -> Point:
     """Bend the elbow down and towards `side` by the length that the reach leaves spare."""
     dx, dy = wrist[0] - shoulder[0], wrist[1] - shoulder[1]
     distance = max(math.hypot(dx, dy), 1)
     bend = max(5, math.sqrt(max(0, (0.92 * length) ** 2 - distance**2)) * 0.42)
     normal_x, normal_y = -dy / distance, dx / distance
-    if distance < 0.2 * length:
-        normal_x, normal_y = side * 0.5, 1.1
-    elif normal_y + normal_x * side * 0.5 < 0:
+    if normal_y + normal_x * side * 0.5 < 0:
         normal_x, normal_y = -normal_x, -normal_y
-    elbow = shoulder[0] + dx / 2 + normal_x * bend, shoulder[1] + dy / 2 + normal_y * bend
-    return Limb(shoulder, elbow, wrist)
+    return shoulder[0] + dx / 2 + normal_x * bend, shoulder[1] + dy / 2 + normal_y * bend
 
 
 def get_extremity_scale(model: PersonModel) -> float:
     return math.pow(model.proportions.limb_radius / 18, 0.8)
 
 
-def draw_arm(canvas: Canvas, model: PersonModel, arm: Limb, hand_shape: str) -> None:
+def draw_arm(canvas: Canvas, model: PersonModel, arm: Limb, has_hand: bool) -> None:
     radius = model.proportions.limb_radius
     color = model.get_outfit_attribute("sleeve-color") or darken_color(model.colors["outfit"], 0.1)
     sleeve = arm.sample_outline((radius * 1.15, radius * 1.05, radius * 0.86))
@@ -68,16 +67,17 @@ def draw_arm(canvas: Canvas, model: PersonModel, arm: Limb, hand_shape: str) -> 
         sleeve = arm.sample_outline((radius * 1.15, radius * 1.25, radius))[:3]
     else:
         sleeve[-1] = tuple((a + b) / 2 for a, b in zip(*sleeve[-2:], strict=True))
-    draw_hand(canvas, model, arm, hand_shape)
+    if has_hand:
+        draw_hand(canvas, model, arm, arm.end_degrees)
     _draw_segments(canvas, sleeve, color)
     _draw_cuff(canvas, sleeve, lighten_color(color, 0.28))
 
 
-def draw_hand(canvas: Canvas, model: PersonModel, arm: Limb, hand_shape: str) -> None:
+def draw_hand(canvas: Canvas, model: PersonModel, arm: Limb, degrees: float) -> None:
     scale = get_extremity_scale(model)
-    thumb_side = 1 if arm.end[0] > arm.joint[0] else -1
-    with canvas.apply_transform(*arm.end, scale, arm.end_degrees, scale_y=scale * thumb_side):
-        draw_artwork(canvas, load_artwork("people/hands.svg"), hand_shape, model.draw_options)
+    thumb_side = math.copysign(1, math.cos(math.radians(degrees)))
+    with canvas.apply_transform(*arm.end, scale, degrees, scale_y=scale * thumb_side):
+        draw_artwork(canvas, load_artwork("people/hands.svg"), arm.hand_shape, model.draw_options)
 
 
 def draw_leg(
@@ -107,7 +107,14 @@ def _is_fully_covered(model: PersonModel) -> bool:
 
 
 def _draw_segments(canvas: Canvas, outline: list[tuple[float, ...]], color: str) -> None:
-    canvas.fill_form(build_tapered_shape(outline, step_count=3), color, LIMB_SHADING)
+    """Draw a sharply bent limb as two forms, because one outline would cross itself."""
+    start, middle, end = (outline[index][:2] for index in (0, len(outline) // 2, -1))
+    is_folded = math.dist(start, end) < FOLDED_REACH_RATIO * (
+        math.dist(start, middle) + math.dist(middle, end)
+    )
+    joint = outline[len(outline) // 2]
+    for points in ([outline[0], joint], [joint, outline[-1]]) if is_folded else [outline]:
+        canvas.fill_form(build_tapered_shape(points, step_count=3), color, LIMB_SHADING)
 
 
 def _draw_cuff(canvas: Canvas, outline: list[tuple[float, ...]], color: str) -> None:

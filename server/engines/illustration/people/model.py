@@ -68,7 +68,7 @@ def _build_colors(appearance: Appearance) -> dict[str, str]:
     skin, hair = SKIN_TONES[appearance.skin_tone], HAIR_COLORS[appearance.hair_color]
     is_hair_dark = get_luma(hair) < DARK_HAIR_LUMA
     is_hair_grey = appearance.hair_color in ("grey", "white")
-    eyebrow = mix_colors(darken_color(hair, 0.45), "#24121e", 0.7 if get_luma(skin) < 0.5 else 0.1)
+    eyebrow = mix_colors(darken_color(hair, 0.45), "#24121e", 0.7 if get_luma(skin) < 0.5 else 0.3)
     return get_color_scheme(appearance.outfit_color) | {
         "skin": skin,
         "nose": mix_colors(darken_color(skin, 0.38), "#d8503c", 0.14),
