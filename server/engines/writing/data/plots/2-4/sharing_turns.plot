@@ -1,0 +1,68 @@
+# A see-saw of a song turns a tug into turns.
+lessons: sharing
+title: {hero} and the {thing.name}
+title: One {thing.name}, Two Friends
+title: My Turn, Your Turn
+setting: {Place}, with one thing that everyone wants
+place: any = park, garden
+thing: any = ball, drum, scooter
+extra: bear = bear, Little Bear, he
+extra: duck = duck
+define: song = <"My turn, your turn, one, two, three!"|"One for you, and one for me!">
+
+page: 6
+scene: place day wide | hero cheer happy | props thing
+text: {Place.in}, {hero} had {thing.a}. {premise} [Oh, what fun!]
+
+page: 6
+scene: place day medium | hero point worried | bear point worried | props thing
+text: Along came {bear}. "Mine!" he said. "Mine!" said {hero}. Tug, tug, tug. {aside} [Mine, mine, MINE!]
+helper: "Oh dear," said {helper}.
+pet: {pet} kept out of it.
+
+page: 7
+scene: place day wide | hero sit surprised | bear sit surprised | props thing
+text: They tugged this way. They tugged that way. Then BUMP! Down went {bear}. And BUMP! Down went {hero}. [Ouch.]
+
+page: 6
+scene: place day close | hero sit sad | bear sit sad | props thing
+text: Now {hero} was cross. {bear} was sad. Was that fun? No. {aside} [Not one bit.]
+item: They {item.used}. Still no fun.
+helper: {helper} waited.
+
+page: 9
+scene: place day medium | hero think curious | bear sit sad
+text: {hero} had a peep at {bear}. One big tear ran down his nose. Drip. [{hero} did not like that.]
+
+page: 6
+scene: place day wide | hero point happy | bear cheer happy | props thing
+text: So {hero} said, "You have a go. Then me." And they sang, {song}
+
+page: 8
+scene: place day close | hero think content | bear cheer laughing | props thing
+text: Waiting was hard. {hero} had a wiggle. {hero} had a hum. {aside} [And then... "Your turn!"]
+helper: {helper} hummed too.
+item: {hero} {item.used}.
+
+page: 6
+scene: place sunset medium | hero cheer laughing | bear cheer laughing | all | props thing
+text: {bear} {thing.used}. Then {hero} did! Was that fun? YES! {aside} [Twice the fun!]
+helper: {helper} had a turn.
+pet: {pet} watched.
+item: Then they {item.used}.
+
+page: 10
+scene: place sunset wide | duck wave happy | hero wave happy | bear stand happy | props thing
+text: Along came a duck. "Mine!" she said. "We know a song for that," said {hero}. [{song}]
+
+page: 11
+scene: place sunset close | hero hug laughing | bear hug laughing
+text: They took turns to <clap|wave>. They took turns to roar. But for a hug, you both go at once. [Squeeze!]
+
+page: 12
+scene: place night wide | hero wave content | bear wave content
+text: "Bye-bye," said {bear}. "My turn," said {hero}. "Bye-bye!" "My turn! Bye-bye!" It took a long time to get home.
+
+page: 6
+scene: bedroom night medium | hero sleep sleepy | in bed
+text: The sun has had a turn. Now it is the moon's turn. And it's your turn to sleep, {hero}. [Good night.]
