@@ -20,7 +20,7 @@ const commands = createCommands({
 });
 
 const chainCommands = (first, second) => ({
-  ...second,
+  ...first,
   command: `${first.command} && ${second.command}`,
 });
 
@@ -30,9 +30,10 @@ const servers = [
     name: 'preview',
     ...chainCommands(
       commands.vite(`build --outDir "${previewDirectory}" --logLevel error`),
-      commands.vite(
-        `preview --outDir "${previewDirectory}" --port ${PORTS.preview} --strictPort`,
-      ),
+      // Vite allows one preview server per project, and the build is static files.
+      {
+        command: `python3 -m http.server ${PORTS.preview} --bind 127.0.0.1 --directory "${previewDirectory}" 2>/dev/null`,
+      },
     ),
     url: PREVIEW_URL,
   },

@@ -55,19 +55,29 @@ test('Library with books', async ({ page, account }) => {
     appearanceNote: 'a beagle',
   });
   await account.buyProduct('pack_30');
-  const createBook = ideaText =>
+  const createBook = (ideaText, title) =>
     account.createBook({
       child,
       ideaText,
+      title,
       castIds: [grandpa.id, dog.id],
     });
-  await createBook('a day at the beach with a friendly crab');
+  await createBook(
+    'a day at the beach with a friendly crab',
+    'The Crab Who Shared',
+  );
   await account.waitForBook(
     await account.startBook({ child, title: 'A Snow Day [fail]' }),
   );
-  await createBook('a fox who lost her song in the forest');
-  const book = await createBook('a brave little cloud');
-  await createBook('a trip to the moon');
+  await createBook(
+    'a fox who lost her song in the forest',
+    'The Fox Who Lost Her Song',
+  );
+  const book = await createBook(
+    'a brave little cloud',
+    'Maya and the Brave Little Cloud',
+  );
+  await createBook('a trip to the moon', 'Maya Sails to the Moon');
   await openApp(page, account);
   await openBook(page, book);
   await closeReader(page);
