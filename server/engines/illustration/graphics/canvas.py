@@ -80,7 +80,7 @@ class Canvas:
     @contextmanager
     def clip_to(self, shape: Shape) -> Iterator[None]:
         previous_box = self._clip_box
-        self._clip_box = previous_box.get_intersection(self._map_box(shape.bounds))
+        self._clip_box = previous_box.get_intersection(self._measure_shape(shape, 0))
         with self._context:
             self._context.append_path(shape.segments)
             self._context.clip()
