@@ -4,7 +4,8 @@ from functools import partial
 
 from engines.appearance import Appearance
 from engines.illustration.contracts import Acting
-from engines.illustration.creatures.rig import RigGeometry, draw_rig, measure_rig
+from engines.illustration.creatures.held_props import position_prop
+from engines.illustration.creatures.rig import draw_rig, measure_rig
 from engines.illustration.creatures.species import (
     build_eye_style,
     build_palette,
@@ -14,30 +15,28 @@ from engines.illustration.creatures.species import (
 )
 from engines.illustration.faces import draw_eyes, draw_mouth, get_features
 from engines.illustration.graphics.canvas import Canvas
-from engines.illustration.graphics.geometry import clamp
 from engines.illustration.graphics.svg_renderer import DrawFunction
 from engines.scene import Pose
 
 __all__ = ["draw_creature", "get_species_info", "list_species"]
 
-POSES_WITHOUT_FREE_LIMB = ("stand", "think", "hug")
-FULL_SIZE_PROP_HEIGHT = 400
-MIN_PROP_SCALE = 0.5
+POSES_REPLACED_BY_HOLD = ("stand", "think", "hug")
 
 
 def draw_creature(canvas: Canvas, appearance: Appearance, acting: Acting) -> None:
     """Draw the creature facing +x, with its lowest point at y = 0."""
-    is_holding = acting.draw_held_prop is not None
-    pose = "hold" if is_holding and acting.pose in POSES_WITHOUT_FREE_LIMB else acting.pose
-    geometry = measure_rig(appearance.species, pose)
-    is_suspended = get_species_info(appearance.species).locomotion in ("fly", "swim")
-    with canvas.apply_transform(y=-geometry.bounds.bottom if is_suspended else 0):
-        layers = [partial(_draw_body, appearance=appearance, acting=acting, pose=pose)]
-        if acting.draw_held_prop:
-            draw_prop = partial(_draw_held_prop, draw=acting.draw_held_prop, geometry=geometry)
-            layers.insert(0 if _covers_face(draw_prop, geometry) else 1, draw_prop)
-        for draw_layer in layers:
-            draw_layer(canvas)
+    draw_carried_prop = None if acting.grip == "head" else acting.draw_held_prop
+    pose = "hold" if draw_carried_prop and acting.pose in POSES_REPLACED_BY_HOLD else acting.pose
+    rig = measure_rig(appearance.species, pose)
+    prop = position_prop(draw_carried_prop, acting.grip, rig) if draw_carried_prop else None
+    # The artwork of flyers and swimmers is centred on the origin, which they tilt around.
+    is_centered = get_species_info(appearance.species).locomotion in ("fly", "swim")
+    with canvas.apply_transform(y=-rig.bounds.bottom if is_centered else 0):
+        if prop and prop.is_behind_body:
+            prop.draw(canvas)
+        _draw_body(canvas, appearance, acting, pose)
+        if prop and not prop.is_behind_body:
+            prop.draw(canvas)
 
 
 def _draw_body(canvas: Canvas, appearance: Appearance, acting: Acting, pose: Pose) -> None:
@@ -45,26 +44,13 @@ def _draw_body(canvas: Canvas, appearance: Appearance, acting: Acting, pose: Pos
     palette = build_palette(artwork, appearance.coat_color)
     features = get_features(acting.expression, pose)
     eye_style = build_eye_style(artwork, palette, is_frowning=features.eyebrows == "slanted")
-    slots = {
+    slots: dict[str, DrawFunction] = {
         "eyes": partial(draw_eyes, features=features, gaze=acting.gaze, style=eye_style),
         "mouth": partial(draw_mouth, features=features),
     }
     flags = {f"mouth-{features.mouth}", acting.medium}
-    if acting.draw_held_prop:
+    if acting.draw_held_prop and acting.grip == "head":
+        slots["hat"] = acting.draw_held_prop
+    elif acting.draw_held_prop:
         flags.add("holding")
     draw_rig(canvas, appearance.species, pose, palette, flags, slots)
-
-
-def _draw_held_prop(canvas: Canvas, draw: DrawFunction, geometry: RigGeometry) -> None:
-    """Draw the prop upright at the rig's grip, or at the corner of the mouth if there is none."""
-    face = geometry.face
-    x, y = geometry.grip or (face.x + face.radius * 1.2, face.y + face.radius * 0.8)
-    scale = clamp(geometry.bounds.height / FULL_SIZE_PROP_HEIGHT, MIN_PROP_SCALE, 1)
-    with canvas.apply_transform(x, y, scale):
-        draw(canvas)
-
-
-def _covers_face(draw: DrawFunction, geometry: RigGeometry) -> bool:
-    probe = Canvas(0, 0)
-    draw(probe)
-    return any(geometry.face.intersects(box) for box in probe.drawn_boxes)

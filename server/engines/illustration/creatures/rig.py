@@ -21,6 +21,7 @@ class RigGeometry:
 
     bounds: Box
     face: Circle
+    head: Circle
     grip: Point | None
 
 
@@ -60,4 +61,5 @@ def measure_rig(species: str, pose: Pose) -> RigGeometry:
     grips: list[Point] = []
     slots = {"grip": lambda canvas: grips.append(canvas.map_to_page(0, 0))}
     draw_rig(probe, species, pose, {}, set(), slots)
-    return RigGeometry(enclose_boxes(probe.drawn_boxes), probe.faces[0], next(iter(grips), None))
+    bounds = enclose_boxes(probe.drawn_boxes)
+    return RigGeometry(bounds, probe.faces[0], probe.heads[0], next(iter(grips), None))

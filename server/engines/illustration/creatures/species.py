@@ -15,8 +15,9 @@ from engines.illustration.graphics.colors import (
 from engines.illustration.graphics.svg_loader import Artwork, list_artwork_ids, load_artwork
 
 SPECIES_DIRECTORY = "creatures"
-DARK_COAT_LUMA = 0.34
-DARK_COAT_SHEEN_COLOR = "#9088b8"
+DARK_COAT_LUMA = 0.36
+DARK_COAT_SHEEN_COLOR = "#9c94b8"
+DARK_COAT_SHEEN_RATIO = 0.25
 
 
 def list_species() -> list[str]:
@@ -30,7 +31,11 @@ def load_species(species: str) -> Artwork:
 def get_species_info(species: str) -> SpeciesInfo:
     artwork = load_species(species)
     locomotion = cast(Locomotion, artwork.root.attributes["data-locomotion"])
-    return SpeciesInfo(locomotion, breathes_air="breathes-air" in artwork.root.classes)
+    return SpeciesInfo(
+        locomotion,
+        breathes_air="breathes-air" in artwork.root.classes,
+        can_land="stays-airborne" not in artwork.root.classes,
+    )
 
 
 def build_palette(artwork: Artwork, coat_color: str | None) -> dict[str, str]:
@@ -40,7 +45,7 @@ def build_palette(artwork: Artwork, coat_color: str | None) -> dict[str, str]:
     coat = COAT_COLORS[coat_color]
     if is_dark_color(coat):
         # Without the sheen, a black coat has the luma of a night sky.
-        coat = mix_colors(coat, DARK_COAT_SHEEN_COLOR, 0.2)
+        coat = mix_colors(coat, DARK_COAT_SHEEN_COLOR, DARK_COAT_SHEEN_RATIO)
     entries = (entry.split(":") for entry in artwork.root.attributes["data-coat-tones"].split())
     return {**artwork.colors, **{token: apply_tone(coat, float(tone)) for token, tone in entries}}
 

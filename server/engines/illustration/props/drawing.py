@@ -24,8 +24,14 @@ def get_prop_info(prop: str) -> PropInfo:
 
 
 def draw_prop(canvas: Canvas, prop: str) -> None:
-    """Draw `prop` in cast units, standing on y = 0."""
+    """Draw `prop` upright, as it is carried, with its lowest point at y = 0."""
     draw_artwork(canvas, _load_prop(prop))
+
+
+def draw_resting_prop(canvas: Canvas, prop: str) -> None:
+    """Draw `prop` on the ground. One that cannot stand upright has a `resting` part."""
+    artwork = _load_prop(prop)
+    draw_artwork(canvas, artwork, "resting" if "resting" in artwork.parts else None)
 
 
 def _load_prop(prop: str) -> Artwork:
