@@ -87,7 +87,7 @@ def _write_story(book: Book) -> Story:
     if len(story.pages) != book.page_count:
         raise ValueError(f"The story has {len(story.pages)} pages, not {book.page_count}")
     names = [*get_cast_names(book.request), *(item.name for item in outline.characters)]
-    if any(get_moderator().is_flagged(page.text, names) for page in story.pages):
+    if get_moderator().is_flagged("\n".join(page.text for page in story.pages), names):
         raise ValueError("Moderation flagged the finished text")
     return story
 
