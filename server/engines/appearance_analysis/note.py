@@ -14,6 +14,7 @@ from engines.appearance_analysis.vocabulary import (
 )
 
 PET_FIELDS = ("species", "coat_color")
+BOUNDARY_KINDS = ("conjunction", "separator")
 # A field name and its value.
 Mention = tuple[str, Any]
 
@@ -59,21 +60,22 @@ def _find_mentions(note: str, fields_without_noun: Sequence[str]) -> Iterator[Me
 
 def _split_clauses(terms: Sequence[Term]) -> list[list[Term]]:
     clauses: list[list[Term]] = []
-    for is_separator, group in groupby(terms, key=lambda term: term.kind == "separator"):
-        if is_separator:
-            continue
+    is_conjoined = False
+    for is_boundary, group in groupby(terms, key=lambda term: term.kind in BOUNDARY_KINDS):
         phrase = list(group)
-        if clauses and _is_continuation(clauses[-1], phrase):
+        if is_boundary:
+            is_conjoined = all(term.kind == "conjunction" for term in phrase)
+        elif clauses and _is_continuation(clauses[-1], phrase, is_conjoined):
             clauses[-1] += phrase
         else:
             clauses.append(phrase)
     return clauses
 
 
-def _is_continuation(clause: Sequence[Term], phrase: Sequence[Term]) -> bool:
-    """True for "never | wears glasses", "long | red hair" and "hair is long | and black"."""
+def _is_continuation(clause: Sequence[Term], phrase: Sequence[Term], is_conjoined: bool) -> bool:
+    """True for "never wears | glasses", "long, | red hair" and "hair is long and | black"."""
     kinds = [term.kind for term in clause]
-    if "negation" in kinds:
+    if "negation" in kinds or not is_conjoined:
         return kinds[-1] == "negation"
     if "noun" in kinds:
         return kinds[-1] == "adjective" and all(term.kind == "adjective" for term in phrase)

@@ -12,7 +12,9 @@ from anyascii import anyascii
 
 # Maps the name of an `Appearance` field to its value.
 Traits = Mapping[str, Any]
-TermKind = Literal["adjective", "noun", "descriptor", "separator", "negation", "unknown"]
+TermKind = Literal[
+    "adjective", "noun", "descriptor", "conjunction", "separator", "negation", "unknown"
+]
 
 _DATA = tomllib.loads(Path(__file__).with_name("vocabulary.toml").read_text("utf-8"))
 HAIR_STYLE_PRIORITY: list[str] = _DATA["hair_style_priority"].split()
@@ -29,6 +31,7 @@ class Term:
 
 
 def _load_terms() -> Iterator[tuple[str, Term]]:
+    yield _DATA["conjunctions"], Term("conjunction")
     yield _DATA["separators"], Term("separator")
     yield _DATA["negations"], Term("negation")
     for synonyms, traits in _DATA["adjectives"].items():

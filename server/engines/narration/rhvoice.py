@@ -21,6 +21,6 @@ class RHVoiceNarrator(SentenceNarrator):
     def synthesize_sentences(
         self, texts: Sequence[str], synthesizer_voice: str, rate: float
     ) -> list[Samples]:
-        command = [sys.executable, "-I", rhvoice_process.__file__, synthesizer_voice, str(rate)]
+        command = [sys.executable, "-IS", rhvoice_process.__file__, synthesizer_voice, str(rate)]
         output = run_program(command, "\n".join(texts).encode())
         return [decode_pcm(base64.b64decode(line)) for line in output.splitlines()]

@@ -6,8 +6,8 @@ import unicodedata
 from dataclasses import dataclass
 from pathlib import Path
 
+import inflect
 from anyascii import anyascii
-from num2words import num2words
 
 _PRONUNCIATIONS = json.loads(Path(__file__).with_name("pronunciations.json").read_text("utf-8"))
 TITLES: dict[str, str] = _PRONUNCIATIONS["titles"]
@@ -93,9 +93,11 @@ def _expand_currency(match: re.Match[str]) -> str:
 
 def _expand_number(match: re.Match[str]) -> str:
     digits, ordinal_suffix = match.groups()
+    engine = inflect.engine()
     if len(digits) > MAX_CARDINAL_DIGITS or digits.startswith("0"):
-        return f" {' '.join(num2words(int(digit)) for digit in digits)} "
-    return f" {num2words(int(digits), to='ordinal' if ordinal_suffix else 'cardinal')} "
+        return f" {engine.number_to_words(digits, group=1)} "
+    cardinal = str(engine.number_to_words(digits))
+    return f" {engine.ordinal(cardinal) if ordinal_suffix else cardinal} "
 
 
 def _respell_word(word: str) -> str:

@@ -11,9 +11,9 @@ from engines.narration.interface import WordTiming
 from engines.narration.script import Sentence, Token
 
 WORDS_PER_MINUTE = 135
-PREFERRED_RATE = 0.9
-MIN_RATE, MAX_RATE = 0.7, 1.2
-# The rate leaves `PREFERRED_RATE` only when the pauses would otherwise leave this range.
+PREFERRED_SECONDS_PER_WEIGHT = 0.053
+MIN_SECONDS_PER_WEIGHT, MAX_SECONDS_PER_WEIGHT = 0.04, 0.073
+# The speed leaves its preferred value only when the pauses would otherwise leave this range.
 MIN_PLANNED_PAUSE_SECONDS, MAX_PLANNED_PAUSE_SECONDS = 0.35, 0.7
 MIN_PAUSE_SECONDS, MAX_PAUSE_SECONDS = 0.2, 1.3
 
@@ -32,17 +32,18 @@ def estimate_weight(token: Token) -> float:
     return sum(word_weights) + (PUNCTUATION_WEIGHT if token.words and token.punctuation else 0)
 
 
-def choose_rate(sentences: Sequence[Sentence], seconds_per_weight: float) -> float:
+def choose_rate(sentences: Sequence[Sentence], voice_seconds_per_weight: float) -> float:
     """Returns the speaking rate, where 1 is the voice's own, that fits `WORDS_PER_MINUTE`."""
     weight = sum(estimate_weight(token) for sentence in sentences for token in sentence.tokens)
-    speech_seconds = weight * seconds_per_weight
     planned_pause_seconds = _clamp_value(
-        _get_fitting_pause_seconds(sentences, speech_seconds / PREFERRED_RATE),
+        _get_fitting_pause_seconds(sentences, weight * PREFERRED_SECONDS_PER_WEIGHT),
         MIN_PLANNED_PAUSE_SECONDS,
         MAX_PLANNED_PAUSE_SECONDS,
     )
     available_seconds = _get_target_seconds(sentences) - planned_pause_seconds * len(sentences)
-    return max(MIN_RATE, speech_seconds / max(available_seconds, speech_seconds / MAX_RATE))
+    return voice_seconds_per_weight / _clamp_value(
+        available_seconds / weight, MIN_SECONDS_PER_WEIGHT, MAX_SECONDS_PER_WEIGHT
+    )
 
 
 def choose_pause_seconds(sentences: Sequence[Sentence], speech_seconds: float) -> float:

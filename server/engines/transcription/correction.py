@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Mapping, Sequence
 from difflib import get_close_matches
 from functools import lru_cache
+from itertools import pairwise
 
 from anyascii import anyascii
 from wordfreq import zipf_frequency
@@ -35,6 +36,8 @@ def correct_text(text: str, names: Sequence[str], vocabulary: Iterable[str]) -> 
     expected_words_by_key = _index_by_sound(vocabulary) | names_by_key
     name_parts = {part for name in names for part in WORD_PATTERN.findall(name)}
 
+    text = _join_split_words(text, expected_words_by_key)
+
     def correct_word(match: re.Match[str]) -> str:
         word = match[0]
         if word in name_parts:
@@ -49,6 +52,16 @@ def correct_text(text: str, names: Sequence[str], vocabulary: Iterable[str]) -> 
         return word
 
     return WORD_PATTERN.sub(correct_word, text)
+
+
+def _join_split_words(text: str, words_by_key: Mapping[str, str]) -> str:
+    """Restores an expected word that the recogniser wrote in two parts, as in "tricer atops"."""
+    for pair in pairwise(WORD_PATTERN.findall(text)):
+        frequency = min(zipf_frequency(word, "en") for word in pair)
+        joined_word = words_by_key.get(_get_sound_key("".join(pair)))
+        if joined_word and frequency < MAX_UNKNOWN_WORD_FREQUENCY:
+            text = text.replace(" ".join(pair), joined_word)
+    return text
 
 
 def _index_by_sound(phrases: Iterable[str]) -> dict[str, str]:

@@ -3,6 +3,8 @@
 import subprocess
 from tempfile import NamedTemporaryFile
 
+import numpy as np
+
 from engines.transcription.interface import (
     MAX_RECORDING_SECONDS,
     InvalidAudioError,
@@ -15,8 +17,8 @@ TIMEOUT_SECONDS = 10
 # Self-contained containers only: a playlist demuxer would open the files or URLs that it lists.
 # "mov" covers .m4a, .mp4 and .3gp, and ignores external data references by default.
 DEMUXERS = "mov,aac,wav,flac,mp3,ogg,matroska,caf"
-# The last filter raises a distant voice to a level at which the recogniser detects it.
-FILTERS = f"aformat=sample_rates={SAMPLE_RATE}:channel_layouts=mono,dynaudnorm=maxgain=30"
+TARGET_PEAK = 0.5
+MAX_GAIN = 100
 
 
 def decode_recording(audio: bytes) -> bytes:
@@ -32,7 +34,7 @@ def decode_recording(audio: bytes) -> bytes:
             *("ffmpeg", "-nostdin", "-v", "error"),
             *("-protocol_whitelist", "file", "-format_whitelist", DEMUXERS, "-i", input_file.name),
             *("-map", "0:a:0", "-t", str(MAX_RECORDING_SECONDS + 1)),
-            *("-af", FILTERS, "-f", "f32le", "pipe:"),
+            *("-ac", "1", "-ar", str(SAMPLE_RATE), "-f", "f32le", "pipe:"),
         ]
         try:
             pcm = subprocess.run(
@@ -43,3 +45,10 @@ def decode_recording(audio: bytes) -> bytes:
     if len(pcm) > MAX_RECORDING_SECONDS * SAMPLE_RATE * BYTES_PER_SAMPLE:
         raise RecordingTooLongError(f"The recording is longer than {MAX_RECORDING_SECONDS} seconds")
     return pcm
+
+
+def normalize_volume(pcm: bytes) -> bytes:
+    """Raises a distant voice to a level at which the recogniser detects it."""
+    samples = np.frombuffer(pcm, np.float32)
+    peak = float(np.abs(samples).max(initial=TARGET_PEAK / MAX_GAIN))
+    return (samples * np.float32(TARGET_PEAK / peak)).tobytes()

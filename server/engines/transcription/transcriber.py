@@ -10,7 +10,7 @@ from pathlib import Path
 from threading import BoundedSemaphore
 
 from engines.transcription.correction import correct_text
-from engines.transcription.decoding import SAMPLE_RATE, decode_recording
+from engines.transcription.decoding import SAMPLE_RATE, decode_recording, normalize_volume
 from engines.transcription.interface import NoSpeechError, TranscriptionRequest
 
 RECOGNIZER_PATH = Path(__file__).with_name("moonshine_process.py")
@@ -23,7 +23,7 @@ class LocalTranscriber:
         self._process_semaphore = BoundedSemaphore(MAX_PROCESS_COUNT)
 
     def transcribe_audio(self, request: TranscriptionRequest) -> str:
-        pcm = decode_recording(request.audio)
+        pcm = normalize_volume(decode_recording(request.audio))
         text = join_segments(self._recognize_segments(pcm))
         if not text:
             raise NoSpeechError("The recogniser found no words in the recording")

@@ -85,6 +85,7 @@ def test_unrelated_words_set_no_person_traits(note):
         ("red collar, grey cat", "cat", "grey"),
         ("a brown guinea-pig", "guinea_pig", "brown"),
         ("small, white and fluffy", "dog", "white"),
+        ("black with white paws", "dog", "black"),
         ("bearded dragon", "lizard", None),
         ("a cat who thinks he is a dog", "cat", None),
     ],

@@ -44,3 +44,11 @@ def test_unknown_word_becomes_a_vocabulary_word():
 
 def test_english_word_does_not_become_a_vocabulary_word():
     assert correct_text("a red wagon", [], ["dragon"]) == "a red wagon"
+
+
+def test_split_word_is_joined():
+    assert correct_text("a tricer atops", [], ["triceratops"]) == "a triceratops"
+
+
+def test_english_words_are_not_joined():
+    assert correct_text("a car pet", [], ["carpet"]) == "a car pet"
