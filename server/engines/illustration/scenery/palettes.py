@@ -39,6 +39,7 @@ class Palette:
     swatches: Mapping[str, str]
     land: Grade
     objects: Grade
+    foliage_ratio: float
     rim_color: str
     rim_opacity: float
     shadow_color: str
@@ -49,7 +50,7 @@ class Palette:
 
     def grade_piece_color(self, color: str, haze: float) -> str:
         """Green and hazy colours take the land grade, so that they match the terrain."""
-        land_ratio = min(1, _get_greenness(color) + haze)
+        land_ratio = min(1, _get_greenness(color) * self.foliage_ratio + haze)
         graded = mix_colors(self.objects.apply_to(color), self.land.apply_to(color), land_ratio)
         return mix_colors(graded, self.swatches["haze"], haze)
 
