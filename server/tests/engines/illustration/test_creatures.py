@@ -1,4 +1,4 @@
-from functools import partial
+from functools import cache, partial
 from typing import get_args
 
 import pytest
@@ -19,6 +19,7 @@ from engines.scene import Expression, Pose
 POSES = get_args(Pose)
 EXPRESSIONS = get_args(Expression)
 PAGE_SIZE = 1200
+PIXEL_SCALE = 0.2
 GROUND_Y = 1100
 GROUND_TOLERANCE = 18
 NIGHT_SKY_COLOR = "#1d2866"
@@ -27,14 +28,15 @@ PROP_COLOR = "#00ff00"
 for_each_species = pytest.mark.parametrize("species", list_species())
 
 
+@cache
 def measure_creature(species, **acting):
     canvas = Canvas(0, 0)
     draw_creature(canvas, Appearance(species), Acting(**acting))
     return canvas
 
 
-def render_creature(species, coat_color=None, pixel_scale=0.25, **acting):
-    canvas = Canvas(PAGE_SIZE, PAGE_SIZE, pixel_scale)
+def render_creature(species, coat_color=None, **acting):
+    canvas = Canvas(PAGE_SIZE, PAGE_SIZE, PIXEL_SCALE)
     with canvas.apply_transform(PAGE_SIZE / 2, GROUND_Y):
         draw_creature(canvas, Appearance(species, coat_color=coat_color), Acting(**acting))
     return canvas
@@ -51,7 +53,7 @@ def draw_test_prop(canvas, width=30, height=160):
 def crop_eyes_and_mouth(canvas):
     face = canvas.faces[0]
     box = face._replace(radius=face.radius * 0.5).bounds
-    return canvas.export_image().crop([value * canvas.pixel_scale for value in box])
+    return canvas.export_image().crop([value * PIXEL_SCALE for value in box])
 
 
 def has_prop_pixels(image):
@@ -88,7 +90,7 @@ def test_every_pose_marks_one_face_and_one_head(species):
 
 @for_each_species
 def test_head_circle_encloses_the_centre_of_the_face(species):
-    canvas = measure_creature(species)
+    canvas = measure_creature(species, pose="stand")
 
     assert canvas.heads[0].intersects(canvas.faces[0]._replace(radius=0).bounds)
 
