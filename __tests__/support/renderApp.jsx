@@ -1,4 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakeBilling } from '../../dev/FakeBilling';
 import App from '../../src/app/App';
@@ -25,9 +31,19 @@ export const waitUntilSettled = async () => {
   await advanceTime(SETTLE_DURATION_MS / 2);
 };
 
+export const queryModal = () =>
+  screen.container.queryAll(({ type }) => type === 'Modal')[0];
+
+/** Of several controls with one name, only the one in the open sheet can be reached. */
+const findControl = async (name, role) => {
+  const controls = await screen.findAllByRole(role, { name });
+  const modal = controls.length > 1 && queryModal();
+  return (modal ? within(modal) : screen).getByRole(role, { name });
+};
+
 /** Presses the control with this accessible name, then lets 600 ms pass. */
 export const pressControl = async (name, role = 'button') => {
-  await createUser().press(await screen.findByRole(role, { name }));
+  await createUser().press(await findControl(name, role));
   await waitUntilSettled();
 };
 

@@ -1,7 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SheetStackProvider } from '../../src/app/contexts/SheetStackContext';
 import Sheet from '../../src/ui/components/Sheet';
-import { advanceTime, waitUntilSettled } from '../support/renderApp';
+import {
+  advanceTime,
+  queryModal,
+  waitUntilSettled,
+} from '../support/renderApp';
 
 const onClose = jest.fn();
 
@@ -51,8 +55,7 @@ test('a covered sheet returns when the top one closes', async () => {
 
 test("Android's Back closes only the top sheet", async () => {
   await showSheets(['Menu', 'Confirm']);
-  const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
-  await fireEvent(modal, 'requestClose');
+  await fireEvent(queryModal(), 'requestClose');
 
   expect(onClose.mock.calls).toEqual([['Confirm']]);
 });

@@ -88,7 +88,9 @@ test('Credits: long history', async ({ page, account }) => {
   }
   const child = await account.addChild({ name: 'Theo' });
   await account.startBook({ child, title: 'Theo Sails to the Moon' });
-  await account.createBook({ child, title: 'A Snow Day for Two [fail]' });
+  await account.waitForBook(
+    await account.startBook({ child, title: 'A Snow Day for Two [fail]' }),
+  );
   await openCredits(page, account);
   await getButton(page, 'Show older').waitFor();
   await page.mouse.wheel(0, 400);

@@ -1,12 +1,8 @@
 import { useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useToast } from '../../app/contexts/ToastContext';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import AppText from '../../ui/components/AppText';
 import Button from '../../ui/components/Button';
@@ -29,7 +25,7 @@ const MAX_ATTEMPTS_PER_CODE = 5;
 
 const CodeScreen = ({ navigation, route }) => {
   const { email, resendTime } = route.params;
-  const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_ICON);
   const showToast = useToast();
   const codeRequest = useRequestCode();
   const verification = useVerifyCode(email);
@@ -135,7 +131,11 @@ const CodeScreen = ({ navigation, route }) => {
 
   return (
     <Screen topBar={<TopBar onBack={navigation.goBack} />}>
-      {height >= MIN_HEIGHT_FOR_ICON && <Medallion icon="mail-open" />}
+      {!isWindowShort && (
+        <View style={styles.icon}>
+          <Medallion icon="mail-open" />
+        </View>
+      )}
       <View style={styles.heading}>
         <AppText role="heading" variant="title" isCentered>
           Check your e-mail
@@ -175,6 +175,7 @@ const CodeScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
+  icon: { marginTop: spacing.xl },
   heading: { gap: spacing.sm, marginBottom: spacing.xs },
   status: { gap: spacing.xs },
   countdown: {

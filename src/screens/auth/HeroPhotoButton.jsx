@@ -1,10 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
+import smilingStarImage from '../../assets/smilingStar.jpg';
 import Icon from '../../ui/components/Icon';
 import Touchable from '../../ui/components/Touchable';
 import layout from '../../ui/stylesheets/layout';
 import { colors, radii, shadows, sizes } from '../../ui/stylesheets/theme';
 
-/** The chosen `photo`, or an empty frame, with a camera badge. */
+/** The chosen `photo`, or a drawn star, with a camera badge. */
 const HeroPhotoButton = ({ photo, size, ...touchableProps }) => {
   const circle = { width: size, height: size, borderRadius: size / 2 };
   return (
@@ -13,13 +14,10 @@ const HeroPhotoButton = ({ photo, size, ...touchableProps }) => {
       style={styles.ring}
       {...touchableProps}
     >
-      {photo ? (
-        <Image source={{ uri: photo.uri }} style={circle} />
-      ) : (
-        <View style={[layout.centered, styles.emptyFrame, circle]}>
-          <Icon name="happy" size={size * 0.56} color="accent" />
-        </View>
-      )}
+      <Image
+        source={photo ? { uri: photo.uri } : smilingStarImage}
+        style={circle}
+      />
       <View style={[layout.centered, styles.badge]}>
         <Icon name="camera" size={21} color="textOnLight" />
       </View>
@@ -32,10 +30,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: 8,
     borderRadius: radii.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.cardBorder,
     boxShadow: shadows.halo,
   },
-  emptyFrame: { backgroundColor: colors.control },
   badge: {
     position: 'absolute',
     right: 0,

@@ -112,13 +112,13 @@ const OnboardingScreen = ({ navigation }) => {
           Who is our hero?
         </AppText>
         <AppText color="textSecondary" isCentered>
-          You can add the rest of the family later.
+          Add the rest of the family later.
         </AppText>
       </View>
       <View style={styles.group}>
         <HeroPhotoButton
           photo={photo}
-          size={Math.min(MAX_PHOTO_SIZE, Math.round(height * 0.17))}
+          size={Math.min(MAX_PHOTO_SIZE, Math.round(height * 0.16))}
           isDisabled={isSaving}
           onPress={() => setIsPhotoSheetVisible(true)}
         />

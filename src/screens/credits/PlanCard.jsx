@@ -62,6 +62,7 @@ const PlanCard = ({ plan, account, buyButtonProps }) => {
             aria-label="Manage subscription"
             variant="secondary"
             isSmall
+            style={styles.button}
             onPress={manageSubscription}
           />
         ) : (
@@ -69,6 +70,7 @@ const PlanCard = ({ plan, account, buyButtonProps }) => {
             label={`${plan.price}/mo`}
             aria-label={`Subscribe for ${plan.price} a month`}
             isSmall
+            style={styles.button}
             {...buyButtonProps}
           />
         )}
@@ -96,7 +98,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  heading: { flexShrink: 1, gap: 2 },
+  // The heading takes the spare width beside the button; a wrapped button fills its own line.
+  heading: { flexGrow: 100, flexShrink: 1, gap: 2 },
+  button: { flexGrow: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   summaryText: { flexShrink: 1 },
   details: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import layout from '../stylesheets/layout';
-import { sizes, spacing } from '../stylesheets/theme';
+import { sizes } from '../stylesheets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -42,7 +42,7 @@ const ListRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.control, paddingVertical: spacing.sm },
+  row: { minHeight: sizes.control, paddingVertical: 10 },
 });
 
 export default ListRow;

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: RING_WIDTH,
     borderRadius: radii.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.cardBorder,
     boxShadow: shadows.halo,
   },
   iconBackground: { backgroundColor: colors.control },

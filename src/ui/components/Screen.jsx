@@ -1,9 +1,13 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import layout from '../stylesheets/layout';
 import { colors, spacing } from '../stylesheets/theme';
 import Background from './Background';
 import FormScrollView from './FormScrollView';
+
+// In a shorter window a fixed footer would leave too little room, so it scrolls with the content.
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 /**
  * The frame of a screen: background, safe areas, a fixed `topBar`, scrolling content and a
@@ -20,13 +24,15 @@ const Screen = ({
   refreshControl,
 }) => {
   const insets = useSafeAreaInsets();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_FIXED_FOOTER);
+  const hasFixedFooter = Boolean(footer) && !(isScrollable && isWindowShort);
   const bottomPadding = { paddingBottom: insets.bottom + spacing.md };
   return (
     <View style={styles.screen}>
       {background}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        keyboardVerticalOffset={hasFixedFooter ? -insets.bottom : 0}
         style={[
           layout.fill,
           {
@@ -43,16 +49,21 @@ const Screen = ({
             contentContainerStyle={[
               layout.column,
               styles.content,
-              !footer && bottomPadding,
               contentStyle,
+              !hasFixedFooter && bottomPadding,
             ]}
           >
             {children}
+            {footer && !hasFixedFooter && (
+              <View style={[styles.footer, styles.scrollingFooter]}>
+                {footer}
+              </View>
+            )}
           </FormScrollView>
         ) : (
           <View style={[layout.fill, contentStyle]}>{children}</View>
         )}
-        {footer && (
+        {hasFixedFooter && (
           <View style={[layout.column, styles.footer, bottomPadding]}>
             {footer}
           </View>
@@ -75,6 +86,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  scrollingFooter: { marginTop: 'auto' },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });
 

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresentation } from '../../app/contexts/SheetStackContext';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import layout from '../stylesheets/layout';
 import { colors, radii, sizes, spacing } from '../stylesheets/theme';
@@ -17,14 +18,32 @@ import AppText from './AppText';
 import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 
+// In a shorter window the title and the footer scroll too, or the keyboard would hide the content.
+const MIN_HEIGHT_FOR_FIXED_PARTS = 600;
+
 const SheetPanel = ({ isOpen, title, onClose, children, footer }) => {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_FIXED_PARTS);
   const progress = useTransitionProgress(isOpen);
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [height * 0.6, 0],
   });
+  const header = (
+    <View style={[layout.row, styles.header]}>
+      <AppText role="heading" variant="heading" style={layout.fill}>
+        {title}
+      </AppText>
+      <IconButton
+        icon="close"
+        label="Dismiss"
+        variant="plain"
+        onPress={onClose}
+      />
+    </View>
+  );
+  const actions = footer && <View style={styles.footer}>{footer}</View>;
   return (
     <View style={[layout.fill, !isOpen && styles.closing]}>
       <Animated.View style={[styles.backdrop, { opacity: progress }]}>
@@ -48,24 +67,13 @@ const SheetPanel = ({ isOpen, title, onClose, children, footer }) => {
             { opacity: progress, transform: [{ translateY }] },
           ]}
         >
-          <View style={[layout.row, styles.header]}>
-            <AppText role="heading" variant="heading" style={layout.fill}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Dismiss"
-              variant="plain"
-              onPress={onClose}
-            />
-          </View>
-          <FormScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
+          {!isWindowShort && header}
+          <FormScrollView alwaysBounceVertical={false}>
+            {isWindowShort && header}
+            <View style={styles.content}>{children}</View>
+            {isWindowShort && actions}
           </FormScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {!isWindowShort && actions}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -36,7 +36,13 @@ export const gradients = {
     locations: [0, 0.48, 1],
   },
   fadeToBackground: {
-    colors: ['rgba(27, 22, 80, 0)', colors.backgroundTop],
+    colors: [
+      'rgba(27, 22, 80, 0)',
+      'rgba(27, 22, 80, 0.3)',
+      'rgba(27, 22, 80, 0.88)',
+      colors.backgroundTop,
+    ],
+    locations: [0, 0.35, 0.78, 1],
   },
   blankCover: { colors: ['#4A3FA8', '#2F2A85'] },
   spine: {
@@ -78,7 +84,7 @@ export const gradients = {
 /** Values for the `boxShadow` style. */
 export const shadows = {
   accentGlow: '0 6px 22px rgba(255, 200, 87, 0.26)',
-  halo: '0 0 48px rgba(255, 200, 87, 0.2)',
+  halo: '0 0 36px rgba(255, 200, 87, 0.16)',
   raised: '0 8px 24px rgba(7, 5, 36, 0.45)',
 };
 
