@@ -14,6 +14,7 @@ from engines.scene import TimeOfDay, Weather
 PALETTES_PATH = ARTWORK_DIRECTORY / "scenery" / "palettes.toml"
 BASE_PALETTE = "outdoors"
 FOLIAGE_GREEN_EXCESS = 0.05
+TEAL_TOLERANCE = 0.04
 
 
 @dataclass(frozen=True)
@@ -67,6 +68,6 @@ def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette
 
 
 def _get_greenness(color: str) -> float:
-    """Return 1 for a foliage green, falling to 0 towards yellow, cyan and grey."""
+    """Return 1 for a foliage green, falling to 0 towards yellow, blue and grey."""
     red, green, blue = parse_color(color)
-    return clamp(min(green - red, green - blue) / FOLIAGE_GREEN_EXCESS, 0, 1)
+    return clamp(min(green - red, green - blue + TEAL_TOLERANCE) / FOLIAGE_GREEN_EXCESS, 0, 1)
