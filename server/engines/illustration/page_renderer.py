@@ -48,5 +48,5 @@ def _draw_backlight(canvas: Canvas, placement: Placement, color: str, opacity: f
     """Separate each head from busy scenery, and dark hair from a dark sky."""
     for head in placement.head_boxes:
         canvas.draw_glow(
-            *head.center, head.width * 1.15, color, opacity / len(placement.head_boxes) ** 0.5
+            *head.center, head.width, color, opacity / len(placement.head_boxes) ** 0.5
         )

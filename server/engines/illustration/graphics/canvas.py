@@ -8,7 +8,7 @@ import cairocffi as cairo
 from PIL import Image
 
 from engines.illustration.graphics.colors import darken_color, mix_colors, screen_colors
-from engines.illustration.graphics.geometry import Box, Circle, Point, enclose_points
+from engines.illustration.graphics.geometry import Box, Circle, Point
 from engines.illustration.graphics.paints import (
     ColorFilter,
     Gradient,
@@ -21,6 +21,8 @@ from engines.illustration.graphics.paints import (
 from engines.illustration.graphics.patterns import create_glow_pattern, create_pattern
 from engines.illustration.graphics.shapes import Shape
 
+CURVE_TOLERANCE_PX = 0.25
+MIN_CRESCENT_WIDTH_PX = 0.7
 UNIT_BOX = Box(-1, -1, 1, 1)
 UNBOUNDED_BOX = Box(-math.inf, -math.inf, math.inf, math.inf)
 
@@ -33,6 +35,7 @@ class Canvas:
 
     def __init__(self, width: float, height: float, pixel_scale: float = 1) -> None:
         self.width, self.height, self.pixel_scale = width, height, pixel_scale
+        self._page_box = Box(0, 0, width, height)
         self.light = Light()
         self.faces: list[Circle] = []
         self.heads: list[Circle] = []
@@ -42,6 +45,7 @@ class Canvas:
         self._size_px = round(width * pixel_scale), round(height * pixel_scale)
         self._surface = cairo.ImageSurface(cairo.FORMAT_RGB24, *self._size_px)
         self._context = cairo.Context(self._surface)
+        self._context.set_tolerance(CURVE_TOLERANCE_PX)
         self._context.scale(pixel_scale)
         self._context.set_line_cap(cairo.LINE_CAP_ROUND)
         self._context.set_line_join(cairo.LINE_JOIN_ROUND)
@@ -82,7 +86,8 @@ class Canvas:
         previous_box = self._clip_box
         self._clip_box = previous_box.get_intersection(self._measure_shape(shape, 0))
         with self._context:
-            self._context.append_path(shape.segments)
+            if self._is_on_page(self._clip_box):
+                self._context.append_path(shape.segments)
             self._context.clip()
             yield
         self._clip_box = previous_box
@@ -165,16 +170,14 @@ class Canvas:
                 self._context.set_source(create_glow_pattern(color, opacity))
                 self._context.paint()
 
-    def draw_contact_shadow(self, x: float, y: float, radius: float) -> None:
-        self.draw_glow(x, y, radius * 1.5, self.light.shadow_color, 0.6, 0.16)
-
     def export_image(self) -> Image.Image:
         self._surface.flush()
         return Image.frombytes("RGB", self._size_px, self._surface.get_data(), "raw", "BGRX")
 
     def _fill_outside(self, shape: Shape, offset: Point, color: str, opacity: float) -> None:
         """Fill the part of `shape`'s bounds that its copy, moved by `offset`, leaves uncovered."""
-        if offset == (0, 0):
+        scale = math.hypot(*self._matrix[:2]) * self.pixel_scale
+        if abs(offset[0]) * scale < MIN_CRESCENT_WIDTH_PX:
             return
         box = shape.bounds.expand(abs(offset[0]) + 2)
         with self._context:
@@ -204,10 +207,14 @@ class Canvas:
         return Circle(*self.map_to_page(x, y), radius * math.hypot(*self._matrix[:2]))
 
     def _map_box(self, box: Box) -> Box:
-        return enclose_points(self.map_to_page(*corner) for corner in box.corners)
+        xx, yx, xy, yy = (abs(value) / 2 for value in self._matrix[:4])
+        x, y = self.map_to_page(*box.center)
+        width, height = box.width, box.height
+        half_width, half_height = xx * width + xy * height, yx * width + yy * height
+        return Box(x - half_width, y - half_height, x + half_width, y + half_height)
 
     def _is_on_page(self, page_box: Box) -> bool:
-        return self.width > 0 and page_box.intersects(Box(0, 0, self.width, self.height))
+        return self.width > 0 and page_box.intersects(self._page_box)
 
     def _measure_shape(self, shape: Shape, margin: float) -> Box:
         """The mapped box of a rotated shape is too large, so an empty page measures its outline."""

@@ -48,6 +48,7 @@ def lighten_color(color: str, ratio: float) -> str:
     return mix_colors(color, HIGHLIGHT_COLOR, ratio)
 
 
+@lru_cache(maxsize=8192)
 def apply_tone(color: str, tone: float) -> str:
     """Darken `color` for a negative `tone` and lighten it for a positive one."""
     return darken_color(color, -tone) if tone < 0 else lighten_color(color, tone)

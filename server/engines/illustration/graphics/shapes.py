@@ -129,7 +129,7 @@ def build_tapered_shape(points: Sequence[Sequence[float]], step_count: int = 8) 
     outline = []
     for side in (forward, backward):
         end_sample, end_normal = side[-1]
-        cap = [(end_sample, end_normal + step * math.pi / 10) for step in range(1, 10)]
+        cap = [(end_sample, end_normal + step * math.pi / 8) for step in range(1, 8)]
         outline += [
             (x + math.cos(angle) * radius, y + math.sin(angle) * radius)
             for (x, y, radius), angle in side + cap

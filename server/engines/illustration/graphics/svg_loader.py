@@ -4,7 +4,7 @@ import math
 import re
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from pathlib import Path
 from xml.etree import ElementTree
 from xml.etree.ElementTree import Element
@@ -37,6 +37,14 @@ class Node:
     fill: Paint | None
     stroke: Paint | None
     children: tuple["Node", ...]
+
+    @cached_property
+    def opacity(self) -> float:
+        return self.get_number("opacity", 1)
+
+    @cached_property
+    def tone(self) -> float:
+        return self.get_number("data-tone")
 
     def get_number(self, name: str, default: float = 0) -> float:
         return _get_number(self.attributes, name, default)
@@ -93,7 +101,11 @@ def parse_numbers(text: str) -> list[float]:
 def _get_number(attributes: Mapping[str, str], name: str, default: float = 0) -> float:
     if name not in attributes:
         return default
-    value = attributes[name]
+    return _parse_number(attributes[name])
+
+
+@cache
+def _parse_number(value: str) -> float:
     return parse_numbers(value)[0] / (100 if value.endswith("%") else 1)
 
 

@@ -47,8 +47,8 @@ class _Renderer:
     def draw_node(self, node: Node, opacity: float, tone: float) -> None:
         if not self._is_visible(node):
             return
-        opacity *= node.get_number("opacity", 1)
-        tone += node.get_number("data-tone")
+        opacity *= node.opacity
+        tone += node.tone
         with ExitStack() as stack:
             self._enter_node(node, stack)
             if node.tag == "use":
@@ -67,11 +67,12 @@ class _Renderer:
     def _is_visible(self, node: Node) -> bool:
         if node.tag == "defs" or "marker" in node.classes:
             return False
-        required_flags = node.attributes.get("data-if", "").split()
-        excluded_flags = node.attributes.get("data-unless", "").split()
-        if any(flag in self.options.flags for flag in excluded_flags):
+        if "data-unless" in node.attributes and self._has_any_flag(node.attributes["data-unless"]):
             return False
-        return not required_flags or any(flag in self.options.flags for flag in required_flags)
+        return "data-if" not in node.attributes or self._has_any_flag(node.attributes["data-if"])
+
+    def _has_any_flag(self, flags: str) -> bool:
+        return any(flag in self.options.flags for flag in flags.split())
 
     def _enter_node(self, node: Node, stack: ExitStack) -> None:
         if node.matrix:
@@ -102,8 +103,8 @@ class _Renderer:
                 f"{self.artwork.path.name}: the first child of a clip group must be a shape "
                 "without a transform"
             )
-        form_tone = tone + form.get_number("data-tone")
-        self._draw_shape(form, form.shape, opacity * form.get_number("opacity", 1), form_tone)
+        form_tone = tone + form.tone
+        self._draw_shape(form, form.shape, opacity * form.opacity, form_tone)
         with self.canvas.clip_to(form.shape):
             for marking in markings:
                 self.draw_node(marking, opacity, tone)

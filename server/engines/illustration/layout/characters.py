@@ -7,7 +7,7 @@ from engines.appearance import HUMAN_SPECIES
 from engines.illustration.contracts import Acting, Grip, Medium, SpeciesInfo
 from engines.illustration.creatures.drawing import draw_creature, get_species_info
 from engines.illustration.graphics.canvas import Canvas
-from engines.illustration.graphics.geometry import Box, Point
+from engines.illustration.graphics.geometry import Box, Point, clamp
 from engines.illustration.graphics.svg_loader import load_artwork
 from engines.illustration.graphics.svg_renderer import DrawFunction, DrawOptions, draw_artwork
 from engines.illustration.layout import water
@@ -24,6 +24,7 @@ MAX_BOWL_OCCUPANT_SIZE = 340
 MAX_CARRIED_WIDTH = 150
 MAX_UNCROPPED_WIDTH = 330
 FOCUS_MARGIN = 40
+MIN_GROUND_PROP_SIZE = 150
 
 
 def is_person(character: SceneCharacter) -> bool:
@@ -100,7 +101,15 @@ def build_posed_figure(character: SceneCharacter, medium: Medium, blocking: Bloc
 
 @cache
 def build_prop_figure(prop: str) -> Figure:
-    return measure_figure(lambda canvas, _gaze: draw_resting_prop(canvas, prop))
+    """A small prop is enlarged, so that it is noticed on the ground."""
+    bounds = measure_figure(lambda canvas, _gaze: draw_resting_prop(canvas, prop)).bounds
+    scale = clamp(MIN_GROUND_PROP_SIZE / max(bounds.width, bounds.height), 1, 1.5)
+
+    def draw(canvas: Canvas, _gaze: Point) -> None:
+        with canvas.apply_transform(scale=scale):
+            draw_resting_prop(canvas, prop)
+
+    return measure_figure(draw)
 
 
 @cache

@@ -14,16 +14,18 @@ WIDEST_SCREEN_RATIO = 16 / 9
 DRIFT_ZOOM = 1.06
 COVER_TITLE_RATIO = 0.27
 CAST_SCALES: dict[str, dict[Shot, float]] = {
-    "portrait": {"wide": 1.02, "medium": 1.45, "close": 2.3},
+    "portrait": {"wide": 1.1, "medium": 1.55, "close": 2.3},
     "landscape": {"wide": 0.88, "medium": 1.28, "close": 2.1},
-    "cover": {"wide": 1.3, "medium": 1.5, "close": 1.6},
+    "cover": {"wide": 1.55, "medium": 1.65, "close": 1.75},
 }
 BACKGROUND_ZOOMS: dict[Shot, float] = {"wide": 1.02, "medium": 1.18, "close": 1.5}
 # How far the front feet may be below `ground_y`, as a fraction of the page height.
 GROUND_DROP_RATIOS: dict[Shot, float] = {"wide": 0.015, "medium": 0.085, "close": 0.6}
 MAX_PROP_DROP_RATIO = 0.09
-CROP_RATIOS: dict[Shot, float] = {"wide": 0.05, "medium": 0.5, "close": 1}
+CROP_RATIOS: dict[Shot, float] = {"wide": 0.15, "medium": 0.55, "close": 1}
+COVER_CROP_RATIO = 0.75
 HEADROOM = 16
+GROUND_OFFSET = 40
 FLOOR_MARGIN = 24
 AIRBORNE_DROP_RATIO = 0.1
 # A small cast, such as one mouse, is enlarged as if it were this tall.
@@ -71,12 +73,14 @@ def frame_cast(
     area, subject = get_face_area(page_format), _get_subject_box(placements, page_format, shot)
     scale = get_cast_scale(placements, page_format, shot)
     spare_width = area.width - subject.width * scale
-    x = area.center[0] - subject.center[0] * scale + spare_width * generator.uniform(-0.16, 0.16)
+    # A lone figure stands off centre and looks into the empty side of the page.
+    offset_ratio = generator.uniform(*((-0.26, -0.1) if len(placements) == 1 else (-0.16, 0.16)))
+    x = area.center[0] - subject.center[0] * scale + spare_width * offset_ratio
     limits = _list_lower_limits(placements, page_format, shot)
     lowest_y = min(limit - y * scale for y, limit in limits)
     top_margin = area.height * (0.34 if page_format.name == "portrait" else 0.07)
     preferred_y = area.top + top_margin - subject.top * scale
-    y = min(lowest_y, max(preferred_y, page_format.ground_y))
+    y = min(lowest_y, max(preferred_y, page_format.ground_y + GROUND_OFFSET))
     return View(x, y, scale)
 
 
@@ -94,7 +98,7 @@ def frame_background(
 
 def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:
     """Return the box that must be visible. The closer the shot, the more it crops to each focus."""
-    ratio = CROP_RATIOS["medium" if page_format.name == "cover" else shot]
+    ratio = COVER_CROP_RATIO if page_format.name == "cover" else CROP_RATIOS[shot]
     boxes = []
     for placement in placements:
         boxes += placement.face_boxes + placement.head_boxes

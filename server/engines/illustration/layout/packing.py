@@ -12,9 +12,11 @@ from engines.illustration.layout.framing import get_cast_scale
 from engines.scene import Shot
 
 # Ground lines of the back, middle and front rows, in cast units.
-ROW_OFFSETS = {"portrait": (-120, 0, 110), "landscape": (-56, 0, 44), "cover": (-70, 0, 60)}
+ROW_OFFSETS = {"portrait": (-140, 0, 120), "landscape": (-56, 0, 44), "cover": (-100, 0, 70)}
 WATER_ROW_OFFSET = 300
 GAPS = {"portrait": 8, "landscape": 64, "cover": 8}
+# How much a larger cast is worth against overlaps and the other costs of a position.
+SCALE_WEIGHTS = {"portrait": 1.3, "landscape": 1, "cover": 2}
 ELEVATIONS = (110, 220, 330, 450, 580, 720, 860)
 LARGE_FLYER_HEIGHT = 400
 PROTECTED_HEIGHT_RATIO = 0.5
@@ -91,7 +93,8 @@ def _get_cost(
     candidate: Placement, placements: Sequence[Placement], page_format: PageFormat, shot: Shot
 ) -> float:
     anchor, figure = placements[0], candidate.figure
-    cost = -math.log(get_cast_scale([*placements, candidate], page_format, shot))
+    scale = get_cast_scale([*placements, candidate], page_format, shot)
+    cost = -SCALE_WEIGHTS[page_format.name] * math.log(scale)
     cost += abs(candidate.bounds.center[0] - anchor.bounds.center[0]) / 3000
     # The second character, and a prop, belong in front of the first character's eyes.
     if candidate.x < 0 and (len(placements) == 1 or not figure.faces):

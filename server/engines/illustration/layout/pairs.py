@@ -1,26 +1,35 @@
 """Positions two characters who touch: they hug or hold hands."""
 
 from dataclasses import replace
+from typing import NamedTuple
 
 from engines.illustration.contracts import Medium
-from engines.illustration.graphics.geometry import clamp
+from engines.illustration.graphics.geometry import Circle, clamp
 from engines.illustration.layout.characters import (
     build_posed_figure,
     get_footing,
     is_grown_person,
     is_person,
 )
-from engines.illustration.layout.figure import Placement, get_clearance
+from engines.illustration.layout.figure import Placement, get_clearance, merge_placements
 from engines.illustration.people.skeleton import Blocking, BodyPart
 from engines.scene import SceneCharacter
 
 MIN_HUG_DISTANCE = 130
 KNEELING_DROP = 110
-HUGGER_PARTS: tuple[BodyPart, ...] = ("body", "far_arm", "near_arm")
+ARM_MARGIN = 4
 # From the child's origin: the adult's origin, and the wrists of the two joined hands.
 ADULT_X = -276
 CHILD_WRIST = {"toddler": (-112, -196), "child": (-118, -204)}
 ADULT_WRIST_OFFSET = (-30, -28)
+
+
+class _Hugger(NamedTuple):
+    """Only a person with free hands has arms that are separate from the body."""
+
+    far_arm: list[Placement]
+    body: list[Placement]
+    near_arm: list[Placement]
 
 
 def arrange_pair(
@@ -62,31 +71,31 @@ def _arrange_joined_hands(
 
 
 def _arrange_hug(first: SceneCharacter, second: SceneCharacter, medium: Medium) -> list[Placement]:
-    """Move the two together until the front one would cover the other's face."""
-    left, left_arms = _build_hugger(first, second, medium, is_flipped=False)
-    right, right_arms = _build_hugger(second, first, medium, is_flipped=True)
-    is_left_behind = left.bounds.top <= right.bounds.top
-    left_boxes = left.face_boxes if is_left_behind else left.silhouette
-    right_boxes = right.silhouette if is_left_behind else right.face_boxes
-    clearance = get_clearance(left_boxes, right_boxes, 1)
-    body_distance = 0.8 * (left.bounds.right - right.bounds.left) - 80
-    x = max(clearance, body_distance, MIN_HUG_DISTANCE)
-    right, right_arms = replace(right, x=x), [replace(arm, x=x) for arm in right_arms]
-    bodies = [left, right] if is_left_behind else [right, left]
-    back, front = (left_arms, right_arms) if is_left_behind else (right_arms, left_arms)
-    placements = [*back[:1], *front[:1], *bodies]
-    for near_arm in (*front[1:], *back[1:]):
+    """Move the two together until the front one would cover the other's face.
+
+    The one behind is the taller one, unless the reverse order brings them much closer.
+    """
+    left = _build_hugger(first, second, medium, is_flipped=False)
+    right = _build_hugger(second, first, medium, is_flipped=True)
+    left_outline, right_outline = (Placement(merge_placements(item.body)) for item in (left, right))
+    left_behind_x = get_clearance(left_outline.face_boxes, right_outline.silhouette, 1)
+    right_behind_x = get_clearance(left_outline.silhouette, right_outline.face_boxes, 1)
+    height_difference = right_outline.bounds.top - left_outline.bounds.top
+    is_left_behind = left_behind_x - right_behind_x < height_difference / 2
+    body_distance = 0.8 * (left_outline.bounds.right - right_outline.bounds.left) - 100
+    x = max(left_behind_x if is_left_behind else right_behind_x, body_distance, MIN_HUG_DISTANCE)
+    right = _Hugger(*([replace(placement, x=x) for placement in layer] for layer in right))
+    back, front = (left, right) if is_left_behind else (right, left)
+    placements = [*back.far_arm, *front.far_arm, *back.body, *front.body]
+    for near_arm in (*front.near_arm, *back.near_arm):
         placements.insert(_get_arm_index(near_arm, placements), near_arm)
     return placements
 
 
 def _build_hugger(
     character: SceneCharacter, partner: SceneCharacter, medium: Medium, *, is_flipped: bool
-) -> tuple[Placement, list[Placement]]:
-    """Return the body and, for a person with free hands, the far and near arm.
-
-    A person kneels when the partner's face is much lower than their own.
-    """
+) -> _Hugger:
+    """A person kneels when the partner's face is much lower than their own."""
     own_face_y, partner_face_y = (
         build_posed_figure(item, medium, Blocking(is_embracing=True)).faces[0].y
         for item in (character, partner)
@@ -94,21 +103,21 @@ def _build_hugger(
     blocking = Blocking(is_embracing=True, is_kneeling=partner_face_y - own_face_y > KNEELING_DROP)
     gaze = 0.9, clamp((partner_face_y - own_face_y) / 300, -0.6, 0.6)
 
-    def place(blocking: Blocking) -> Placement:
-        figure = build_posed_figure(character, medium, blocking)
+    def place_parts(*parts: BodyPart) -> Placement:
+        figure = build_posed_figure(character, medium, replace(blocking, parts=parts))
         return Placement(figure, is_flipped=is_flipped, gaze=gaze)
 
     if not is_person(character) or character.held_prop:
-        return place(blocking), []
-    body, far_arm, near_arm = (place(replace(blocking, parts=(part,))) for part in HUGGER_PARTS)
-    return body, [far_arm, near_arm]
+        return _Hugger([], [place_parts(*blocking.parts)], [])
+    body = [place_parts("body"), place_parts("head")]
+    return _Hugger([place_parts("far_arm")], body, [place_parts("near_arm")])
 
 
 def _get_arm_index(arm: Placement, placements: list[Placement]) -> int:
-    """An arm goes on top, unless it would cover the partner's face."""
+    """An arm goes on top of everything but a face that it would cover."""
     for index, placement in enumerate(placements):
-        faces = [placement.map_box(face.bounds) for face in placement.figure.faces]
-        is_partner = placement.is_flipped != arm.is_flipped
-        if is_partner and any(face.intersects(box) for face in faces for box in arm.silhouette):
-            return index
+        for face in placement.figure.faces:
+            circle = Circle(*placement.map_box(face.bounds).center, face.radius + ARM_MARGIN)
+            if any(circle.intersects(box) for box in arm.silhouette):
+                return index
     return len(placements)

@@ -48,10 +48,8 @@ class _PersonRenderer:
             self._draw_parts()
 
     def _draw_parts(self) -> None:
-        has_body, is_far_arm_in_front = (
-            "body" in self.blocking.parts,
-            self.skeleton.pose.is_far_arm_in_front,
-        )
+        has_body = "body" in self.blocking.parts
+        is_far_arm_in_front = self.skeleton.pose.is_far_arm_in_front
         if has_body:
             self._draw_wheelchair("back")
             with self._enter_torso(), self._enter_head():
@@ -64,11 +62,15 @@ class _PersonRenderer:
             self._draw_wheelchair("front")
         if "near_arm" in self.blocking.parts:
             self._draw_arm(NEAR)
-        if has_body:
-            self._draw_carried_prop()
-            self._draw_head()
         if "far_arm" in self.blocking.parts and is_far_arm_in_front:
             self._draw_arm(FAR)
+        if has_body:
+            self._draw_carried_prop()
+        if "head" in self.blocking.parts:
+            self._draw_head()
+        if (far_arm := self.arms[FAR]).hand_shape == "chin":
+            with self._enter_torso():
+                limbs.draw_hand(self.canvas, self.model, far_arm, far_arm.end_degrees)
 
     def _draw_accessory(self, file_name: str, part_id: str, scale: float) -> None:
         with self.canvas.apply_transform(scale=scale):

@@ -38,6 +38,7 @@ class BodyPose:
     stance: str = "stand"
     lean: float = 0
     tilt: float = 0
+    near_elbow: tuple[float, float] | None = None
     far_elbow: tuple[float, float] | None = None
     is_far_arm_in_front: bool = False
 

@@ -11,7 +11,7 @@ from engines.illustration.people.model import PersonModel
 from engines.illustration.people.rig import BodyPose, Stance, get_body_pose, get_stance
 
 Support = Literal["ground", "seat", "bed", "none"]
-BodyPart = Literal["far_arm", "body", "near_arm"]
+BodyPart = Literal["far_arm", "body", "near_arm", "head"]
 
 NEAR, FAR = -1, 1
 WHEELCHAIR_SEAT_HEIGHT = 140
@@ -33,7 +33,7 @@ class Blocking:
     near_hand_target: Point | None = None
     far_hand_target: Point | None = None
     carried_width: float = 0
-    parts: tuple[BodyPart, ...] = ("far_arm", "body", "near_arm")
+    parts: tuple[BodyPart, ...] = ("far_arm", "body", "near_arm", "head")
 
 
 class Skeleton:
@@ -73,8 +73,8 @@ class Skeleton:
                 wrist,
                 hand_shape,
             )
-        elif side == FAR and self.pose.far_elbow:
-            return Limb(shoulder, get_point(*self.pose.far_elbow), wrist, hand_shape)
+        elif elbow := self.pose.far_elbow if side == FAR else self.pose.near_elbow:
+            return Limb(shoulder, get_point(*elbow), wrist, hand_shape)
         elbow = limbs.solve_elbow(shoulder, wrist, proportions.arm, side)
         return Limb(shoulder, elbow, wrist, hand_shape)
 
@@ -90,7 +90,10 @@ class Skeleton:
     def _select_pose(self) -> BodyPose:
         if self.is_lying:
             return get_body_pose("lie", self._proportions)
-        pose = get_body_pose(self._acting.pose, self._proportions)
+        name = self._acting.pose
+        pose = get_body_pose(
+            f"stand_{self._acting.expression}" if name == "stand" else name, self._proportions
+        )
         if self._acting.grip == "arms":
             return replace(get_body_pose("carry", self._proportions), stance=pose.stance)
         if self._acting.grip == "hand":
