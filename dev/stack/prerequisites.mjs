@@ -3,6 +3,7 @@ import net from 'node:net';
 import path from 'node:path';
 import { DATABASE_URL, REDIS_URL, SERVER_DIRECTORY } from './commands.mjs';
 
+const REQUIRED_PROGRAMS = ['ffmpeg', 'flite'];
 const CONNECT_TIMEOUT_MS = 3000;
 
 /** The absolute path of the first of `names` on PATH, or undefined. */
@@ -38,11 +39,9 @@ export const findMissingPrerequisite = async ports => {
   if (!existsSync(path.join(SERVER_DIRECTORY, '.venv/bin/uvicorn'))) {
     return "The server's packages are missing. Run: poetry -C server install";
   }
-  if (!findProgram('ffmpeg')) {
-    return 'ffmpeg is not on PATH. Install it.';
-  }
-  if (!findProgram('RHVoice-test', 'flite')) {
-    return 'No speech engine is on PATH. Install RHVoice or flite.';
+  const missingProgram = REQUIRED_PROGRAMS.find(name => !findProgram(name));
+  if (missingProgram) {
+    return `${missingProgram} is not on PATH. Install it.`;
   }
   if (!(await isServiceRunning(DATABASE_URL, 5432))) {
     return 'PostgreSQL is not reachable. Start it, or set DATABASE_URL.';

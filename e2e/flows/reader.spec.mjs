@@ -6,10 +6,10 @@ import {
   VIEWPORTS,
 } from '../support/device.mjs';
 import {
-  closeReader,
   getPageText,
   openBook,
   pressReaderControl,
+  skipToEnd,
 } from '../support/reader.mjs';
 import { expect, test } from '../support/test.mjs';
 
@@ -74,7 +74,9 @@ test('acceptance check 8: a book opened once plays fully in airplane mode', asyn
   page,
 }) => {
   await openBook(page, book);
-  await closeReader(page);
+  await pressReaderControl(page, getButton(page, 'Pause'));
+  await skipToEnd(page);
+  await getButton(page, 'Back to library').click();
   await expect(getBookTile(page, book)).toHaveAccessibleName(/Downloaded/);
 
   await setAirplaneMode(page, true);
@@ -116,5 +118,15 @@ test('rotating keeps the page', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.landscape);
 
   await expect(page.getByTestId('page-picture-1')).toBeInViewport({ ratio: 1 });
+  await expect(getPageText(page, pages[1])).toBeVisible();
+});
+
+test('swiping the picture turns the page', async ({ page }) => {
+  await openBook(page, book);
+  await pressReaderControl(page, getButton(page, 'Pause'));
+
+  await page.getByTestId('page-picture-0').hover();
+  await page.mouse.wheel(VIEWPORTS.phone.width, 0);
+
   await expect(getPageText(page, pages[1])).toBeVisible();
 });

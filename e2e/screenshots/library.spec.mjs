@@ -98,6 +98,9 @@ test('Library with books', async ({ page, account }) => {
   await takeScreenshot(page, 'library-delete', ['phone', 'small']);
   await getButton(page, 'Keep it').click();
 
+  await page.getByTestId('book-grid').evaluate(grid => {
+    grid.scrollTop = 0;
+  });
   await setAirplaneMode(page, true);
   await expect(page.getByText('Downloaded books still play.')).toBeVisible();
   await takeScreenshot(page, 'library-offline');

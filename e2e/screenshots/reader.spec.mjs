@@ -3,8 +3,9 @@ import {
   openApp,
   setAirplaneMode,
   takeScreenshot,
+  VIEWPORTS,
 } from '../support/device.mjs';
-import { openBook, pressReaderControl } from '../support/reader.mjs';
+import { openBook, pressReaderControl, skipToEnd } from '../support/reader.mjs';
 import { failRequests, holdRequests } from '../support/requests.mjs';
 import { API_URL } from '../support/stack.mjs';
 import { expect, test } from '../support/test.mjs';
@@ -21,7 +22,12 @@ const createBook = async (account, { age, ideaText }) => {
     appearanceNote: 'a beagle',
   });
   await account.buyProduct();
-  return account.createBook({ child, ideaText, castIds: [dog.id] });
+  return account.createBook({
+    child,
+    ideaText,
+    castIds: [dog.id],
+    pageCount: child.defaultPageCount,
+  });
 };
 
 const pressButton = (page, name) =>
@@ -46,6 +52,7 @@ test('Reader while a book plays', async ({ page, account }) => {
   await pressButton(page, 'Pause');
 
   for (const viewportName of ALL_VIEWPORTS) {
+    await page.setViewportSize(VIEWPORTS[viewportName]);
     await getButton(page, 'Next page').click();
     await getButton(page, 'Play').click();
     await takeScreenshot(page, 'reader-playing', [viewportName]);
@@ -60,9 +67,7 @@ test('Reader while a book plays', async ({ page, account }) => {
   await takeScreenshot(page, 'reader-dimmed', ORIENTATIONS);
   await page.getByRole('switch', { name: 'Sleep dim' }).click();
 
-  while (await getButton(page, 'Next page').isVisible()) {
-    await getButton(page, 'Next page').click();
-  }
+  await skipToEnd(page);
   await takeScreenshot(page, 'reader-the-end', ALL_VIEWPORTS);
 });
 

@@ -23,3 +23,10 @@ export const closeReader = page =>
 /** The text of a page from `GET /books/:id/pages`, while the Reader shows it. */
 export const getPageText = (page, { text }) =>
   page.getByLabel(text, { exact: true });
+
+/** Turns the pages of a paused book until The End. */
+export const skipToEnd = async page => {
+  while (await getButton(page, 'Next page').isVisible()) {
+    await getButton(page, 'Next page').click();
+  }
+};

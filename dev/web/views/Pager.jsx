@@ -11,14 +11,23 @@ const Pager = ({
   children,
 }) => {
   const scrollerRef = useRef(null);
-  const positionRef = useRef(initialPage);
+  const isDraggingRef = useRef(false);
+  const targetRef = useRef(initialPage);
 
   const scrollToPage = (position, behavior) => {
+    targetRef.current = position;
     const scroller = scrollerRef.current;
     scroller.scrollTo({ left: position * scroller.clientWidth, behavior });
   };
 
-  useLayoutEffect(() => scrollToPage(positionRef.current, 'instant'), []);
+  // Also runs once for the initial size.
+  useLayoutEffect(() => {
+    const observer = new ResizeObserver(() =>
+      scrollToPage(targetRef.current, 'instant'),
+    );
+    observer.observe(scrollerRef.current);
+    return () => observer.disconnect();
+  }, []);
 
   useImperativeHandle(ref, () => ({
     setPage: position => scrollToPage(position, 'smooth'),
@@ -28,12 +37,18 @@ const Pager = ({
   const reportScrollState = pageScrollState =>
     onPageScrollStateChanged?.({ nativeEvent: { pageScrollState } });
 
+  const handleDrag = () => {
+    isDraggingRef.current = true;
+    reportScrollState('dragging');
+  };
+
   const handleScrollEnd = ({ currentTarget: { scrollLeft, clientWidth } }) => {
     const position = Math.round(scrollLeft / clientWidth);
-    if (position !== positionRef.current) {
-      positionRef.current = position;
-      onPageSelected({ nativeEvent: { position } });
+    if (isDraggingRef.current) {
+      targetRef.current = position;
     }
+    isDraggingRef.current = false;
+    onPageSelected({ nativeEvent: { position: targetRef.current } });
     reportScrollState('idle');
   };
 
@@ -42,8 +57,8 @@ const Pager = ({
       <div
         ref={scrollerRef}
         style={scrollerStyle}
-        onTouchMove={() => reportScrollState('dragging')}
-        onWheel={() => reportScrollState('dragging')}
+        onTouchMove={handleDrag}
+        onWheel={handleDrag}
         onScrollEnd={handleScrollEnd}
       >
         {Children.map(children, child => (

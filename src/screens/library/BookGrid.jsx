@@ -5,6 +5,7 @@ import AppText from '../../ui/components/AppText';
 import Notice from '../../ui/components/Notice';
 import { colors, spacing } from '../../ui/stylesheets/theme';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { formatRelativeDate } from '../../utils/format';
 import OfflineNotice from '../shared/OfflineNotice';
 import QueryFallback from '../shared/QueryFallback';
 import BookTile from './BookTile';
@@ -84,6 +85,7 @@ const BookGrid = ({ library, emptyState, bottomInset, onBookAction }) => {
       renderItem={({ item }) => (
         <BookTile
           book={item}
+          date={formatRelativeDate(item.createdAt)}
           width={tileWidth}
           availability={getAvailability(item)}
           onAction={onBookAction}

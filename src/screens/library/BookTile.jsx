@@ -4,7 +4,7 @@ import AppText from '../../ui/components/AppText';
 import Icon from '../../ui/components/Icon';
 import Touchable from '../../ui/components/Touchable';
 import { colors, radii, spacing } from '../../ui/stylesheets/theme';
-import { formatRelativeDate } from '../../utils/format';
+
 import BookCover from './BookCover';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -41,10 +41,10 @@ const getBadge = ({ status, pagesDone, pageCount }) => {
  * `availability` is a key of `AVAILABILITY_MARKS`, or null. `onAction(name, book)` reports
  * 'open', 'menu', 'rename' or 'delete'.
  */
-const BookTile = ({ book, width, availability, onAction }) => {
+const BookTile = ({ book, date, width, availability, onAction }) => {
   const badge = getBadge(book);
   const mark = AVAILABILITY_MARKS[availability];
-  const date = formatRelativeDate(book.createdAt);
+
   return (
     <Touchable
       aria-label={[book.title, badge?.label, date, mark?.label]

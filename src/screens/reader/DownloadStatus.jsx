@@ -11,7 +11,13 @@ import Icon from '../../ui/components/Icon';
 import Screen from '../../ui/components/Screen';
 import TopBar from '../../ui/components/TopBar';
 import layout from '../../ui/stylesheets/layout';
-import { colors, spacing } from '../../ui/stylesheets/theme';
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../ui/stylesheets/theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import BookCover from '../library/BookCover';
 
@@ -48,7 +54,7 @@ const DownloadStatus = ({ book, download, onClose }) => {
   const failure = download.error && describeFailure(download.error, isOnline);
   const coverWidth = Math.min(
     MAX_COVER_WIDTH,
-    height * (isLandscape ? 0.42 : 0.24),
+    height * (isLandscape ? 0.38 : 0.25),
   );
 
   const footer = failure && (
@@ -72,14 +78,10 @@ const DownloadStatus = ({ book, download, onClose }) => {
     >
       {book && (
         <View>
-          <BookCover
-            book={book}
-            isFaded={Boolean(failure)}
-            style={{ width: coverWidth }}
-          />
+          <BookCover book={book} style={{ width: coverWidth }} />
           {failure && (
-            <View style={[StyleSheet.absoluteFill, layout.centered]}>
-              <Icon name={failure.icon} size={coverWidth * 0.3} />
+            <View style={[layout.centered, styles.badge]}>
+              <Icon name={failure.icon} size={28} color="textOnLight" />
             </View>
           )}
         </View>
@@ -107,6 +109,16 @@ const DownloadStatus = ({ book, download, onClose }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xxl, paddingBottom: 56 },
+  badge: {
+    position: 'absolute',
+    right: -spacing.lg,
+    bottom: -spacing.lg,
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.pill,
+    backgroundColor: colors.light,
+    boxShadow: shadows.raised,
+  },
   sideBySide: { flexDirection: 'row' },
   text: { alignSelf: 'stretch', justifyContent: 'center', gap: spacing.sm },
   message: { flexShrink: 1 },

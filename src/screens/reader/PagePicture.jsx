@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 
-const DRIFT_SCALE = 1.06;
+const DRIFT_SCALE = 1.045;
 const DRIFT_DURATION_MS = 24000;
 const PORTRAIT_HEIGHT_RATIO = 2337 / 1080;
 // The share of a portrait picture's excess height that is cropped from the sky.

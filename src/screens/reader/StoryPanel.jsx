@@ -25,7 +25,7 @@ const MAX_PORTRAIT_WIDTH = 680;
 const PORTRAIT_SHIFT = { x: 0, y: TRANSPORT_SIZE.height + GAP };
 const LANDSCAPE_SHIFT = {
   x: (TRANSPORT_SIZE.width + LANDSCAPE_GAP) / 2,
-  y: PAGE_PROGRESS_HEIGHT + spacing.sm,
+  y: PAGE_PROGRESS_HEIGHT + spacing.md,
 };
 
 const PageNote = ({ leading, text }) => (
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: LANDSCAPE_GAP,
   },
-  landscapeText: { flex: 1, gap: spacing.sm },
+  landscapeText: { flex: 1, gap: spacing.md },
   note: { flexDirection: 'row', gap: spacing.sm },
   noteText: { flexShrink: 1 },
 });

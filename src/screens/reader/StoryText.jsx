@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -7,8 +7,12 @@ import {
 } from 'react-native';
 import { useReducedMotion } from '../../app/contexts/ReducedMotionContext';
 import AppText from '../../ui/components/AppText';
+import Icon from '../../ui/components/Icon';
 import { typography } from '../../ui/stylesheets/theme';
 
+const DESIGN_WIDTH = 390;
+const MIN_SIZE_RATIO = 0.82;
+const MAX_SIZE_RATIO = 1.35;
 const MAX_FONT_SCALE = 2;
 const MAX_HEIGHT_SHARE = 0.16;
 const MIN_LINE_COUNT = 2;
@@ -16,8 +20,12 @@ const WORD_GAP_EM = 0.27;
 
 /** The story's type size and visible line count for a window. */
 const getTextMetrics = ({ width, height, fontScale }) => {
-  const shortSide = Math.min(width, height);
-  const sizeRatio = Math.min(1.35, Math.max(0.82, shortSide / 390));
+  // A phone in landscape has little height, so its text is a step smaller.
+  const referenceSize = Math.min(width, height * 0.9);
+  const sizeRatio = Math.min(
+    MAX_SIZE_RATIO,
+    Math.max(MIN_SIZE_RATIO, referenceSize / DESIGN_WIDTH),
+  );
   const fontSize = Math.round(typography.story.fontSize * sizeRatio);
   const lineHeight = Math.round(typography.story.lineHeight * sizeRatio);
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
@@ -47,10 +55,14 @@ const StoryText = ({ text, wordIndex, isHighlighted, isScrollable }) => {
   // A taller band keeps the previous line in view.
   const leadingHeight = lineCount > MIN_LINE_COUNT ? scaledLineHeight : 0;
 
+  const maxHeight = lineCount * scaledLineHeight;
+  const [textHeight, setTextHeight] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const isTextBelow = offsetY =>
+    textHeight - offsetY - maxHeight > scaledLineHeight / 2;
+
   useEffect(() => {
-    if (isScrollable) {
-      scrollRef.current.flashScrollIndicators();
-    } else {
+    if (!isScrollable) {
       const y = Math.max(
         0,
         (wordOffsets.current[wordIndex] ?? 0) - leadingHeight,
@@ -71,49 +83,64 @@ const StoryText = ({ text, wordIndex, isHighlighted, isScrollable }) => {
   };
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      testID="story-text"
-      scrollEnabled={isScrollable}
-      alwaysBounceVertical={false}
-      indicatorStyle="white"
-      persistentScrollbar
-      showsVerticalScrollIndicator={isScrollable}
-      style={[
-        styles.band,
-        !isScrollable && styles.untouchable,
-        { maxHeight: lineCount * scaledLineHeight },
-      ]}
-    >
-      {/* Each word is its own view, because a nested Text reports no position. */}
-      <View
-        accessible
-        aria-label={text}
-        style={[styles.words, { columnGap: wordGap }]}
+    <View style={styles.frame}>
+      <ScrollView
+        ref={scrollRef}
+        testID="story-text"
+        scrollEnabled={isScrollable}
+        alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsAtEnd(!isTextBelow(nativeEvent.contentOffset.y))
+        }
+        onContentSizeChange={(_, height) => setTextHeight(height)}
+        style={[
+          styles.band,
+          !isScrollable && styles.untouchable,
+          { maxHeight },
+        ]}
       >
-        {text
-          .trim()
-          .split(/\s+/)
-          .map((word, index) => (
-            <AppText
-              key={index}
-              variant="story"
-              color={isHighlighted && index === wordIndex ? 'accent' : 'text'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              onLayout={event =>
-                handleWordLayout(index, event.nativeEvent.layout)
-              }
-              style={font}
-            >
-              {word}
-            </AppText>
-          ))}
-      </View>
-    </ScrollView>
+        {/* Each word is its own view, because a nested Text reports no position. */}
+        <View
+          accessible
+          aria-label={text}
+          style={[styles.words, { columnGap: wordGap }]}
+        >
+          {text
+            .trim()
+            .split(/\s+/)
+            .map((word, index) => (
+              <AppText
+                key={index}
+                variant="story"
+                color={isHighlighted && index === wordIndex ? 'accent' : 'text'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                onLayout={event =>
+                  handleWordLayout(index, event.nativeEvent.layout)
+                }
+                style={font}
+              >
+                {word}
+              </AppText>
+            ))}
+        </View>
+      </ScrollView>
+      {isScrollable && isTextBelow(0) && !isAtEnd && (
+        <Icon
+          name="chevron-down"
+          size={16}
+          color="textSecondary"
+          style={styles.scrollHint}
+        />
+      )}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  frame: { pointerEvents: 'box-none' },
+  scrollHint: { position: 'absolute', bottom: -13, alignSelf: 'center' },
   band: { flexGrow: 0 },
   untouchable: { pointerEvents: 'none' },
   words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },

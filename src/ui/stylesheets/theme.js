@@ -59,18 +59,18 @@ export const gradients = {
   // The Reader's shade: an eased edge above the text, then the area behind it.
   shadeEdge: {
     colors: [
-      'rgba(22, 16, 64, 0)',
-      'rgba(22, 16, 64, 0.08)',
-      'rgba(22, 16, 64, 0.28)',
-      'rgba(22, 16, 64, 0.53)',
-      'rgba(22, 16, 64, 0.7)',
+      'rgba(30, 16, 88, 0)',
+      'rgba(30, 16, 88, 0.08)',
+      'rgba(30, 16, 88, 0.28)',
+      'rgba(30, 16, 88, 0.53)',
+      'rgba(30, 16, 88, 0.74)',
     ],
   },
   shade: {
     colors: [
-      'rgba(22, 16, 64, 0.7)',
-      'rgba(22, 16, 64, 0.84)',
-      'rgba(22, 16, 64, 0.95)',
+      'rgba(30, 16, 88, 0.74)',
+      'rgba(27, 16, 82, 0.86)',
+      'rgba(21, 14, 68, 0.96)',
     ],
     locations: [0, 0.25, 1],
   },
