@@ -69,8 +69,12 @@ export const createSession = ({ api, tokenStore, keyValueStore }) => {
       // An unreadable keychain entry, as after a device transfer, counts as no token.
       const storedToken = await tokenStore.getToken().catch(() => null);
       const accountId = await keyValueStore.getItem(ACCOUNT_ID_KEY);
+      if (!storedToken) {
+        setState({ status: 'signedOut' });
+        return;
+      }
       // iOS keeps the keychain across a reinstall, which leaves a token without an account id.
-      if (!storedToken || !accountId) {
+      if (!accountId) {
         await discardToken();
         return;
       }

@@ -35,8 +35,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    right: 0,
-    bottom: 4,
+    left: '74%',
+    top: '68%',
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.pill,

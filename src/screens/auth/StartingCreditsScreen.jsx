@@ -32,8 +32,8 @@ const StartingCreditsScreen = ({ navigation }) => {
               'free credit',
             )}`}
           </AppText>
-          <AppText color="textSecondary" isCentered>
-            {'One credit makes one page,\nwith its picture and narration.'}
+          <AppText color="textSecondary" isCentered style={styles.caption}>
+            One credit makes one page, with its picture and narration.
           </AppText>
         </>
       ) : (
@@ -58,6 +58,7 @@ const StartingCreditsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: spacing.xxl },
+  caption: { maxWidth: 236, alignSelf: 'center' },
   skeleton: { alignSelf: 'center' },
 });
 

@@ -82,8 +82,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingRight: spacing.xl,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
     backgroundColor: colors.backgroundTop,
   },
   // The overlap hides a seam between the fade and the panel at fractional pixel positions.

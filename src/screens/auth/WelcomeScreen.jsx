@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/useSession';
 import { useRequestCode } from '../../hooks/useSignIn';
 import AppText from '../../ui/components/AppText';
 import Button from '../../ui/components/Button';
+import ErrorText from '../../ui/components/ErrorText';
 import Field from '../../ui/components/Field';
 import Notice from '../../ui/components/Notice';
 import { getErrorMessage, isConnectionError } from '../../utils/errorMessages';
@@ -38,15 +39,12 @@ const WelcomeScreen = ({ navigation }) => {
     });
   };
 
-  const requestError =
-    codeRequest.error?.code === 'validation_error'
-      ? INVALID_EMAIL_MESSAGE
-      : getErrorMessage(codeRequest.error);
+  const isAddressRefused = codeRequest.error?.code === 'validation_error';
 
   return (
     <WelcomeLayout>
       <AppText role="heading" variant="title" isCentered>
-        {'Tonight, your child\nis the hero'}
+        Tonight, your child is&nbsp;the&nbsp;hero
       </AppText>
       {hasExpired ? (
         <Notice message="You've been signed out. Sign in again to get back to your books." />
@@ -57,11 +55,11 @@ const WelcomeScreen = ({ navigation }) => {
       )}
       <Field
         label="Your e-mail address"
-        placeholder="Your e-mail address"
+        placeholder="E-mail address"
         isLabelHidden
         icon="mail-outline"
         value={emailText}
-        error={inputError ?? requestError}
+        error={isAddressRefused ? INVALID_EMAIL_MESSAGE : inputError}
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
@@ -70,6 +68,9 @@ const WelcomeScreen = ({ navigation }) => {
         onChangeText={changeEmail}
         onSubmitEditing={sendCode}
       />
+      {!isAddressRefused && (
+        <ErrorText message={getErrorMessage(codeRequest.error)} />
+      )}
       <Button
         label={isConnectionError(codeRequest.error) ? 'Retry' : 'Send my code'}
         isLoading={codeRequest.isPending}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToast } from '../../app/contexts/ToastContext';
 import { useAccount } from '../../hooks/useAccount';
@@ -24,19 +24,29 @@ const CreditsScreen = ({ navigation, route }) => {
   const showToast = useToast();
   const accountQuery = useAccount();
   const [boughtProduct, setBoughtProduct] = useState(null);
+  const scrollView = useRef(null);
 
-  const purchaseFlow = usePurchaseFlow((product, { creditBalance }) => {
+  const confirmPurchase = (product, { creditBalance }) => {
     if (requiredCreditCount && creditBalance >= requiredCreditCount) {
       showToast(`You now have ${formatCount(creditBalance, 'credit')}.`);
       navigation.goBack();
     } else {
       setBoughtProduct(product);
     }
+  };
+
+  const purchaseFlow = usePurchaseFlow({
+    onCredited: confirmPurchase,
+    // The notices are above the offers, and can be scrolled out of view.
+    onNotCredited: () => scrollView.current.scrollTo({ y: 0 }),
   });
 
   const account = accountQuery.data;
   return (
-    <Screen topBar={<TopBar title="Credits" onBack={navigation.goBack} />}>
+    <Screen
+      scrollRef={scrollView}
+      topBar={<TopBar title="Credits" onBack={navigation.goBack} />}
+    >
       {account ? (
         <>
           <BalanceHeader

@@ -16,8 +16,7 @@ const UnavailableCard = () => (
     <View style={layout.fill}>
       <AppText variant="subheading">Purchases are unavailable</AppText>
       <AppText variant="small" color="textSecondary">
-        Credits can't be bought in the app right now. The ones you have still
-        work, and your books are yours to keep.
+        Credits can't be bought right now. The ones you have still work.
       </AppText>
     </View>
   </Card>

@@ -4,14 +4,19 @@ import { useToast } from '../../app/contexts/ToastContext';
 import { useBuyProduct, useRestorePurchases } from '../../hooks/usePurchases';
 import { getErrorMessage } from '../../utils/errorMessages';
 
-const PAYMENT_FAILED_MESSAGE =
-  "The purchase didn't go through, and you weren't charged. Please try again.";
+const describeFailure = (status, error) => {
+  if (status === 'failed') {
+    return "The purchase didn't go through, and you weren't charged. Please try again.";
+  }
+  return status === 'rejected' ? getErrorMessage(error) : null;
+};
 
 /**
- * Buying and restoring behind the adult check. `onCredited(product, account)` follows a purchase,
- * and `failureMessage` stays until the next attempt.
+ * Buying and restoring behind the adult check. `onCredited(product, account)` follows a credited
+ * purchase, and `onNotCredited()` one that failed or is unfinished. `failureMessage` stays until
+ * the next attempt.
  */
-export const usePurchaseFlow = onCredited => {
+export const usePurchaseFlow = ({ onCredited, onNotCredited }) => {
   const confirmAdult = useAdultCheck();
   const showToast = useToast();
   const purchase = useBuyProduct();
@@ -27,10 +32,9 @@ export const usePurchaseFlow = onCredited => {
       onSuccess: ({ status, account, error }) => {
         if (status === 'credited') {
           onCredited(product, account);
-        } else if (status === 'failed') {
-          setFailureMessage(PAYMENT_FAILED_MESSAGE);
-        } else if (status === 'rejected') {
-          setFailureMessage(getErrorMessage(error));
+        } else if (status !== 'cancelled') {
+          setFailureMessage(describeFailure(status, error));
+          onNotCredited();
         }
       },
       onError: error => setFailureMessage(getErrorMessage(error)),

@@ -22,6 +22,7 @@ const SpeedCard = ({ speed, isDisabled, onChange }) => (
         disabled={isDisabled}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.controlBorder}
+        thumbSize={28}
         thumbTintColor={colors.light}
         style={styles.slider}
         onSlidingComplete={index => onChange(SPEEDS[Math.round(index)])}

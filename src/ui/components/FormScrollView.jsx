@@ -1,12 +1,13 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 // Space below the focused input for its error text or its button.
 const INPUT_CLEARANCE = 96;
 
 /** A scroll view that keeps its focused input in the area that the keyboard leaves visible. */
-const FormScrollView = props => {
+const FormScrollView = ({ ref, ...props }) => {
   const scrollView = useRef(null);
+  useImperativeHandle(ref, () => scrollView.current);
   const viewport = useRef({ offset: 0, height: 0 });
 
   const revealFocusedInput = () => {

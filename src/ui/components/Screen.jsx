@@ -22,6 +22,7 @@ const Screen = ({
   isScrollable = true,
   contentStyle,
   refreshControl,
+  scrollRef,
 }) => {
   const insets = useSafeAreaInsets();
   const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_FIXED_FOOTER);
@@ -45,6 +46,7 @@ const Screen = ({
         {topBar && <View style={[layout.column, styles.topBar]}>{topBar}</View>}
         {isScrollable ? (
           <FormScrollView
+            ref={scrollRef}
             refreshControl={refreshControl}
             contentContainerStyle={[
               layout.column,
