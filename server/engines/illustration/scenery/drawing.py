@@ -7,20 +7,17 @@ from functools import cache, partial
 
 from engines.illustration.contracts import LocationInfo, Stage
 from engines.illustration.graphics.canvas import Canvas
-from engines.illustration.graphics.colors import mix_colors
 from engines.illustration.graphics.geometry import enclose_points
 from engines.illustration.graphics.paints import Light
 from engines.illustration.graphics.svg_renderer import DrawOptions, draw_artwork
 from engines.illustration.scenery.arrangement import Instance, arrange_layer, get_page_x
 from engines.illustration.scenery.locations import Layer, list_location_ids, load_location
-from engines.illustration.scenery.palettes import load_palette
 from engines.illustration.scenery.pieces import load_piece, measure_piece
 from engines.illustration.scenery.terrain import draw_terrain, get_ridge_offset
+from engines.illustration.scenery.views import select_view
 
 FOREGROUND_SCALE_FACTORS = (1, 0.8, 0.6)
 FACE_MARGIN = 12
-SNOW_COLOR = "#f4f8ff"
-SNOW_COVER_RATIO = 0.85
 
 
 def list_locations() -> list[str]:
@@ -46,40 +43,22 @@ def draw_foreground(canvas: Canvas, stage: Stage) -> None:
 
 class _Painter:
     def __init__(self, canvas: Canvas, stage: Stage) -> None:
-        self.canvas, self.stage = canvas, stage
-        self.location = load_location(stage.location)
-        weather = stage.weather if self.location.medium in ("land", "water") else "clear"
-        self.flags = {stage.time_of_day, weather, stage.page_format.name, *stage.subjects}
-        if stage.vehicle:
-            self.flags |= {stage.vehicle, "vehicle"}
-        book_generator = random.Random(f"{stage.seed}:{stage.location}")
-        self.color_scheme = book_generator.choice(self.location.color_schemes)
-        compositions = [
-            composition
-            for composition in self.location.compositions
-            if self.flags.isdisjoint(composition.unless)
-        ]
-        view_index = book_generator.randrange(2 * len(compositions)) + stage.variant
-        cycle_index, composition_index = divmod(view_index, len(compositions))
-        self.composition = compositions[composition_index]
-        self.is_mirrored = self.location.can_mirror and cycle_index % 2 == 1
-        self.has_snow_cover = weather == "snow" and not self.location.is_indoors
-        self.palette = load_palette(self.composition.palette, stage.time_of_day, weather)
+        self.canvas, self.stage, self.view = canvas, stage, select_view(stage)
 
     def get_light(self) -> Light:
-        light_x = -self.composition.light_x if self.is_mirrored else self.composition.light_x
+        palette, light_x = self.view.palette, self.view.composition.light_x
         return Light(
-            x=get_page_x(self.stage.page_format, light_x),
-            rim_color=self.palette.rim_color,
-            rim_opacity=self.palette.rim_opacity,
-            shadow_color=self.palette.shadow_color,
-            ambient_color=self.palette.ambient_color,
+            x=get_page_x(self.stage.page_format, -light_x if self.view.is_mirrored else light_x),
+            rim_color=palette.rim_color,
+            rim_opacity=palette.rim_opacity,
+            shadow_color=palette.shadow_color,
+            ambient_color=palette.ambient_color,
         )
 
     def draw_layers(self, *, is_foreground: bool) -> None:
-        offset_x = self.stage.page_format.width if self.is_mirrored else 0
-        with self.canvas.apply_transform(offset_x, is_flipped=self.is_mirrored):
-            for index, layer in enumerate(self.composition.layers):
+        offset_x = self.stage.page_format.width if self.view.is_mirrored else 0
+        with self.canvas.apply_transform(offset_x, is_flipped=self.view.is_mirrored):
+            for index, layer in enumerate(self.view.composition.layers):
                 if layer.is_foreground == is_foreground:
                     seed = f"{self.stage.seed}:{self.stage.variant}:{index}"
                     self._draw_layer(layer, random.Random(seed))
@@ -89,9 +68,9 @@ class _Painter:
         if terrain:
             colors = [self._get_terrain_color(color, layer.haze) for color in terrain.colors]
             draw_terrain(self.canvas, terrain, page_format, colors, generator)
-        color_filter = cache(partial(self.palette.grade_piece_color, haze=layer.haze))
+        color_filter = cache(partial(self.view.palette.grade_piece_color, haze=layer.haze))
         with self.canvas.use_color_filter(color_filter):
-            for instance in arrange_layer(layer, page_format, self.flags, generator):
+            for instance in arrange_layer(layer, page_format, self.view.flags, generator):
                 offset_y = get_ridge_offset(terrain, page_format, instance.x) if terrain else 0
                 grounded_instance = replace(instance, y=instance.y + offset_y)
                 if layer.is_foreground:
@@ -101,12 +80,10 @@ class _Painter:
 
     def _get_terrain_color(self, name: str, haze: float) -> str:
         """`name` is a palette swatch, a colour of the scheme or a `#rrggbb` daylight colour."""
-        if name in self.palette.swatches:
-            return self.palette.swatches[name]
-        color = self.color_scheme.get(name, name)
-        if self.has_snow_cover:
-            color = mix_colors(color, SNOW_COLOR, SNOW_COVER_RATIO)
-        return self.palette.grade_terrain_color(color, haze)
+        if name in self.view.palette.swatches:
+            return self.view.palette.swatches[name]
+        color = self.view.color_scheme.get(name, name)
+        return self.view.palette.grade_terrain_color(color, haze)
 
     def _draw_clear_of_faces(self, instance: Instance) -> None:
         for factor in FOREGROUND_SCALE_FACTORS:
@@ -116,16 +93,16 @@ class _Painter:
                 return
 
     def _covers_face(self, instance: Instance) -> bool:
-        corners = measure_piece(instance.piece).corners
+        corners = measure_piece(instance.piece, self.view.flags).corners
         with self._apply_instance_transform(instance):
             bounds = enclose_points(self.canvas.map_to_page(*corner) for corner in corners)
         return any(face.intersects(bounds.expand(FACE_MARGIN)) for face in self.canvas.faces)
 
     def _draw_instance(self, instance: Instance) -> None:
-        colors = dict(self.palette.swatches)
+        colors = dict(self.view.palette.swatches)
         if instance.color:
-            colors["main"] = self.color_scheme.get(instance.color, instance.color)
-        options = DrawOptions(colors=colors, flags=self.flags)
+            colors["main"] = self.view.color_scheme.get(instance.color, instance.color)
+        options = DrawOptions(colors=colors, flags=self.view.flags)
         with self._apply_instance_transform(instance):
             draw_artwork(self.canvas, load_piece(instance.piece), options=options)
 

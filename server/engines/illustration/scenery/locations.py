@@ -150,4 +150,5 @@ def _parse_layer(table: Table) -> Layer:
         for element in table.get("elements", ())
     ]
     terrain = Terrain(**table["terrain"]) if "terrain" in table else None
-    return Layer(**table | {"elements": elements, "terrain": terrain})
+    fields: Table = {**table, "elements": elements, "terrain": terrain}
+    return Layer(**fields)

@@ -13,6 +13,7 @@ from engines.scene import TimeOfDay, Weather
 
 PALETTES_PATH = ARTWORK_DIRECTORY / "scenery" / "palettes.toml"
 BASE_PALETTE = "outdoors"
+INDOOR_PALETTE = "indoors"
 FOLIAGE_GREEN_EXCESS = 0.05
 TEAL_TOLERANCE = 0.04
 
@@ -60,11 +61,15 @@ class Palette:
 def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette:
     """Override the base palette with the tables for `name` and then for `weather`."""
     tables = tomllib.loads(PALETTES_PATH.read_text())
-    fields: dict[str, Any] = {}
-    for table in (tables[BASE_PALETTE], tables[name], tables["weather"].get(weather, {})):
-        for key, value in table.get(time_of_day, {}).items():
-            fields[key] = fields.get(key, {}) | value if isinstance(value, dict) else value
-    return Palette(**fields | {key: Grade(**fields[key]) for key in ("land", "objects")})
+    weather_table = tables["weather"].get(weather, {}).get(time_of_day, {})
+    if name == INDOOR_PALETTE:
+        weather_table = {"swatches": weather_table.get("swatches", {})}
+    fields: dict[str, Any] = dict(tables[BASE_PALETTE][time_of_day])
+    for table in (tables[name].get(time_of_day, {}), weather_table):
+        for key, value in table.items():
+            fields[key] = fields[key] | value if isinstance(value, dict) else value
+    land, objects = Grade(**fields.pop("land")), Grade(**fields.pop("objects"))
+    return Palette(land=land, objects=objects, **fields)
 
 
 def _get_greenness(color: str) -> float:
