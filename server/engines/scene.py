@@ -29,7 +29,7 @@ class SceneCharacter:
 class Scene:
     """`location`, `props` and `vehicle` are artwork ids. `characters` is in order of importance.
 
-    The characters ride in `vehicle` when it is set.
+    The characters ride in `vehicle` when it is set. A vehicle id in `props` is drawn parked.
     """
 
     location: str
