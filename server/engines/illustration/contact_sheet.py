@@ -14,7 +14,7 @@ from engines.illustration.graphics.svg_renderer import DrawFunction
 SHEET_COLOR = "#fbf3e4"
 GAP_PX = 8
 LINE_HEIGHT_PX = 19
-CHARACTER_WIDTH_PX = 7
+CHARACTER_WIDTH_PX = 8
 
 
 def render_drawing(

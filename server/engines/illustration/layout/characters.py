@@ -48,7 +48,7 @@ def get_footing(character: SceneCharacter, medium: Medium) -> Footing:
     if info.locomotion == "fly":
         return "ground" if is_resting and info.can_land and medium != "water" else "air"
     if medium == "underwater":
-        is_diving = is_person(character) and not is_resting
+        is_diving = is_person(character) and character.pose != "sleep"
         return "air" if is_diving or info.locomotion == "swim" else "ground"
     if info.locomotion == "swim" or (info.locomotion == "amphibious" and medium == "water"):
         return "water"

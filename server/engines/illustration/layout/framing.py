@@ -12,18 +12,19 @@ from engines.scene import Shot
 TEXT_BAND_RATIO = 0.28
 WIDEST_SCREEN_RATIO = 16 / 9
 DRIFT_ZOOM = 1.06
-COVER_TITLE_RATIO = 0.27
+COVER_MARGIN = 24
 CAST_SCALES: dict[str, dict[Shot, float]] = {
     "portrait": {"wide": 1.1, "medium": 1.55, "close": 2.3},
-    "landscape": {"wide": 0.88, "medium": 1.28, "close": 2.1},
-    "cover": {"wide": 1.55, "medium": 1.65, "close": 1.75},
+    "landscape": {"wide": 0.92, "medium": 1.28, "close": 2.1},
+    "cover": {"wide": 1.7, "medium": 1.8, "close": 1.9},
 }
 BACKGROUND_ZOOMS: dict[Shot, float] = {"wide": 1.02, "medium": 1.18, "close": 1.5}
 # How far the front feet may be below `ground_y`, as a fraction of the page height.
 GROUND_DROP_RATIOS: dict[Shot, float] = {"wide": 0.015, "medium": 0.085, "close": 0.6}
 MAX_PROP_DROP_RATIO = 0.09
-CROP_RATIOS: dict[Shot, float] = {"wide": 0.15, "medium": 0.55, "close": 1}
-COVER_CROP_RATIO = 0.75
+CROP_RATIOS: dict[Shot, float] = {"wide": 0.08, "medium": 0.55, "close": 1}
+COVER_CROP_RATIO = 0.85
+COVER_DROP_RATIO = 0.035
 HEADROOM = 16
 GROUND_OFFSET = 40
 FLOOR_MARGIN = 24
@@ -45,7 +46,7 @@ def get_face_area(page_format: PageFormat) -> Box:
     """Return the area that a 16:9 screen shows above the text band, at the Reader's full zoom."""
     width, height = page_format.width, page_format.height
     if page_format.name == "cover":
-        return Box(20, height * COVER_TITLE_RATIO, width - 20, height - 60)
+        return Box(0, COVER_MARGIN * 3, width, height).expand(-COVER_MARGIN)
     half_width = min(width, height * WIDEST_SCREEN_RATIO) / 2 / DRIFT_ZOOM
     half_height = min(height, width * WIDEST_SCREEN_RATIO) / 2 / DRIFT_ZOOM
     bottom = height / 2 + half_height * (1 - 2 * TEXT_BAND_RATIO)
@@ -114,7 +115,7 @@ def _list_lower_limits(
 ) -> list[tuple[float, float]]:
     """Return pairs of a y in cast units and the lowest page y at which it may appear."""
     face_limit = get_face_area(page_format).bottom
-    drop_ratio = GROUND_DROP_RATIOS["medium" if page_format.name == "cover" else shot]
+    drop_ratio = COVER_DROP_RATIO if page_format.name == "cover" else GROUND_DROP_RATIOS[shot]
     limits = []
     for placement in placements:
         limits += [(box.bottom, face_limit) for box in placement.face_boxes]

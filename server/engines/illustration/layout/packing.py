@@ -12,14 +12,22 @@ from engines.illustration.layout.framing import get_cast_scale
 from engines.scene import Shot
 
 # Ground lines of the back, middle and front rows, in cast units.
-ROW_OFFSETS = {"portrait": (-140, 0, 120), "landscape": (-56, 0, 44), "cover": (-100, 0, 70)}
-WATER_ROW_OFFSET = 300
+ROW_OFFSETS = {"portrait": (-140, 0, 120), "landscape": (-56, 0, 44), "cover": (-130, 0, 90)}
+WATER_ROW_OFFSETS = (290, 400)
 GAPS = {"portrait": 8, "landscape": 64, "cover": 8}
 # How much a larger cast is worth against overlaps and the other costs of a position.
 SCALE_WEIGHTS = {"portrait": 1.3, "landscape": 1, "cover": 2}
+WIDTH_WEIGHTS = {"portrait": 0.3, "landscape": 0, "cover": 0.6}
+# The change of scale for each cast unit that a row is nearer.
+PERSPECTIVE_RATE = 0.0005
 ELEVATIONS = (110, 220, 330, 450, 580, 720, 860)
 LARGE_FLYER_HEIGHT = 400
+FLYING_TOP_HEIGHT = 540
+COST_JITTER = 0.09
+# The cost of standing directly in front of another figure.
+ALIGNMENT_WEIGHTS = {"portrait": 0.1, "landscape": 0.3, "cover": 0.05}
 PROTECTED_HEIGHT_RATIO = 0.5
+MAX_STAGGER = 210
 
 
 def pack_figures(
@@ -35,11 +43,17 @@ def pack_figures(
     Figures turn towards the first one, unless they are all `is_travelling` towards +x.
     """
     anchor, *others = sorted(figures, key=lambda figure: not figure.faces)
-    placements = [Placement(anchor, elevation=ELEVATIONS[0] if anchor.footing == "air" else 0)]
-    for figure in others:
+    elevation = max(ELEVATIONS[0], FLYING_TOP_HEIGHT - anchor.bounds.height)
+    placements = [Placement(anchor, elevation=elevation if anchor.footing == "air" else 0)]
+    for index, figure in enumerate(others):
+        # The more figures are still to come, the more a narrow group is worth.
+        width_weight = WIDTH_WEIGHTS[page_format.name] * min(len(others) - index - 1, 2)
         candidates = list(_list_candidates(figure, placements, page_format, is_travelling))
         costs = [
-            _get_cost(candidate, placements, page_format, shot) + generator.uniform(0, 0.04)
+            _get_cost(candidate, placements, page_format, shot)
+            + width_weight
+            * math.log(enclose_boxes(item.bounds for item in (*placements, candidate)).width)
+            + generator.uniform(0, COST_JITTER)
             for candidate in candidates
         ]
         placements.append(candidates[costs.index(min(costs))])
@@ -53,14 +67,16 @@ def _list_candidates(
     if figure.footing == "air":
         positions = [(0, elevation) for elevation in ELEVATIONS]
     elif figure.footing == "water" and page_format.name == "portrait":
-        positions.append((WATER_ROW_OFFSET, 0))
+        positions += [(y, 0) for y in WATER_ROW_OFFSETS]
     gap = GAPS[page_format.name]
     for y, elevation in positions:
         for side in (1, -1):
             is_flipped = side > 0 and bool(figure.faces) and not is_travelling
-            candidate = Placement(figure, 0, y, elevation, is_flipped=is_flipped)
+            candidate = Placement(
+                figure, 0, y, elevation, 1 + min(y, 120) * PERSPECTIVE_RATE, is_flipped
+            )
             min_distance = 0.22 * (placements[0].bounds.width + candidate.bounds.width)
-            nearest = min(min_distance, 150) + side * placements[0].bounds.center[0]
+            nearest = min(min_distance, MAX_STAGGER) + side * placements[0].bounds.center[0]
             apart = max(_get_distance_apart(other, candidate, side, gap) for other in placements)
             close = max(_get_distance(other, candidate, side, gap) for other in placements)
             for distance in sorted({max(nearest, apart), max(nearest, close)}):
@@ -110,6 +126,9 @@ def _get_cost(
     for other in placements:
         back, front = sorted((other, candidate), key=lambda placement: placement.y)
         cost += get_hidden_ratio(back, front) * (1.3 if back is anchor else 0.8)
+        shared_width = max(0, back.bounds.get_intersection(front.bounds).width)
+        narrower_width = min(back.bounds.width, front.bounds.width)
+        cost += ALIGNMENT_WEIGHTS[page_format.name] * shared_width / narrower_width
     return cost + 0.07 * abs(row - preferred_row) + (0.05 if row else 0)
 
 

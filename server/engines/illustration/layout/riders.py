@@ -13,7 +13,13 @@ from engines.illustration.layout.characters import (
     get_character_info,
     is_person,
 )
-from engines.illustration.layout.figure import Figure, Placement, get_clearance, measure_figure
+from engines.illustration.layout.figure import (
+    Figure,
+    Placement,
+    get_clearance,
+    measure_figure,
+    merge_placements,
+)
 from engines.illustration.people.skeleton import Blocking, Support
 from engines.illustration.vehicles.drawing import (
     draw_vehicle_back,
@@ -23,10 +29,13 @@ from engines.illustration.vehicles.drawing import (
 from engines.scene import SceneCharacter
 
 BED = "bed"
+# In degrees, by locomotion, for successive pages.
+TILTS = {"walk": (0,), "swim": (-4, 2, -2), "fly": (9, 4, 12)}
 MAX_RIDER_SIZE = (360, 480)
 MAX_VISIBLE_BODY_HEIGHT = 130
 VISIBLE_BODY_RATIO = 0.8
-WAIST_DEPTH = 14
+WAIST_DEPTH = 10
+PARKED_SCALE = 0.62
 LYING_DEPTH = 44
 MAX_PET_SIZE = 260
 BLANKET_SAG = 26
@@ -45,15 +54,18 @@ def build_vehicle_figure(
         if _is_on_blanket(vehicle, rider, riders)
     ]
 
-    def draw(canvas: Canvas, _gaze: Point) -> None:
-        draw_vehicle_back(canvas, vehicle, stage)
-        with canvas.clip_to(visible_area):
-            for placement in placements:
-                if placement not in on_top:
-                    placement.draw(canvas)
-        draw_vehicle_front(canvas, vehicle, stage)
-        for placement in on_top:
-            placement.draw(canvas)
+    tilts = TILTS[info.locomotion]
+
+    def draw(canvas: Canvas, gaze: Point) -> None:
+        with canvas.apply_transform(degrees=tilts[stage.variant % len(tilts)]):
+            draw_vehicle_back(canvas, vehicle, stage)
+            with canvas.clip_to(visible_area):
+                for placement in placements:
+                    if placement not in on_top:
+                        replace(placement, gaze=gaze).draw(canvas)
+            draw_vehicle_front(canvas, vehicle, stage)
+            for placement in on_top:
+                placement.draw(canvas)
 
     figure = measure_figure(draw)
     if riders:
@@ -64,6 +76,18 @@ def build_vehicle_figure(
     if info.locomotion == "swim" and medium != "space":
         return water.put_at_waterline(figure, 0, has_pool=medium == "land")
     return figure
+
+
+def build_parked_vehicle_figure(vehicle: str, stage: Stage) -> Figure:
+    """Return an empty vehicle at the size of a large prop."""
+
+    def draw(canvas: Canvas, _gaze: Point) -> None:
+        with canvas.apply_transform(scale=PARKED_SCALE):
+            draw_vehicle_back(canvas, vehicle, stage)
+            draw_vehicle_front(canvas, vehicle, stage)
+
+    figure = measure_figure(draw)
+    return merge_placements([Placement(figure, y=-figure.bounds.bottom)])
 
 
 def arrange_riders(

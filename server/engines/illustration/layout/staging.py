@@ -14,7 +14,11 @@ from engines.illustration.layout.characters import (
 )
 from engines.illustration.layout.figure import Figure, merge_placements
 from engines.illustration.layout.pairs import arrange_pair
-from engines.illustration.layout.riders import BED, build_vehicle_figure
+from engines.illustration.layout.riders import (
+    BED,
+    build_parked_vehicle_figure,
+    build_vehicle_figure,
+)
 from engines.illustration.props.drawing import get_prop_info, list_props
 from engines.illustration.scenery.drawing import get_location_info, list_locations
 from engines.illustration.vehicles.drawing import get_vehicle_info, list_vehicles
@@ -42,17 +46,23 @@ def resolve_scene(scene: Scene) -> Scene:
         character if _can_hold(character, known_props) else replace(character, held_prop=None)
         for character in characters
     ]
+    if medium == "water":
+        characters = _hand_out_props(characters, scene.props, known_props)
     held_props = {character.held_prop for character in characters}
+    scene = replace(scene, location=location, characters=tuple(characters))
+    vehicle = _resolve_vehicle(scene, medium)
     ground_props = [
         prop
         for prop in dict.fromkeys(requested_props)
-        if prop and prop in known_props and prop not in held_props and medium != "water"
+        if prop and prop in [*known_props, *list_vehicles()] and prop not in (*held_props, vehicle)
     ]
-    scene = replace(scene, location=location, characters=tuple(characters))
     return replace(
         scene,
-        props=tuple(ground_props[:MAX_GROUND_PROP_COUNT]),
-        vehicle=_resolve_vehicle(scene, medium),
+        shot="medium"
+        if vehicle == BED and scene.shot == "wide" and len(characters) < 3
+        else scene.shot,
+        props=() if medium == "water" else tuple(ground_props[:MAX_GROUND_PROP_COUNT]),
+        vehicle=vehicle,
     )
 
 
@@ -69,7 +79,12 @@ def build_figures(scene: Scene, stage: Stage) -> list[Figure]:
         figures.append(merge_placements(pair))
         characters = characters[2:]
     figures += [build_character_figure(character, medium) for character in characters]
-    return figures + [build_prop_figure(prop) for prop in scene.props]
+    return figures + [
+        build_prop_figure(prop)
+        if prop in list_props()
+        else build_parked_vehicle_figure(prop, stage)
+        for prop in scene.props
+    ]
 
 
 def _can_hold(character: SceneCharacter, known_props: Sequence[str]) -> bool:
@@ -77,6 +92,22 @@ def _can_hold(character: SceneCharacter, known_props: Sequence[str]) -> bool:
     if prop is None or prop not in known_props or character.pose == "sleep":
         return False
     return get_prop_info(prop).grip != "none"
+
+
+def _hand_out_props(
+    characters: Sequence[SceneCharacter], props: Sequence[str], known_props: Sequence[str]
+) -> list[SceneCharacter]:
+    """Give each portable prop to the next person with free hands."""
+    result = list(characters)
+    for prop in props:
+        if any(character.held_prop == prop for character in result):
+            continue
+        for index, character in enumerate(result):
+            holder = replace(character, held_prop=prop)
+            if is_person(character) and not character.held_prop and _can_hold(holder, known_props):
+                result[index] = holder
+                break
+    return result
 
 
 def _resolve_vehicle(scene: Scene, medium: Medium) -> str | None:

@@ -44,7 +44,7 @@ scenes = st.builds(
     time_of_day=st.just("day"),
     shot=st.sampled_from(get_args(Shot)),
     characters=st.lists(characters, min_size=1, max_size=6).map(tuple),
-    props=st.lists(st.sampled_from(list_props()), max_size=3).map(tuple),
+    props=st.lists(st.sampled_from(list_props() + list_vehicles()), max_size=3).map(tuple),
     vehicle=st.none() | st.sampled_from(list_vehicles()),
 )
 seeded = settings(derandomize=True, deadline=None, max_examples=40)

@@ -60,6 +60,18 @@ def test_no_prop_stands_on_the_sea():
     assert resolve("sea", props=("tent",)).props == ()
 
 
+def test_a_person_at_sea_holds_a_portable_prop():
+    assert resolve("sea", props=("map",)).characters[0].held_prop == "map"
+
+
+def test_a_vehicle_can_be_a_prop():
+    assert resolve(props=("sledge",)).props == ("sledge",)
+
+
+def test_a_ridden_vehicle_is_not_also_parked():
+    assert resolve(props=("sledge",), vehicle="sledge").props == ()
+
+
 def test_a_person_asleep_in_the_bedroom_is_in_bed():
     assert resolve("bedroom", (SceneCharacter(Appearance(), "sleep"),)).vehicle == "bed"
 
