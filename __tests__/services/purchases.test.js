@@ -72,6 +72,15 @@ test('a receipt is stored before it is submitted', async () => {
   );
 });
 
+test('a receipt that cannot be stored is still credited', async () => {
+  const outcome = services.purchases.buyProduct('pack_30');
+  await flushPromises();
+  adapters.keyValueStore.setItem = () => Promise.reject(new Error('disk full'));
+  billing.simulator.finishPurchase('success');
+
+  expect(await outcome).toMatchObject({ status: 'credited' });
+});
+
 test('a credited receipt is removed from the device', async () => {
   await buyProduct('pack_30');
 

@@ -18,6 +18,12 @@ export const createReceiptQueue = ({ api, session, store, onCredited }) => {
     return signedInId !== null && signedInId === (accountId ?? signedInId);
   };
 
+  // A full disk must not stop a paid receipt from reaching the server. It stays queued in memory.
+  const updateReceipts = getReceipts =>
+    store
+      .updateRecords(({ receipts }) => ({ receipts: getReceipts(receipts) }))
+      .catch(() => {});
+
   /** @returns {Promise<ReceiptOutcome>} */
   const verifyPurchase = async ({ accountId, purchase }) => {
     const { productId } = purchase;
@@ -42,16 +48,14 @@ export const createReceiptQueue = ({ api, session, store, onCredited }) => {
     const isSameReceipt = other => other.purchase.receipt === receipt;
     activeReceipts.add(receipt);
     try {
-      await store.updateRecords(({ receipts }) => ({
-        receipts: receipts.some(isSameReceipt)
-          ? receipts
-          : [...receipts, entry],
-      }));
+      await updateReceipts(receipts =>
+        receipts.some(isSameReceipt) ? receipts : [...receipts, entry],
+      );
       const outcome = await verifyPurchase(entry);
       if (outcome.status !== 'deferred') {
-        await store.updateRecords(({ receipts }) => ({
-          receipts: receipts.filter(other => !isSameReceipt(other)),
-        }));
+        await updateReceipts(receipts =>
+          receipts.filter(other => !isSameReceipt(other)),
+        );
       }
       return outcome;
     } finally {
