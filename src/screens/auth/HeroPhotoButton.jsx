@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     left: '74%',
-    top: '68%',
+    bottom: 0,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.pill,
