@@ -33,9 +33,9 @@ export const createCommands = ({ ports, apiHost, serverEnv, scheduleFile }) => {
     api: createServerCommand(
       `uvicorn config.asgi:application --host ${apiHost} --port ${ports.api} --no-access-log --log-level warning`,
     ),
-    worker: createServerCommand('celery --app config worker'),
+    worker: createServerCommand('celery --quiet --app config worker'),
     beat: createServerCommand(
-      `celery --app config beat --schedule "${scheduleFile}"`,
+      `celery --quiet --app config beat --schedule "${scheduleFile}"`,
     ),
     mail: createAppCommand(
       `maildev --ip 127.0.0.1 --smtp ${ports.smtp} --web-ip 127.0.0.1 --web ${ports.inbox} --silent`,

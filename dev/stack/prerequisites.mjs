@@ -16,7 +16,7 @@ export const findProgram = (...names) =>
     )
     .find(existsSync);
 
-const isListening = (host, port) =>
+export const isListening = (host, port) =>
   new Promise(resolve => {
     const socket = net.connect({ host, port, timeout: CONNECT_TIMEOUT_MS });
     const finish = isConnected => {

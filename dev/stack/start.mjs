@@ -3,6 +3,7 @@ import concurrently from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   createCommands,
   DATABASE_URL,
@@ -10,7 +11,7 @@ import {
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
 } from './commands.mjs';
-import { findMissingPrerequisite } from './prerequisites.mjs';
+import { findMissingPrerequisite, isListening } from './prerequisites.mjs';
 
 const PORTS = {
   api: 8000,
@@ -19,6 +20,7 @@ const PORTS = {
   metro: 8081,
   preview: 5173,
 };
+const PORT_POLL_INTERVAL_MS = 250;
 const STATE_DIRECTORY = path.join(SERVER_DIRECTORY, 'var');
 
 const runOrExit = ({ command, cwd, env }) => {
@@ -30,6 +32,15 @@ const runOrExit = ({ command, cwd, env }) => {
   });
   if (status !== 0) {
     process.exit(1);
+  }
+};
+
+// The timer is unreferenced, so a process that fails to start still ends the command.
+const waitForPorts = async () => {
+  for (const port of Object.values(PORTS)) {
+    do {
+      await sleep(PORT_POLL_INTERVAL_MS, null, { ref: false });
+    } while (!(await isListening('localhost', port)));
   }
 };
 
@@ -77,7 +88,7 @@ const { result } = concurrently(
   ],
   { killOthersOn: ['failure', 'success'], padPrefix: true },
 );
-printAddresses();
+waitForPorts().then(printAddresses);
 await result.catch(() => {
   process.exitCode = 1;
 });
