@@ -19,7 +19,7 @@ from engines.appearance import (
     AgeGroup,
     Appearance,
 )
-from engines.illustration.contact_sheet import build_sheet, render_drawing
+from dev.contact_sheets.grid import build_sheet, render_drawing
 from engines.illustration.contracts import LANDSCAPE, Acting
 from engines.illustration.creatures.drawing import draw_creature, list_species
 from engines.illustration.illustrator import VectorIllustrator

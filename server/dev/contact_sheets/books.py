@@ -8,7 +8,7 @@ from django.core.files.storage import default_storage
 from PIL import Image
 
 from books.models import Book
-from engines.illustration.contact_sheet import build_sheet
+from dev.contact_sheets.grid import build_sheet
 from engines.illustration.illustrator import VectorIllustrator
 from engines.illustration.interface import IllustrationPrompt, PageImages
 from engines.writing.interface import StoryBrief
