@@ -10,6 +10,7 @@ from typing import get_args
 from PIL import Image
 
 from dev.contact_sheets.family import DOG, FINN, GRANDPA, MAYA, MUM
+from dev.contact_sheets.grid import build_sheet, render_drawing
 from engines.appearance import (
     HAIR_COLORS,
     HAIR_STYLES,
@@ -19,7 +20,6 @@ from engines.appearance import (
     AgeGroup,
     Appearance,
 )
-from dev.contact_sheets.grid import build_sheet, render_drawing
 from engines.illustration.contracts import LANDSCAPE, Acting
 from engines.illustration.creatures.drawing import draw_creature, list_species
 from engines.illustration.illustrator import VectorIllustrator

@@ -26,9 +26,10 @@ CROP_RATIOS: dict[Shot, float] = {"wide": 0.08, "medium": 0.55, "close": 1}
 COVER_CROP_RATIO = 0.85
 COVER_DROP_RATIO = 0.035
 HEADROOM = 16
+SKY_ZOOM = 1.45
 GROUND_OFFSET = 40
 FLOOR_MARGIN = 24
-AIRBORNE_DROP_RATIO = 0.1
+AIRBORNE_DROP_RATIO = 0.07
 # A small cast, such as one mouse, is enlarged as if it were this tall.
 MIN_CAST_HEIGHT = 380
 
@@ -95,6 +96,11 @@ def frame_background(
     zoom = max(BACKGROUND_ZOOMS[shot], (height - floor_limit) / (height - floor_y))
     y = min(page_format.horizon_y * (1 - zoom), floor_limit - floor_y * zoom)
     return View(width * (1 - zoom) * generator.uniform(0.15, 0.85), y, zoom)
+
+
+def frame_sky(page_format: PageFormat, generator: random.Random) -> View:
+    """Look up, so that the ground is far below a cast that flies."""
+    return View(page_format.width * (1 - SKY_ZOOM) * generator.uniform(0.15, 0.85), 0, SKY_ZOOM)
 
 
 def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:

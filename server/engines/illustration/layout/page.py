@@ -8,9 +8,11 @@ from dataclasses import dataclass, replace
 from engines.illustration.contracts import PageFormat, Stage
 from engines.illustration.graphics.canvas import Canvas
 from engines.illustration.layout.figure import Figure, Placement
-from engines.illustration.layout.framing import View, frame_background, frame_cast
+from engines.illustration.layout.framing import View, frame_background, frame_cast, frame_sky
 from engines.illustration.layout.packing import pack_figures
-from engines.illustration.layout.staging import build_figures, resolve_scene
+from engines.illustration.layout.scene_resolver import resolve_scene
+from engines.illustration.layout.staging import build_figures
+from engines.illustration.scenery.drawing import get_location_info
 from engines.scene import Scene
 
 
@@ -63,8 +65,17 @@ def _lay_out_page(scene: Scene, stage: Stage, figures: Sequence[Figure]) -> Page
     placements = pack_figures(figures, page_format, shot, generator, is_travelling=is_travelling)
     cast_view = frame_cast(placements, page_format, shot, generator)
     back_feet_y = cast_view.y + placements[0].y * cast_view.scale
-    background_view = frame_background(page_format, shot, back_feet_y, generator)
+    if _is_in_flight(placements, stage):
+        background_view = frame_sky(page_format, generator)
+    else:
+        background_view = frame_background(page_format, shot, back_feet_y, generator)
     # Travellers head towards the next page. Otherwise the cast turns round on every page.
     is_odd_page = (random.Random(stage.seed).getrandbits(1) + stage.variant) % 2 == 1
     is_mirrored = is_odd_page and not is_travelling
     return PageLayout(stage, placements, cast_view, background_view, is_mirrored)
+
+
+def _is_in_flight(placements: Sequence[Placement], stage: Stage) -> bool:
+    location = get_location_info(stage.location)
+    has_sky = not location.is_indoors and location.medium != "underwater"
+    return has_sky and all(placement.figure.footing == "air" for placement in placements)

@@ -2,7 +2,7 @@ import pytest
 
 from engines.appearance import Appearance
 from engines.illustration.layout.characters import build_character_figure, get_footing
-from engines.illustration.layout.staging import resolve_scene
+from engines.illustration.layout.scene_resolver import resolve_scene
 from engines.scene import Scene, SceneCharacter
 
 CHILD = SceneCharacter(Appearance())
