@@ -9,7 +9,7 @@ import CastAvatar from '../shared/CastAvatar';
 
 const AVATAR_SIZE = 32;
 // Widths in points at the default text size.
-const MIN_WIDTH_FOR_THREE_AVATARS = 385;
+const MIN_WIDTHS_FOR_AVATARS = [240, 370, 385];
 const MIN_WIDTH_FOR_BALANCE_UNIT = 350;
 
 /** The Library's capsule: the balance, the cast and Settings. */
@@ -18,9 +18,8 @@ const HomeBar = () => {
   const { data: cast = [] } = useCast();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  const members = cast.slice(
-    0,
-    scaledWidth < MIN_WIDTH_FOR_THREE_AVATARS ? 1 : 3,
+  const members = cast.filter(
+    (_, index) => scaledWidth >= MIN_WIDTHS_FOR_AVATARS[index],
   );
 
   const avatars = members.length > 0 && (

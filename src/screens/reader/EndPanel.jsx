@@ -15,7 +15,7 @@ const EndPanel = ({ heroName, onClose, onRestart }) => {
       isShown
       style={[styles.panel, { paddingHorizontal: side, paddingBottom: bottom }]}
     >
-      <Shade edgeHeight={isLandscape ? 56 : 104} />
+      <Shade />
       <View style={isLandscape ? styles.landscape : styles.portrait}>
         <View style={styles.text}>
           <AppText role="heading" variant="display" isCentered={!isLandscape}>

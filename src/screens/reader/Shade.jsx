@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../app/contexts/ServicesContext';
 import { gradients } from '../../ui/stylesheets/theme';
 
-/** Darkens the picture behind its parent's text, fading out over `edgeHeight` above it. */
-const Shade = ({ edgeHeight }) => {
+const EDGE_HEIGHT_SHARE = 0.11;
+
+/** Darkens the picture behind its parent's text, and fades out above it. */
+const Shade = () => {
+  const { height } = useWindowDimensions();
+  const edgeHeight = Math.round(height * EDGE_HEIGHT_SHARE);
   const { Gradient } = useServices().views;
   return (
     <View style={[styles.shade, { top: -edgeHeight }]}>

@@ -60,7 +60,7 @@ const StoryPanel = ({ page, playback, areControlsShown, onControl }) => {
         { transform: [{ translateY: interpolateShift(shift.y) }] },
       ]}
     >
-      <Shade edgeHeight={isLandscape ? 56 : 104} />
+      <Shade />
       <View
         style={[
           styles.passThrough,

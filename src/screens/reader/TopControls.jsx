@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Chip from '../../ui/components/Chip';
 import IconButton from '../../ui/components/IconButton';
 import { colors, spacing } from '../../ui/stylesheets/theme';
 import FadingView from './FadingView';
 import { useReaderInsets } from './useReaderInsets';
+
+// In points at the default text size. Below it, the label needs the icon's space.
+const MIN_WIDTH_FOR_ICON = 200;
 
 const TopControls = ({
   isShown,
@@ -14,6 +17,8 @@ const TopControls = ({
   onToggleDim,
 }) => {
   const { top, side } = useReaderInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const autoTurnIcon = isAutoTurnOn ? 'checkmark-circle' : 'ellipse-outline';
   return (
     <FadingView
       isShown={isShown}
@@ -29,7 +34,7 @@ const TopControls = ({
       <Chip
         role="switch"
         label="Auto-turn"
-        icon={isAutoTurnOn ? 'checkmark-circle' : 'ellipse-outline'}
+        icon={width / fontScale < MIN_WIDTH_FOR_ICON ? null : autoTurnIcon}
         isSelected={isAutoTurnOn}
         style={[styles.autoTurn, !isAutoTurnOn && styles.unselected]}
         onPress={onToggleAutoTurn}
