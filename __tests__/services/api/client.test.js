@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { ApiError } from '../../../src/services/api/ApiError';
 import { createApiClient } from '../../../src/services/api/client';
 import {
@@ -62,4 +63,15 @@ test.each([
 
   await jest.advanceTimersByTimeAsync(1);
   expect(onError.mock.calls).toMatchObject([[{ code: 'timeout' }]]);
+});
+
+test("Android's network error for a timeout is `timeout`", async () => {
+  const { client } = createClient(() => {
+    const request = { responseText: 'timeout' };
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, {}, request);
+  });
+
+  await expect(client.post('/example')).rejects.toMatchObject({
+    code: 'timeout',
+  });
 });

@@ -49,3 +49,16 @@ test('returns the recording as a FormData part', async () => {
     type: 'audio/mp4',
   });
 });
+
+test('a stop during the start takes effect after it', async () => {
+  let isRecording = false;
+  sound.startRecorder = async () => {
+    await new Promise(resolve => setTimeout(resolve));
+    isRecording = true;
+  };
+  sound.stopRecorder = async () => (isRecording = false);
+
+  await Promise.all([recorder.start({ onProgress }), recorder.stop()]);
+
+  expect(isRecording).toBe(false);
+});

@@ -13,9 +13,11 @@ const PROXY_ERROR_CODES = {
   504: 'timeout',
 };
 
-const convertToApiError = ({ response, code, message }) => {
+const convertToApiError = ({ response, request, code, message }) => {
   if (!response) {
-    const isTimeout = code === AxiosError.ETIMEDOUT;
+    // Android reports a timeout as a network error whose response text is OkHttp's message.
+    const isTimeout =
+      code === AxiosError.ETIMEDOUT || request?.responseText === 'timeout';
     return new ApiError({ code: isTimeout ? 'timeout' : 'offline', message });
   }
   const { status, data, headers } = response;

@@ -14,6 +14,7 @@ const convertDecibelsToLevel = (decibels = SILENCE_DB) =>
 export const createAudioRecorder = () => {
   const sound = createSound();
   sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
+  let starting = null;
 
   return {
     /**
@@ -28,12 +29,15 @@ export const createAudioRecorder = () => {
         }),
       );
       const path = `${CachesDirectoryPath}/${FILE_NAME}`;
-      await sound.startRecorder(path, AUDIO_SETTINGS, true);
+      starting = sound.startRecorder(path, AUDIO_SETTINGS, true);
+      await starting;
     },
 
     /** Rejects on Android when no audio was recorded. `uploadPart` is a FormData value. */
     stop: async () => {
       sound.removeRecordBackListener();
+      // Both platforms ignore a stop that overtakes the start, and leave the microphone on.
+      await starting;
       const uri = await sound.stopRecorder();
       return { uploadPart: { uri, name: FILE_NAME, type: 'audio/mp4' } };
     },

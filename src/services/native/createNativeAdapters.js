@@ -5,9 +5,9 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import Lottie from 'lottie-react-native';
 import { AccessibilityInfo } from 'react-native';
-import Config from 'react-native-config';
 import Gradient from 'react-native-linear-gradient';
 import Pager from 'react-native-pager-view';
+import { getApiUrl } from './apiUrl';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
 import { createBrightness } from './brightness';
@@ -19,10 +19,10 @@ import { createTokenStore } from './tokenStore';
 
 /** Every adapter that `createServices` takes, except `billing`. */
 export const createNativeAdapters = () => ({
-  apiUrl: Config.API_URL,
+  apiUrl: getApiUrl(),
   keyValueStore: createAsyncStorage('moonquill'),
   tokenStore: createTokenStore(),
-  network: createNetwork(Config.API_URL),
+  network: createNetwork(getApiUrl()),
   photoPicker: { pickPhoto },
   permissions: { requestPermission, openSettings },
   createAudioPlayer,

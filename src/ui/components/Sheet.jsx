@@ -103,7 +103,7 @@ const Sheet = ({ isVisible, onClose, title, children, footer }) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <SheetPanel
