@@ -114,6 +114,31 @@ export const createFakeFileSystem = () => {
   return fileSystem;
 };
 
+/** A WebSocket that stays silent until a test calls `accept`, `receive` or `drop`. */
+const createFakeWebSocket = url => {
+  const socket = {
+    url,
+    isClosed: false,
+    send: jest.fn(),
+    close: () => {
+      socket.isClosed = true;
+    },
+    accept: () => {
+      socket.onopen();
+      socket.receive({});
+    },
+    receive: changes => {
+      const update = { bookIds: [], castIds: [], hasBalanceChanged: false };
+      socket.onmessage({ data: JSON.stringify({ ...update, ...changes }) });
+    },
+    drop: (code = 1006) => {
+      socket.close();
+      socket.onclose?.({ code });
+    },
+  };
+  return socket;
+};
+
 const createFakeBrightness = () => {
   const brightness = {
     isDimmed: false,
@@ -151,16 +176,22 @@ const FakePager = ({ ref, ...props }) => {
 
 /**
  * In-memory versions of every adapter except `billing`. The factories return
- * the instances in `audioPlayer` and `audioRecorder`, so a test can drive them.
+ * the instances in `audioPlayer`, `audioRecorder` and `sockets`, so a test can drive them.
  */
 export const createFakeAdapters = (overrides = {}) => {
   const audioPlayer = createFakeAudioPlayer();
   const audioRecorder = createFakeAudioRecorder();
+  const sockets = [];
   return {
     apiUrl: 'http://api.test',
     keyValueStore: createFakeKeyValueStore(),
     tokenStore: createFakeTokenStore(),
     network: createFakeNetwork(),
+    sockets,
+    createWebSocket: url => {
+      sockets.push(createFakeWebSocket(url));
+      return sockets.at(-1);
+    },
     photoPicker: {
       pickPhoto: jest.fn(async () => ({
         uri: 'file:///photo.jpg',

@@ -16,6 +16,7 @@ export const createBrowserAdapters = async apiUrl => ({
   keyValueStore,
   tokenStore,
   network: createNetwork(apiUrl),
+  createWebSocket: url => new WebSocket(url),
   photoPicker: { pickPhoto },
   permissions: { requestPermission, openSettings },
   createAudioPlayer,

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from '../app/contexts/ServicesContext';
 import { queryKeys } from '../config/queryKeys';
+import { ignoreNotFound } from '../services/api/ApiError';
 import { useRefreshCredits } from './useAccount';
 
 const POLL_INTERVAL_MS = 5000;
@@ -111,13 +112,7 @@ export const useDeleteBook = () => {
   const queryClient = useQueryClient();
   const refreshCredits = useRefreshCredits();
   return useMutation({
-    mutationFn: bookId =>
-      api.books.deleteBook(bookId).catch(error => {
-        // Another device, or an attempt that timed out, has already deleted it.
-        if (error.code !== 'not_found') {
-          throw error;
-        }
-      }),
+    mutationFn: bookId => api.books.deleteBook(bookId).catch(ignoreNotFound),
     onSuccess: async (_, bookId) => {
       await bookDownloads.removeBook(bookId);
       await updateBookList(queryClient, results =>

@@ -1,7 +1,13 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../app/contexts/ServicesContext';
 import { queryKeys } from '../config/queryKeys';
+import { ignoreNotFound } from '../services/api/ApiError';
 import { createUuid } from '../utils/random';
 
 const PORTRAIT_POLL_INTERVAL_MS = 3000;
@@ -59,5 +65,64 @@ export const useUploadCastPhoto = () => {
     mutationFn: ({ castId, photo }) =>
       api.cast.uploadPhoto(castId, photo.uploadPart),
     onSuccess: storeCastMember,
+  });
+};
+
+/** A mutation that takes `{castId, changes}`. Calls run in order, so the last change wins. */
+export const useUpdateCastMember = () => {
+  const { api } = useServices();
+  const storeCastMember = useStoreCastMember();
+  return useMutation({
+    mutationFn: ({ castId, changes }) => api.cast.updateMember(castId, changes),
+    onSuccess: storeCastMember,
+    scope: { id: 'updateCastMember' },
+  });
+};
+
+/** A mutation that takes the id of a member whose portrait has failed. */
+export const useRedrawPortrait = () => {
+  const { api } = useServices();
+  const storeCastMember = useStoreCastMember();
+  return useMutation({
+    mutationFn: castId => api.cast.redrawPortrait(castId),
+    onSuccess: storeCastMember,
+  });
+};
+
+/** A mutation that takes a member's id. */
+export const useDeleteCastMember = () => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: castId => api.cast.deleteMember(castId).catch(ignoreNotFound),
+    onSuccess: async (_, castId) => {
+      await queryClient.cancelQueries({ queryKey: queryKeys.cast });
+      queryClient.setQueryData(queryKeys.cast, cast =>
+        cast.filter(({ id }) => id !== castId),
+      );
+    },
+  });
+};
+
+/** The cast member with `castId`. After its deletion, its last known state. */
+export const useCastMember = castId => {
+  const member = useCast().data?.find(({ id }) => id === castId);
+  const [lastKnownMember, setLastKnownMember] = useState(member);
+  if (member && member !== lastKnownMember) {
+    setLastKnownMember(member);
+  }
+  return member ?? lastKnownMember;
+};
+
+/** The swatches for `member`. Their previews follow each new portrait. */
+export const useAppearanceOptions = member => {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: queryKeys.appearanceOptions(member.id, member.portraitId),
+    queryFn: () => api.cast.listAppearanceOptions(member.id),
+    placeholderData: keepPreviousData,
+    // The preview URLs expire.
+    gcTime: 0,
+    meta: { isPersisted: false },
   });
 };

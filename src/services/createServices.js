@@ -1,9 +1,11 @@
 import { queryKeys } from '../config/queryKeys';
 import { createApi } from './api/createApi';
 import { createBookDownloads } from './bookDownloads';
+import { createLiveUpdates } from './liveUpdates';
 import { createPurchases } from './purchases';
 import { createQueryClient, createQueryPersistOptions } from './queryCache';
 import { createSession } from './session';
+import { createStoryDraft } from './storyDraft';
 
 /** Builds the app's services from an entry point's `adapters`, which the result also contains. */
 export const createServices = adapters => {
@@ -24,6 +26,15 @@ export const createServices = adapters => {
   const bookDownloads = createBookDownloads({ api, fileSystem });
   session.addCleanup(bookDownloads.removeAllBooks);
 
+  const storyDraft = createStoryDraft({ keyValueStore });
+  session.addCleanup(storyDraft.unload);
+
+  const liveUpdates = createLiveUpdates({
+    apiUrl,
+    createWebSocket: adapters.createWebSocket,
+    session,
+  });
+
   const purchases = createPurchases({
     api,
     billing: adapters.billing,
@@ -41,6 +52,8 @@ export const createServices = adapters => {
     ...adapters,
     api,
     bookDownloads,
+    liveUpdates,
+    storyDraft,
     session,
     purchases,
     queryClient,

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { useCast } from '../../hooks/useCast';
+import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { useBackgroundPurchases } from '../../hooks/usePurchases';
 import LaunchScreen from '../../screens/auth/LaunchScreen';
 import OnboardingScreen from '../../screens/auth/OnboardingScreen';
 import StartingCreditsScreen from '../../screens/auth/StartingCreditsScreen';
+import AdjustLookScreen from '../../screens/cast/AdjustLookScreen';
+import CastFormScreen from '../../screens/cast/CastFormScreen';
+import CastScreen from '../../screens/cast/CastScreen';
+import GeneratingScreen from '../../screens/create/GeneratingScreen';
+import IdeaScreen from '../../screens/create/IdeaScreen';
+import OutlineScreen from '../../screens/create/OutlineScreen';
 import CreditsScreen from '../../screens/credits/CreditsScreen';
 import LibraryScreen from '../../screens/library/LibraryScreen';
 import ReaderScreen from '../../screens/reader/ReaderScreen';
@@ -23,6 +30,7 @@ const getInitialRouteName = ({ data: cast, isFetching }) => {
 const MainNavigator = () => {
   const castQuery = useCast();
   useBackgroundPurchases();
+  useLiveUpdates();
 
   // Chosen once, so that deleting the last cast member does not interrupt with Onboarding.
   const [initialRouteName, setInitialRouteName] = useState(null);
@@ -43,12 +51,18 @@ const MainNavigator = () => {
           component={StartingCreditsScreen}
         />
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Idea" component={IdeaScreen} />
+        <Stack.Screen name="Outline" component={OutlineScreen} />
+        <Stack.Screen name="Generating" component={GeneratingScreen} />
         <Stack.Screen
           name="Reader"
           component={ReaderScreen}
           // The swipe-back gesture would compete with turning pages.
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Cast" component={CastScreen} />
+        <Stack.Screen name="CastForm" component={CastFormScreen} />
+        <Stack.Screen name="AdjustLook" component={AdjustLookScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </AppStack>

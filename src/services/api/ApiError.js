@@ -19,3 +19,10 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+/** A rejection handler for a deletion that another device, or an attempt that timed out, has done. */
+export const ignoreNotFound = error => {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+};

@@ -23,6 +23,7 @@ export const createNativeAdapters = () => ({
   keyValueStore: createAsyncStorage('moonquill'),
   tokenStore: createTokenStore(),
   network: createNetwork(getApiUrl()),
+  createWebSocket: url => new WebSocket(url),
   photoPicker: { pickPhoto },
   permissions: { requestPermission, openSettings },
   createAudioPlayer,

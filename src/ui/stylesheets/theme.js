@@ -11,6 +11,7 @@ export const colors = {
   success: '#8FE8C4',
   danger: '#FFB3AE',
   light: '#FFFFFF',
+  paper: '#FFF4DE',
   lavender: '#B9B6EE',
   card: 'rgba(255, 255, 255, 0.09)',
   cardBorder: 'rgba(255, 255, 255, 0.14)',

@@ -1,0 +1,46 @@
+export const MIN_IDEA_LENGTH = 3;
+export const MAX_IDEA_LENGTH = 1000;
+export const MAX_RECORDING_DURATION_MS = 60_000;
+/** Includes the hero. */
+export const MAX_STORY_CAST_COUNT = 5;
+export const MAX_CHARACTER_COUNT = 8;
+export const MAX_DESCRIPTION_LENGTH = 200;
+export const MAX_SETTING_LENGTH = 200;
+/** For the estimate beside the page count. The outline carries the cost that is charged. */
+export const CREDITS_PER_PAGE = 1;
+
+export const SUGGESTIONS_BY_AGE = [
+  {
+    maxAge: 4,
+    ideas: [
+      'First day at school',
+      'A trip to the moon',
+      'A shy dinosaur',
+      'A sleepy little digger',
+      'Puddles in the park',
+      'A bunny who lost her blanket',
+    ],
+  },
+  {
+    maxAge: 8,
+    ideas: [
+      'A wobbly tooth',
+      'A dragon who bakes',
+      'A pirate treasure map',
+      'A mermaid who wants to fly',
+      'Learning to ride a bike',
+      'A robot at the beach',
+    ],
+  },
+  {
+    maxAge: 12,
+    ideas: [
+      'A castle mystery',
+      'A signal from space',
+      'Starting a new school',
+      'The big football final',
+      'A wolf in the snow',
+      'An inventor and a robot',
+    ],
+  },
+];

@@ -1,0 +1,60 @@
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import Button from '../../ui/components/Button';
+import Notice from '../../ui/components/Notice';
+import { formatCount } from '../../utils/format';
+import { findAffordableLength, getCreditCost } from '../../utils/outlines';
+import OfflineNotice from '../shared/OfflineNotice';
+import CreditShortfall from './CreditShortfall';
+
+/** The Outline's footer: Create book, or the ways to afford it. `onShorten` takes a page count. */
+const OutlineActions = ({ outline, requests, onShorten }) => {
+  const isOnline = useIsOnline();
+  const creditBalance = useAccount().data?.creditBalance;
+  const creditCost = getCreditCost(outline);
+  const { isCreating, isRegenerating, isOutcomeUnknown, creationError } =
+    requests;
+
+  // The balance may have dropped because an unanswered request did create this book.
+  const mayBePaid = isCreating || isOutcomeUnknown;
+  if (isOnline && creditBalance < creditCost && !mayBePaid) {
+    const shorterLength = findAffordableLength(outline, creditBalance);
+    return (
+      <>
+        <CreditShortfall
+          creditCost={creditCost}
+          creditBalance={creditBalance}
+        />
+        {shorterLength && (
+          <Button
+            label={`Make it ${shorterLength.pageCount} pages instead`}
+            variant="plain"
+            isDisabled={isRegenerating}
+            onPress={() => onShorten(shorterLength.pageCount)}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <OfflineNotice message="Keep editing. Your changes are saved for later." />
+      {isOnline && creationError && (
+        <Notice tone="danger" message={creationError} />
+      )}
+      <Button
+        label={
+          isOutcomeUnknown
+            ? 'Retry'
+            : `Create book (${formatCount(creditCost, 'credit')})`
+        }
+        isLoading={isCreating}
+        isDisabled={!isOnline || isRegenerating}
+        onPress={requests.createBook}
+      />
+    </>
+  );
+};
+
+export default OutlineActions;
