@@ -14,7 +14,7 @@ const ORIENTATIONS = ['phone', 'landscape'];
 const ALL_VIEWPORTS = [...ORIENTATIONS, 'small', 'tablet'];
 const PAGES_URL = `${API_URL}/books/*/pages`;
 
-const createBook = async (account, { age, ideaText }) => {
+const createBook = async (account, { age, ideaText, pageCount }) => {
   const child = await account.addChild({ age });
   const dog = await account.addCastMember({
     name: 'Biscuit',
@@ -26,7 +26,7 @@ const createBook = async (account, { age, ideaText }) => {
     child,
     ideaText,
     castIds: [dog.id],
-    pageCount: child.defaultPageCount,
+    pageCount,
   });
 };
 
@@ -46,6 +46,7 @@ test('Reader while a book plays', async ({ page, account }) => {
   const book = await createBook(account, {
     age: 4,
     ideaText: 'a brave little cloud',
+    pageCount: 8,
   });
   await openApp(page, account);
   await openBook(page, book);
