@@ -65,6 +65,18 @@ HAIR_STYLES = (
     "hijab",
 )
 OUTFITS = ("jumper", "t_shirt", "raincoat", "dress", "dungarees", "cardigan", "pyjamas")
+# Further values of `outfit`, which the writer gives to invented people.
+COSTUMES = (
+    "chef",
+    "doctor",
+    "firefighter",
+    "gown",
+    "knight",
+    "pirate",
+    "royal",
+    "superhero",
+    "wizard",
+)
 PET_SPECIES = (
     "dog",
     "cat",
