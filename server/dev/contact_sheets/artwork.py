@@ -12,6 +12,7 @@ from PIL import Image
 from dev.contact_sheets.family import DOG, FINN, GRANDPA, MAYA, MUM
 from dev.contact_sheets.grid import build_sheet, render_drawing
 from engines.appearance import (
+    COSTUMES,
     HAIR_COLORS,
     HAIR_STYLES,
     OUTFIT_COLORS,
@@ -52,6 +53,20 @@ def render_people_sheet() -> Image.Image:
         draw = partial(draw_person, appearance=appearance, acting=Acting(pose))
         cells.append((f"{age_group} {pose}", render_drawing(draw)))
     return build_sheet(cells, len(get_args(Pose)))
+
+
+def render_outfits_sheet() -> Image.Image:
+    cells = [
+        (
+            name,
+            render_drawing(
+                partial(draw_person, appearance=replace(person, outfit=name), acting=Acting("wave"))
+            ),
+        )
+        for name in OUTFITS + COSTUMES
+        for person in (FINN, MUM)
+    ]
+    return build_sheet(cells, 8)
 
 
 def render_portraits_sheet() -> Image.Image:
@@ -125,6 +140,7 @@ def _render_scene(scene: Scene, page_index: int) -> Image.Image:
 
 SHEET_RENDERERS: dict[str, Callable[[], Image.Image]] = {
     "people": render_people_sheet,
+    "outfits": render_outfits_sheet,
     "portraits": render_portraits_sheet,
     "creatures": render_creatures_sheet,
     "creature-portraits": render_creature_portraits_sheet,

@@ -52,6 +52,8 @@ class _PersonRenderer:
         is_far_arm_in_front = self.skeleton.pose.is_far_arm_in_front
         if has_body:
             self._draw_wheelchair("back")
+            if "cape" in self.model.outfit.parts and self.skeleton.is_upright:
+                self._draw_outfit("cape")
             with self._enter_torso(), self._enter_head():
                 draw_back_hair(self.canvas, self.model)
         if "far_arm" in self.blocking.parts and not is_far_arm_in_front:
@@ -91,15 +93,20 @@ class _PersonRenderer:
                 limbs.draw_leg(self.canvas, self.model, *self.skeleton.solve_leg(side), shade_ratio)
 
     def _draw_torso(self) -> None:
-        length, half_width = self.model.proportions.torso, self.model.proportions.half_width
-        scale_x, scale_y = half_width / OUTFIT_HALF_WIDTH, length / OUTFIT_LENGTH
-        flags = self.model.flags | {"standing" if self.skeleton.is_upright else "seated"}
+        length = self.model.proportions.torso
         with self._enter_torso():
             neck = build_polyline([(4, -length), (4, -length - 40)])
             self.canvas.stroke_shape(neck, darken_color(self.model.colors["skin"], 0.3), 42)
-            with self.canvas.apply_transform(scale=scale_x, scale_y=scale_y):
-                options = replace(self.model.draw_options, flags=flags)
-                draw_artwork(self.canvas, self.model.outfit, options=options)
+        self._draw_outfit(None)
+
+    def _draw_outfit(self, part_id: str | None) -> None:
+        """Stretch the outfit, which is drawn for a child, to the torso."""
+        scale_x = self.model.proportions.half_width / OUTFIT_HALF_WIDTH
+        scale_y = self.model.proportions.torso / OUTFIT_LENGTH
+        flags = self.model.flags | ({"standing"} if self.skeleton.is_upright else set())
+        with self._enter_torso(), self.canvas.apply_transform(scale=scale_x, scale_y=scale_y):
+            options = replace(self.model.draw_options, flags=flags)
+            draw_artwork(self.canvas, self.model.outfit, part_id, options)
 
     def _draw_carried_prop(self) -> None:
         """Draw the prop, then the hands that hold it."""
@@ -119,6 +126,8 @@ class _PersonRenderer:
             draw_head(self.canvas, self.model, features, self.acting.gaze)
             if self.acting.grip == "head":
                 self._draw_prop(HAT_POSITION, -6)
+            elif "hat" in self.model.outfit.parts:
+                draw_artwork(self.canvas, self.model.outfit, "hat", self.model.draw_options)
 
     def _draw_prop(self, position: Point, degrees: float) -> None:
         if self.acting.draw_held_prop:

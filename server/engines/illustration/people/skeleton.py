@@ -51,7 +51,8 @@ class Skeleton:
         self.pose = self._select_pose()
         self.stance = self._select_stance()
         self.hip_y = -self._get_hip_height()
-        self.is_upright = not self.is_in_wheelchair and self.hip_y < -0.8 * self._proportions.leg
+        is_hip_high = self.hip_y < -0.8 * self._proportions.leg
+        self.is_upright = is_hip_high and not self.is_in_wheelchair
 
     def solve_arm(self, side: int) -> Limb:
         proportions, blocking = self._proportions, self._blocking
@@ -109,9 +110,15 @@ class Skeleton:
             name = "float"
         elif self._proportions.stance:
             name = self._proportions.stance
+        elif self._blocking.is_kneeling or self._is_sitting_in_long_skirt():
+            name = "kneel"
         else:
-            name = "kneel" if self._blocking.is_kneeling else self.pose.stance
+            name = self.pose.stance
         return get_stance(name, self._proportions)
+
+    def _is_sitting_in_long_skirt(self) -> bool:
+        has_skirt = self._model.get_outfit_attribute("legwear") == "bare"
+        return has_skirt and self._proportions.is_grown and self.pose.stance == "sit"
 
     def _get_hip_height(self) -> float:
         if self._blocking.support in ("seat", "bed"):

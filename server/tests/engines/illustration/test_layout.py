@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from engines.appearance import HAIR_STYLES, OUTFITS, AgeGroup, Appearance
+from engines.appearance import COSTUMES, HAIR_STYLES, OUTFITS, AgeGroup, Appearance
 from engines.illustration.contracts import COVER, LANDSCAPE, PORTRAIT
 from engines.illustration.creatures.drawing import list_species
 from engines.illustration.graphics.canvas import Canvas
@@ -27,7 +27,7 @@ people = st.builds(
     Appearance,
     age_group=st.sampled_from(get_args(AgeGroup)),
     hair_style=st.sampled_from(HAIR_STYLES),
-    outfit=st.sampled_from(OUTFITS),
+    outfit=st.sampled_from(OUTFITS + COSTUMES),
     has_wheelchair=st.booleans(),
 )
 appearances = people | st.builds(Appearance, st.sampled_from(list_species()))

@@ -5,6 +5,7 @@ from typing import get_args
 import pytest
 
 from engines.appearance import (
+    COSTUMES,
     HAIR_COLORS,
     HAIR_STYLES,
     OUTFIT_COLORS,
@@ -25,7 +26,7 @@ APPEARANCE_OPTIONS = {
     "skin_tone": SKIN_TONES,
     "hair_style": HAIR_STYLES,
     "hair_color": HAIR_COLORS,
-    "outfit": OUTFITS,
+    "outfit": OUTFITS + COSTUMES,
     "outfit_color": OUTFIT_COLORS,
     "has_glasses": (False, True),
     "has_beard": (False, True),
