@@ -11,7 +11,9 @@ from engines.illustration.contracts import PageFormat
 from engines.illustration.scenery.locations import Element, Layer, Placement, Position, Scatter
 
 SCALE_JITTER = 0.18
-COVER_SCALE = 0.8
+COVER_BACKGROUND_SCALE = 0.8
+COVER_FOREGROUND_SCALE = 0.5
+Y_LEVELS = (0, 1, 2, 2.25, 3)
 
 
 @dataclass(frozen=True)
@@ -32,20 +34,22 @@ def get_page_x(page_format: PageFormat, x: float) -> float:
 
 
 def get_page_y(page_format: PageFormat, y: float) -> float:
-    levels = (0, page_format.horizon_y, page_format.floor_y, page_format.height)
-    return float(np.interp(y, range(len(levels)), levels))
+    inner_levels = page_format.horizon_y, page_format.floor_y, page_format.ground_y
+    return float(np.interp(y, Y_LEVELS, (0, *inner_levels, page_format.height)))
 
 
 def arrange_layer(
     layer: Layer, page_format: PageFormat, flags: Collection[str], generator: random.Random
 ) -> Iterator[Instance]:
+    cover_scale = COVER_FOREGROUND_SCALE if layer.is_foreground else COVER_BACKGROUND_SCALE
+    factor = cover_scale if page_format.name == "cover" else 1
     for element in layer.elements:
         if not _is_enabled(element, flags):
             continue
         if isinstance(element, Scatter):
             yield from _arrange_scatter(element, page_format, generator)
         else:
-            yield from _arrange_placement(element, page_format, generator)
+            yield from _arrange_placement(element, page_format, factor, generator)
 
 
 def _is_enabled(element: Element, flags: Collection[str]) -> bool:
@@ -58,12 +62,11 @@ def _choose_color(element: Element, generator: random.Random) -> str | None:
 
 
 def _arrange_placement(
-    placement: Placement, page_format: PageFormat, generator: random.Random
+    placement: Placement, page_format: PageFormat, factor: float, generator: random.Random
 ) -> Iterator[Instance]:
     values = placement.wide if page_format.name == "landscape" else placement.tall
     if values:
         position = Position(*values)
-        factor = COVER_SCALE if page_format.name == "cover" else 1
         yield Instance(
             piece=placement.piece,
             x=get_page_x(page_format, position.x),

@@ -1,7 +1,8 @@
 """Loads the files in artwork/locations, which arrange scenery pieces in depth layers.
 
 Positions are independent of the page format. `x` runs from -1 (left edge) to 1 (right edge).
-`y` is 0 at the top edge, 1 at the horizon, 2 at the floor line and 3 at the bottom edge.
+`y` is 0 at the top edge, 1 at the horizon, 2 at the floor line, 2.25 where the cast stands and 3
+at the bottom edge.
 """
 
 import tomllib

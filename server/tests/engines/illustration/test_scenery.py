@@ -208,10 +208,10 @@ def test_bedroom_omits_its_bed_when_the_cast_is_in_one():
         assert len(occupied_canvas.drawn_boxes) < len(canvas.drawn_boxes)
 
 
-def test_castle_hall_is_not_selected_for_a_hot_air_balloon():
-    stages = [replace(stage, vehicle="hot_air_balloon") for stage in list_stages("castle")]
+def test_composition_that_hides_the_sky_is_not_selected_for_a_rainbow():
+    stages = [replace(stage, weather="rainbow") for stage in list_stages("garden")]
 
-    assert "great_hall" not in {select_view(stage).composition.name for stage in stages}
+    assert "tree_house" not in {select_view(stage).composition.name for stage in stages}
 
 
 @pytest.mark.parametrize(
