@@ -13,7 +13,7 @@ from engines.scene import TimeOfDay, Weather
 
 PALETTES_PATH = ARTWORK_DIRECTORY / "scenery" / "palettes.toml"
 BASE_PALETTE = "outdoors"
-INDOOR_PALETTE = "indoors"
+INDOOR_PALETTES = ("indoors", "cave")
 FOLIAGE_GREEN_EXCESS = 0.05
 TEAL_TOLERANCE = 0.04
 
@@ -62,7 +62,7 @@ def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette
     """Override the base palette with the tables for `name` and then for `weather`."""
     tables = tomllib.loads(PALETTES_PATH.read_text())
     weather_table = tables["weather"].get(weather, {}).get(time_of_day, {})
-    if name == INDOOR_PALETTE:
+    if name in INDOOR_PALETTES:
         weather_table = {"swatches": weather_table.get("swatches", {})}
     fields: dict[str, Any] = dict(tables[BASE_PALETTE][time_of_day])
     for table in (tables[name].get(time_of_day, {}), weather_table):

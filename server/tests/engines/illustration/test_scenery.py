@@ -127,12 +127,13 @@ def test_weather_is_ignored_where_there_is_no_air(location):
     assert (render_scenery(replace(stage, weather="rain")) == render_scenery(stage)).all()
 
 
-def test_precipitation_does_not_fall_indoors():
+@pytest.mark.parametrize("location", ["kitchen", "cave"])
+def test_precipitation_does_not_fall_indoors(location):
     canvas = Canvas(0, 0)
     clear_canvas = Canvas(0, 0)
 
-    draw_foreground(canvas, Stage("kitchen", PORTRAIT, weather="rain"))
-    draw_foreground(clear_canvas, Stage("kitchen", PORTRAIT))
+    draw_foreground(canvas, Stage(location, PORTRAIT, weather="rain"))
+    draw_foreground(clear_canvas, Stage(location, PORTRAIT))
 
     assert canvas.drawn_boxes == clear_canvas.drawn_boxes
 
