@@ -88,13 +88,8 @@ def find_template_problems(template: str, known_names: set[str]) -> Iterator[str
 
 def find_placeholder_problems(plot: Plot, band: AgeBand) -> Iterator[str]:
     script = build_default_script(plot, band, band.max_page_count, 0, has_family=True)
-    draft = Draft(
-        replace(
-            script, pages=(replace(script.pages[0], page=replace(plot.pages[0], texts=("",))),)
-        ),
-        0,
-        0,
-    )
+    blank_page = replace(script.pages[0], page=replace(plot.pages[0], texts=("",)))
+    draft = Draft(replace(script, pages=(blank_page,)), 0, band.max_word_count)
     names = {*draft.fields, *plot.definitions}
     character_fields = get_character_fields(script.casting.hero)
     aside_names = {kind: {*add_prefix(kind, character_fields)} for kind in ("helper", "pet")}

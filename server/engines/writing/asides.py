@@ -26,6 +26,8 @@ class AsideScheduler:
         self.used_lines: set[tuple[int, str]] = set()
         event_keys = {figure.key for page in script.pages for figure in page.figures}
         characters = [c for c in script.casting.supporting_characters if c.key not in event_keys]
+        # A character with notes appears early, which leaves pages for the notes to follow on.
+        characters.sort(key=lambda character: not character.notes)
         self.characters_by_kind = {
             "helper": [character for character in characters if character.role != "pet"],
             "pet": [character for character in characters if character.role == "pet"],
@@ -118,13 +120,13 @@ class AsideScheduler:
                 templates = self.take_spare_line("item")
                 self.add_item(self.list_roomiest_indexes()[0], item, templates)
 
+    def is_mentioned(self, character: Character) -> bool:
+        return any(draft.mentions_character(character) for draft in self.drafts)
+
     def add_required_lines(self) -> None:
         pending = {kind: self.add_first_lines(kind) for kind in self.characters_by_kind}
         for kind, characters in pending.items():
-            is_unnamed = [not any(d.mentions_character(c) for d in self.drafts) for c in characters]
-            self.add_spare_lines(
-                kind, [c for c, flag in zip(characters, is_unnamed, strict=True) if flag]
-            )
+            self.add_spare_lines(kind, [c for c in characters if not self.is_mentioned(c)])
         self.add_item_lines()
 
     def add_repeat_lines(self) -> None:

@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 
+from engines.scene import TimeOfDay, Weather
 from engines.writing.characters import (
     Character,
     build_cast_character,
@@ -42,7 +43,10 @@ DEFAULT_TABLES: dict[str, Mapping[str, Entry]] = {
 
 @dataclass(frozen=True)
 class Casting:
-    """`characters` are those of the outline, hero first; `friend` and `lost` are among them."""
+    """`characters` are those of the outline, hero first; `friend` and `lost` are among them.
+
+    `time_of_day` and `weather` replace the daylight and the clear sky of scenes at `place`.
+    """
 
     characters: tuple[Character, ...]
     place: Subject
@@ -52,6 +56,9 @@ class Casting:
     activity: Subject | None = None
     goal: str | None = None
     topic: str | None = None
+    excluded_words: frozenset[str] = frozenset()
+    time_of_day: TimeOfDay | None = None
+    weather: Weather | None = None
 
     @property
     def hero(self) -> Character:
@@ -68,6 +75,14 @@ def list_subjects(idea: ParsedIdea, entry_type: type) -> list[Subject]:
 
 def get_kind(subject: Subject) -> str:
     return getattr(subject.entry, "kind", "")
+
+
+def choose_local(casting: Casting) -> str:
+    """Return a small creature of the place that is neither a character nor excluded."""
+    taken_nouns = casting.excluded_words | {character.noun for character in casting.characters}
+    spare_nouns = NAME_POOLS[f"local {get_kind(casting.place)}"]
+    nouns = [getattr(casting.place.entry, "local", ""), *spare_nouns]
+    return next((noun for noun in nouns if noun not in taken_nouns), nouns[-1])
 
 
 def find_main_character(idea: ParsedIdea) -> Subject | None:
@@ -133,9 +148,12 @@ class Caster:
         is_habitat_optional = bool(habitats) and habitats[0].noun in {"meadow", "park", "garden"}
         if is_habitat_optional and self.brief.regeneration_count % 2:
             habitats = []
+        if self.idea.topic in PLACES:
+            habitats = [build_default_subject("place", self.idea.topic)]
         for place in (*list_subjects(self.idea, PlaceEntry), *habitats):
             if slot.accepts_kind(get_kind(place)) and place.noun not in self.idea.excluded_words:
-                return place
+                is_landscape = place.is_plural and place.noun not in {"wood", "mountain", "hill"}
+                return replace(place, text=place.noun, is_plural=False) if is_landscape else place
         return self.choose_default("place", slot.defaults)
 
     def build_character(
@@ -171,11 +189,14 @@ class Caster:
 
     def cast_plot(self, plot: Plot) -> Casting:
         friend = find_main_character(self.idea) if "friend" in plot.slots else None
+        if friend and friend.is_plural and not plot.pages:
+            friend = None
         friend_slot = plot.slots.get("friend")
         if friend_slot and not (friend and friend_slot.accepts_kind(get_kind(friend))):
             defaults = friend_slot.defaults
             friend = self.choose_default("friend", defaults) if defaults else None
-        lost = self.idea.lost
+        is_own_lesson = "lost" in plot.slots or self.idea.lesson in plot.lessons
+        lost = self.idea.lost if is_own_lesson else None
         if lost is None and "lost" in plot.slots:
             lost = self.choose_default("lost", plot.slots["lost"].defaults)
         characters = [build_cast_character(member) for member in self.brief.cast]
@@ -197,6 +218,7 @@ class Caster:
             lost=characters_by_key.get(lost.key) if lost else None,
             thing=self.fill_slot(plot, "thing", ThingEntry),
             activity=activity,
+            excluded_words=self.idea.excluded_words,
         )
         return self.fill_phrases(plot, casting)
 

@@ -34,7 +34,7 @@ class Frame:
 
 @dataclass(frozen=True)
 class Catalogue:
-    """`retelling` has no pages of its own. `spare_lines` serve any plot that has no line to suit."""
+    """`retelling` has no pages of its own. `spare_lines` serve a plot that has none to suit."""
 
     band: AgeBand
     plots: Mapping[str, Plot]

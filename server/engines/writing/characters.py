@@ -33,7 +33,7 @@ MAX_UNABRIDGED_NAME_WORD_COUNT = 2
 class Character:
     """`appearance` is None when no artwork is near enough. `role` is a cast role, or "".
 
-    `note` is a sentence from a description that the parent wrote.
+    `notes` are sentences from a description that the parent wrote.
     """
 
     key: str
@@ -45,7 +45,7 @@ class Character:
     modifiers: tuple[str, ...] = ()
     role: str = ""
     cast_id: str | None = None
-    note: str = ""
+    notes: tuple[str, ...] = ()
 
     @property
     def label(self) -> str:

@@ -9,8 +9,12 @@ from engines.writing.scripts import Script
 
 
 def add_early(drafts: Sequence[Draft], sentence: str, start_index: int) -> int:
-    """Add `sentence` to the first page from `start_index` with room, and return its index."""
-    for index in range(start_index, len(drafts) - 1):
+    """Add `sentence` to the first page from `start_index` with room, and return its index.
+
+    The pages before `start_index` come next, and the bedtime page last.
+    """
+    last_index = len(drafts) - 1
+    for index in (*range(start_index, last_index), *reversed(range(start_index)), last_index):
         field_name = "premise" if "{premise}" in drafts[index].template.lower() else "aside"
         if drafts[index].add_sentence(sentence, field_name):
             return index
@@ -27,9 +31,9 @@ def add_notes(script: Script, drafts: Sequence[Draft]) -> None:
     for sentence in script.notes:
         add_early(drafts, sentence, 0)
     for character in script.casting.characters:
-        if character.note:
+        for note in character.notes:
             indexes = (i for i, draft in enumerate(drafts) if draft.mentions_character(character))
-            add_early(drafts, character.note, min(next(indexes, 0), len(drafts) - 2))
+            add_early(drafts, note, next(indexes, 0))
 
 
 def compose_drafts(script: Script, catalogue: Catalogue) -> list[Draft]:

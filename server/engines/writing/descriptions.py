@@ -1,23 +1,25 @@
-"""Reading of the character descriptions and the setting that a parent edits."""
+"""Reading of the character descriptions that a parent edits."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 
 from engines.appearance import Appearance
 from engines.writing.characters import Character, build_appearance, build_invented_character
-from engines.writing.grammar import capitalize_first
+from engines.writing.grammar import capitalize_first, join_words
 from engines.writing.interface import OutlineCharacter, StoryBrief
-from engines.writing.lexicon import CHARACTERS, PLACES, CharacterEntry, PlaceEntry
+from engines.writing.lexicon import CHARACTERS, CharacterEntry
 from engines.writing.outlines import KIND_SEPARATOR
-from engines.writing.parsing.clauses import find_clauses
-from engines.writing.parsing.events import PRONOUNS_BY_WORD, join_parts
+from engines.writing.parsing.clauses import find_clauses, find_main_verb
 from engines.writing.parsing.idea import Subject
-from engines.writing.parsing.mentions import Mention, get_token
+from engines.writing.parsing.mentions import Mention
+from engines.writing.parsing.normalization import FUNCTION_WORDS
 from engines.writing.parsing.parser import read_phrase
+from engines.writing.parsing.pronouns import PRONOUNS_BY_WORD
+from engines.writing.parsing.spelling import is_dictionary_word
 from engines.writing.parsing.subjects import find_noun_entry, resolve_name
-from engines.writing.parsing.tagger import get_verb_form
 from engines.writing.parsing.tense import get_past_text
-from engines.writing.parsing.tokens import Token
+from engines.writing.parsing.tokens import Token, get_token
+from engines.writing.parsing.word_forms import get_verb_form
 
 BREAK_TAGS = frozenset({"conjunction", "relative", "subordinator", "preposition", "punctuation"})
 NON_KIND_TAGS = frozenset({"verb", "preposition", "to", "relative"})
@@ -79,55 +81,43 @@ def retell_tokens(tokens: Sequence[Token], max_word_count: int) -> str:
     while end > 1 and tokens[end - 1].tag in BREAK_TAGS - {"preposition"} | {"determiner"}:
         end -= 1
     words = [get_past_text(token) for token in tokens[:end] if token.text != '"']
-    return join_parts(["’s" if word == "'s" else word for word in words])
+    return join_words(words)
 
 
-def write_description_note(name: str, description: str, max_word_count: int) -> str:
-    """Turn "A shy fox", "Loves jam" or "She is tall" into sentences about `name`."""
-    tokens, _ = read_phrase(description)
-    sentences = []
+def get_predicate(clause: Sequence[Token], character: Character) -> str:
+    """Return what `clause` says about `character`, in the present tense and without a subject."""
+    texts = [token.text for token in clause]
+    first = clause[0]
+    if first.tag == "subject_pronoun" or (first.tag == "name" and first.text in character.name):
+        return join_words(texts[1:]).replace("’s", "is", 1 if texts[1:2] == ["'s"] else 0)
+    if first.tag in {"auxiliary", "modal"} or get_verb_form(first.word) == "present":
+        return join_words(texts)
+    # The introduction already says "a purple dragon", so only "who loves jam" is news.
+    end = next((i + 1 for i, token in enumerate(clause) if token.word == character.noun), 0)
+    if end and not character.is_self_explanatory:
+        if end == len(clause):
+            return ""
+        if clause[end].tag == "relative" or clause[end].word == "with":
+            return join_words(["has"] * (clause[end].word == "with") + texts[end + 1 :])
+    return join_words(["is", *texts])
+
+
+def write_notes(character: Character, description: str, max_word_count: int) -> tuple[str, ...]:
+    """Turn "Loves jam" or "She is tall" into past-tense sentences about `character`."""
+    tokens, _ = read_phrase(lower_first_word(description))
+    notes = []
     for clause in find_clauses(tokens):
-        words = join_parts([token.text for token in tokens[clause.start : clause.stop]])
-        first = tokens[clause.start]
-        words = words.replace(" 's", "'s")
-        if first.tag == "subject_pronoun":
-            words = words.partition(" ")[2]
-        elif first.text != name.split()[0] or get_token(tokens, clause.start + 1).tag == "genitive":
-            is_verb = first.tag in {"auxiliary", "modal"} or get_verb_form(first.word) == "present"
-            words = words if is_verb else f"is {words}"
-        else:
-            words = words.removeprefix(name).strip()
-        predicate_tokens = read_phrase(f"she {words}")[0][1:]
-        remaining_word_count = max_word_count - len(" ".join(sentences).split()) - 1
-        if predicate_tokens and (not sentences or len(predicate_tokens) <= remaining_word_count):
-            predicate = retell_tokens(predicate_tokens, remaining_word_count)
-            sentences.append(f"{capitalize_first(name)} {predicate}.")
-    return " ".join(sentences)
+        own_tokens = tokens[clause.start : clause.stop]
+        name = capitalize_first(character.name)
+        if own_tokens[0].tag == "possessive" and find_main_verb(own_tokens):
+            notes.append(f"{name}’s {retell_tokens(own_tokens[1:], max_word_count - 1)}.")
+        elif predicate_tokens := read_phrase(f"she {get_predicate(own_tokens, character)}")[0][1:]:
+            notes.append(f"{name} {retell_tokens(predicate_tokens, max_word_count - 1)}.")
+    return tuple(notes)
 
 
-def read_place(setting: str, current_place: Subject) -> Subject:
-    """Return the place that `setting` names. A noun with no entry keeps generic scenery."""
-    tokens, mentions = read_phrase(f"in {setting[:1].lower()}{setting[1:]}")
-    subjects = [mention.subject for mention in mentions]
-    for subject in subjects:
-        if isinstance(subject.entry, PlaceEntry):
-            return subject
-        if subject.noun in PLACES:
-            return replace(subject, entry=PLACES[subject.noun])
-    concrete = [s for s in subjects[:1] if s.entry and not s.name and tokens[1].word != "with"]
-    if concrete:
-        return replace(concrete[0], entry=replace(PLACES["~outdoors"], phrase="by the *"))
-    return current_place
-
-
-def write_setting_phrase(setting: str, place_phrase: str, max_word_count: int) -> str:
-    """Return `setting` as a phrase of place, or "" if `place_phrase` already says all of it."""
-    tokens, _ = read_phrase(setting)
-    content_words = [t.word for t in tokens if t.tag in {"noun", "name", "adjective", "verb"}]
-    if all(word in place_phrase.lower() for word in content_words):
-        return ""
-    tokens = [Token(",", token.tag) if token.text in ".!?" else token for token in tokens]
-    phrase = retell_tokens(tokens, max_word_count)
-    if tokens[0].tag == "preposition" or tokens[0].word.startswith(("under", "deep", "high")):
-        return phrase
-    return f"{place_phrase.split()[0]} {phrase}"
+def lower_first_word(text: str) -> str:
+    """Undo the keyboard's capital, except on a name or an owner ("Grandma's garden")."""
+    first_word = text.strip().partition(" ")[0].lower()
+    is_ordinary = first_word in FUNCTION_WORDS or is_dictionary_word(first_word)
+    return text.strip()[:1].lower() + text.strip()[1:] if is_ordinary else text

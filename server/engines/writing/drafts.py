@@ -1,5 +1,6 @@
 """One page's text, grown sentence by sentence within the word limit."""
 
+import re
 from collections.abc import Sequence
 
 from engines.writing.characters import Character, shorten_name
@@ -17,6 +18,10 @@ from engines.writing.templates import (
     resolve_variants,
 )
 
+# After a line about somebody else, "he" would be misread, so the name is repeated.
+PRONOUN_AFTER_ASIDE_PATTERN = re.compile(
+    r"(\{aside\}[^{]*)\{([Hh]ero|[Ff]riend)\.they\}(?! were| are|’)"
+)
 SENTENCE_ENDINGS = (".", "!", "?", ".”", "!”", "?”")
 
 
@@ -65,7 +70,10 @@ class Draft:
         return templates[self.variant_number % len(templates)]
 
     def render_text(self) -> str:
-        text = fill_template(keep_optional_parts(self.template, self.kept_indexes), self.fields)
+        template = keep_optional_parts(self.template, self.kept_indexes)
+        if self.fields["aside"]:
+            template = PRONOUN_AFTER_ASIDE_PATTERN.sub(r"\1{\2}", template)
+        text = fill_template(template, self.fields)
         if self.are_names_short:
             for character in self.script.casting.characters:
                 text = text.replace(character.name, shorten_name(character.name))
@@ -84,7 +92,9 @@ class Draft:
         return True
 
     def mentions_character(self, character: Character) -> bool:
-        return shorten_name(character.name).lower() in self.render_text().lower()
+        name = shorten_name(character.name)
+        flags = re.IGNORECASE if character.is_nameless else re.NOFLAG
+        return bool(re.search(rf"(?<!\w){re.escape(name)}(?!\w)", self.render_text(), flags))
 
     def restore_full_names(self) -> None:
         self.are_names_short = False

@@ -6,7 +6,7 @@ from dataclasses import replace
 from engines.writing.bands import AgeBand
 from engines.writing.casting import Casting
 from engines.writing.characters import Character, build_cast_character
-from engines.writing.descriptions import read_character, write_description_note
+from engines.writing.descriptions import read_character, write_notes
 from engines.writing.interface import OutlineCharacter, StoryBrief
 from engines.writing.outlines import list_outline_characters, write_about
 from engines.writing.plots import Plot
@@ -28,16 +28,6 @@ def edit_character(
     return replace(character, role=original.role, modifiers=modifiers)
 
 
-def add_note(character: Character, description: str, band: AgeBand) -> Character:
-    """Retell an edited `description`, unless the character's introduction already covers it."""
-    words = description.lower().rstrip(". ").split()
-    is_covered = set(words) <= {"a", "an", "the", *character.label.lower().split()}
-    if is_covered and not character.is_self_explanatory:
-        return character
-    note = write_description_note(character.name, description, band.max_note_word_count)
-    return replace(character, note=note)
-
-
 def edit_characters(
     brief: StoryBrief,
     outlined_characters: Sequence[OutlineCharacter],
@@ -57,7 +47,8 @@ def edit_characters(
         if proposal is None or description != proposal.description:
             if about and description.endswith(about):
                 description = description[: -len(about) - 1]
-            character = add_note(character, description, band)
+            notes = write_notes(character, description, band.max_note_word_count)
+            character = replace(character, notes=notes)
         elif original:
             character = replace(character, modifiers=original.modifiers)
         if character.name:

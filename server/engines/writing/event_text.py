@@ -3,8 +3,7 @@
 from collections.abc import Mapping, Sequence
 
 from engines.writing.characters import Character
-from engines.writing.grammar import capitalize_first, count_words
-from engines.writing.parsing.events import join_parts
+from engines.writing.grammar import capitalize_first, count_words, join_words
 from engines.writing.parsing.idea import Event, Reference
 from engines.writing.parsing.normalization import FUNCTION_WORDS
 
@@ -26,13 +25,13 @@ def drop_removed_events(events: Sequence[Event], removed_keys: set[str]) -> list
 def render_reference(
     reference: Reference, characters: Mapping[str, Character], is_introduced: bool
 ) -> str:
-    """Keep the parent's words unless they are out of date or `is_introduced` makes them redundant."""
+    """Keep the parent's words, unless the name has changed or `is_introduced` is True."""
     character = characters.get(reference.key)
     if character is None:
         return reference.text
     if is_introduced or character.cast_id:
         return character.name
-    if character.name.removeprefix("the ") in reference.text:
+    if character.name.lower().removeprefix("the ") in reference.text.lower():
         return reference.text
     is_first_mention = reference.text.startswith(("a ", "an "))
     return character.introduction if is_first_mention else character.name
@@ -49,7 +48,7 @@ def list_event_words(
 
 
 def write_sentence(words: Sequence[str], ending: str = ".") -> str:
-    text = join_parts(words).strip(",: ")
+    text = join_words(words).strip(",: ")
     text = "“" + capitalize_first(text[1:]) if text.startswith("“") else capitalize_first(text)
     return text if text.endswith((".”", "!”", "?”")) else text + ending
 
@@ -59,7 +58,7 @@ def find_break_index(words: Sequence[str], max_word_count: int) -> int:
     indexes = [
         index
         for index in range(1, len(words) + 1)
-        if count_words(join_parts(words[:index])) <= max_word_count
+        if count_words(join_words(words[:index])) <= max_word_count
     ] or [1]
     if indexes[-1] == len(words):
         return len(words)
@@ -71,11 +70,11 @@ def find_break_index(words: Sequence[str], max_word_count: int) -> int:
 
 def split_sentence(words: Sequence[str], max_word_count: int) -> list[str]:
     """Return the sentence in pieces of at most `max_word_count` words, for consecutive pages."""
-    pieces = []
+    pieces: list[str] = []
     while words:
         index = find_break_index(words, max_word_count)
         is_last = index == len(words)
         piece = write_sentence(words[:index], "." if is_last else "…")
-        pieces.append(f"…{join_parts(words[:index]).strip(', ')}{piece[-1]}" if pieces else piece)
+        pieces.append(f"…{join_words(words[:index]).strip(', ')}{piece[-1]}" if pieces else piece)
         words = words[index:]
     return pieces

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 
-from engines.writing.casting import Casting
+from engines.writing.casting import Casting, choose_local
 from engines.writing.characters import Character
 from engines.writing.data_files import split_list
 from engines.writing.grammar import (
@@ -126,7 +126,6 @@ def get_place_fields(place: Subject, entry: PlaceEntry) -> Fields:
         "sight": entry.sight,
         "find": entry.find,
         "finds": pluralize_noun(entry.find),
-        "locals": pluralize_noun(entry.local),
         "sound": entry.sound,
         "smell": entry.smell,
         **{f"spot{number}": spot for number, spot in enumerate(spots, 1)},
@@ -166,12 +165,17 @@ def build_fields(casting: Casting, extras: Mapping[str, Character]) -> Fields:
     place, thing, activity = casting.place, casting.thing, casting.activity
     if isinstance(place.entry, PlaceEntry):
         fields |= add_prefix("place", get_place_fields(place, place.entry))
+        fields["place.locals"] = pluralize_noun(choose_local(casting))
     if thing and isinstance(thing.entry, ThingEntry):
         fields |= add_prefix("thing", get_thing_fields(thing, thing.entry))
     if activity and isinstance(activity.entry, ActivityEntry):
         fields |= add_prefix("activity", get_activity_fields(activity, activity.entry))
     if casting.goal:
         fields |= add_prefix("goal", get_verb_fields(("", "did", "doing"), casting.goal))
-    if casting.topic:
+    if casting.topic and casting.lost:
+        fields |= add_prefix(
+            "topic", get_character_fields(casting.lost) | {"label": casting.lost.name}
+        )
+    elif casting.topic:
         fields |= add_prefix("topic", get_topic_fields(casting.topic))
     return fields

@@ -13,6 +13,10 @@ WORD_CLASSES = {
     label: frozenset(words)
     for label, words in read_word_lists(DATA_DIRECTORY / "parsing" / "word_classes.txt").items()
 }
+CLOSED_CLASSES = (
+    *("determiner", "possessive", "subject_pronoun", "pronoun", "relative", "conjunction"),
+    *("subordinator", "auxiliary", "modal", "preposition", "adverb", "number"),
+)
 PRONOUN_FIELDS = (
     "they",
     "them",
@@ -35,6 +39,8 @@ BRITISH_VERB_FORMS = {
     "practiced": "practised",
     "practicing": "practising",
     "pedaled": "pedalled",
+    "snorkeled": "snorkelled",
+    "wetted": "wet",
     "pedaling": "pedalling",
 }
 INFLECT_ENGINE = inflect.engine()
@@ -86,7 +92,7 @@ def list_singular_candidates(noun: str) -> list[str]:
     """Return the possible singular forms of `noun`, whose last word may be a plural."""
     prefix, space, word = noun.rpartition(" ")
     candidates = [get_lemmas(word).get("NOUN", word)]
-    for suffix, replacement in (("s", ""), ("es", ""), ("ies", "y"), ("men", "man")):
+    for suffix, replacement in (("s", ""), ("es", ""), ("ies", "y"), ("men", "man"), ("ves", "f")):
         if word.endswith(suffix) and not word.endswith("ss"):
             candidates.append(word.removesuffix(suffix) + replacement)
     return [prefix + space + candidate for candidate in candidates if candidate != word]
@@ -102,3 +108,17 @@ def join_names(names: Sequence[str]) -> str:
 
 def count_words(text: str) -> int:
     return len(text.split())
+
+
+def join_words(words: Sequence[str]) -> str:
+    """Join `words` with spaces, except around punctuation, and curl the quotation marks."""
+    text, is_quote_open = "", False
+    for word in filter(None, words):
+        word = "’s" if word == "'s" else word
+        is_closing = word in {",", ".", "!", "?", ":", "’s"} or (word == '"' and is_quote_open)
+        separator = "" if is_closing or text.endswith("“") or not text else " "
+        if word == '"':
+            is_quote_open = not is_quote_open
+            word = "“" if is_quote_open else "”"
+        text += separator + word
+    return text

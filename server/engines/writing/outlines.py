@@ -10,7 +10,8 @@ from engines.writing.characters import Character
 from engines.writing.fields import build_fields
 from engines.writing.grammar import add_article, capitalize_first
 from engines.writing.interface import OutlineCharacter
-from engines.writing.parsing.idea import ParsedIdea
+from engines.writing.lexicon import ActivityEntry, CharacterEntry, PlaceEntry, ThingEntry
+from engines.writing.parsing.idea import ParsedIdea, Subject
 from engines.writing.plots import Plot
 from engines.writing.templates import can_fill, fill_template, resolve_variants
 
@@ -48,26 +49,43 @@ def format_title(text: str, names: Collection[str]) -> str:
     """Apply title case to `text`, except to the words of `names`."""
     name_words = {word for name in names for word in name.split() if not word.islower()}
     title: str = titlecase(text, callback=lambda word, **_: word if word in name_words else None)
-    return title
+    return title.replace(" With ", " with ")
+
+
+def rank_title_subject(subject: Subject) -> int:
+    """Return a sort key that puts characters first and cast members last."""
+    ranks: dict[type, int] = {CharacterEntry: 0, ThingEntry: 1, PlaceEntry: 2, ActivityEntry: 2}
+    is_family = subject.cast_id is not None or (subject.name or "").lower() == subject.noun
+    is_family = is_family or (subject.noun == "friend" and not subject.name)
+    return 4 if is_family and not subject.is_pet else ranks.get(type(subject.entry), 3)
+
+
+def get_subject_fields(subject: Subject) -> dict[str, str]:
+    """Return `{subject}` and its forms. An activity has no `.name`: "Mia and Chess" is no title."""
+    label = subject.name or subject.label
+    if isinstance(subject.entry, ActivityEntry):
+        return {"subject": label, "subject.label": label}
+    is_proper = subject.name or not subject.text.islower()
+    name = label if is_proper else f"the {label}"
+    return {"subject": name, "subject.name": name, "subject.label": label}
 
 
 def list_titles(
     plot: Plot, casting: Casting, idea: ParsedIdea, catalogue: Catalogue, offset: int
 ) -> list[str]:
-    """Return the possible titles, those that name the idea's first subject first."""
+    """Return the possible titles, those that name the idea's main subject first."""
     subjects = [s for s in idea.subjects if s.cast_id != casting.hero.key and not plot.lessons]
-    subjects.sort(key=lambda subject: subject.entry is None or subject.cast_id is not None)
-    fields = build_fields(casting, {})
-    if subjects:
-        subject = subjects[0]
-        is_proper = subject.name or not subject.text.islower()
-        fields["subject"] = subject.name or (subject.text if is_proper else f"the {subject.label}")
+    subjects.sort(key=lambda subject: max(rank_title_subject(subject), int(not plot.pages)))
+    fields = build_fields(casting, {}) | (get_subject_fields(subjects[0]) if subjects else {})
     titles = fill_all(plot.titles, fields, offset)
     titles += fill_all(catalogue.spare_lines["title"], fields, offset)
-    keywords = [(subject.name or subject.noun).lower() for subject in subjects[:1]]
-    titles.sort(key=lambda title: not all(keyword in title.lower() for keyword in keywords))
-    names = [character.name for character in casting.characters]
+    # A stem matches the plural too.
+    stems = [(subject.name or subject.noun[:-1]).lower() for subject in subjects[:1]]
+    if subjects and casting.friend and casting.friend.key == subjects[0].key:
+        stems.append(casting.friend.noun[:-1])
+    titles.sort(key=lambda title: not any(stem in title.lower() for stem in stems))
     titles.sort(key=lambda title: len(title) > MAX_TITLE_LENGTH)
+    names = [character.name for character in casting.characters]
     return [truncate_text(format_title(title, names), MAX_TITLE_LENGTH) for title in titles]
 
 
@@ -84,7 +102,7 @@ def describe_character(character: Character, plot: Plot, casting: Casting) -> st
     fields = {"hero": casting.hero.name}
     if character is casting.hero:
         return HERO_DESCRIPTION
-    if character is casting.lost:
+    if character is casting.lost and "lost" in plot.slots:
         return fill_template("Much loved, and remembered by {hero}", fields)
     if character.role and character is not casting.friend:
         return fill_template(ROLE_DESCRIPTIONS[character.role], fields)

@@ -3,29 +3,26 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from engines.writing.casting import Casting, build_default_subject
+from engines.writing.casting import Casting, build_default_subject, choose_local
 from engines.writing.catalogue import Catalogue
 from engines.writing.characters import Character, build_invented_character
 from engines.writing.event_text import find_break_index, list_event_words, write_sentence
-from engines.writing.grammar import add_article, join_names
+from engines.writing.grammar import WORD_CLASSES, add_article, get_pronoun_forms, join_names
 from engines.writing.interface import StoryBrief
-from engines.writing.lexicon import CHARACTERS, NOUN_CATEGORIES, TERMS, CharacterEntry
+from engines.writing.lexicon import CHARACTERS, TERMS, CharacterEntry
 from engines.writing.outlines import fill_all
 from engines.writing.parsing.idea import ParsedIdea, Subject
-from engines.writing.plots import Extra, Plot
+from engines.writing.parsing.mentions import OWNER_WORDS
+from engines.writing.plots import Extra, Plot, PlotPage
 from engines.writing.scripts import Script, ScriptPage
 
-SPARE_LOCALS = ("mouse", "snail", "ladybird", "duck")
 SPARE_EXTRA_NAMES = ("Marlo", "Indy", "Sunny")
 MAX_THOUGHT_COUNT = 3
+MASS_NOUN_SUFFIXES = ("ness", "ity", "ing", "ism", "ence", "ance", "ics", "ology", "ery", "esis")
 
 
 def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, seed: str) -> Character:
-    taken_nouns = idea.excluded_words | {character.noun for character in casting.characters}
-    kind = extra.kind
-    if kind == "local":
-        locals_ = (getattr(casting.place.entry, "local", ""), *SPARE_LOCALS)
-        kind = next((noun for noun in locals_ if noun not in taken_nouns), locals_[0])
+    kind = choose_local(casting) if extra.kind == "local" else extra.kind
     subject = replace(build_default_subject("friend", kind), pronouns=extra.pronouns)
     if kind == "baby" and idea.topic in CHARACTERS:
         subject = replace(subject, entry=CHARACTERS[idea.topic])
@@ -33,6 +30,11 @@ def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, seed: str) -> 
     names = [name for name in (extra.name, *SPARE_EXTRA_NAMES) if name not in taken_names]
     name = next(iter(names), None) or f"the {subject.noun}"
     return build_invented_character(extra.id, name, subject, f"{seed}/{extra.id}")
+
+
+def select_pages(plot: Plot, page_count: int) -> list[PlotPage]:
+    indexes = sorted(range(len(plot.pages)), key=lambda index: plot.pages[index].min_page_count)
+    return [plot.pages[index] for index in sorted(indexes[:page_count])]
 
 
 def write_premise(idea: ParsedIdea, casting: Casting, max_word_count: int) -> list[str]:
@@ -56,14 +58,35 @@ def list_unused_subjects(idea: ParsedIdea, casting: Casting) -> list[Subject]:
     ]
 
 
+def needs_line(subject: Subject, idea: ParsedIdea, told_text: str) -> bool:
+    """A thing that the premise names gets a line too, unless it is wished for or unfamiliar."""
+    if subject.text.lower() not in told_text:
+        return subject.entry is not None
+    is_playable = subject.noun in TERMS and not isinstance(subject.entry, CharacterEntry)
+    is_wished_for = subject.text.lower() in (idea.goal or "").lower()
+    return subject.entry is not None and is_playable and not (idea.lesson or is_wished_for)
+
+
+def get_noun_phrase(subject: Subject, hero: Character) -> str:
+    if subject.determiner in OWNER_WORDS:
+        return f"{get_pronoun_forms(hero.pronouns)['their']} {subject.label}"
+    if subject.determiner == "the":
+        return f"the {subject.label}"
+    is_uncountable = (
+        subject.is_plural
+        or not subject.text.islower()
+        or subject.noun in WORD_CLASSES["mass_noun"] | WORD_CLASSES["occasion"]
+        or subject.noun.endswith(MASS_NOUN_SUFFIXES)
+    )
+    is_bare = is_uncountable and subject.determiner not in {"a", "an"}
+    return subject.label if is_bare else add_article(subject.label)
+
+
 def write_thought(
     subjects: Sequence[Subject], casting: Casting, catalogue: Catalogue, offset: int
 ) -> list[str]:
     """Return a sentence for abstract nouns, such as "summer", which no slot or line can use."""
-    labels = [
-        add_article(subject.label) if subject.noun in TERMS else subject.label
-        for subject in subjects[:MAX_THOUGHT_COUNT]
-    ]
+    labels = [get_noun_phrase(subject, casting.hero) for subject in subjects[:MAX_THOUGHT_COUNT]]
     if not labels:
         return []
     fields = {"hero": casting.hero.name, "subject": join_names(labels)}
@@ -79,18 +102,16 @@ def build_plot_script(
     variant_number: int,
 ) -> Script:
     premise = write_premise(idea, casting, catalogue.band.max_note_word_count)
-    pages = [page for page in plot.pages if page.min_page_count <= brief.page_count]
+    pages = select_pages(plot, brief.page_count)
     told_text = " ".join((*premise, casting.goal or "", casting.topic or "")).lower()
-    items, abstractions = [], []
-    for subject in list_unused_subjects(idea, casting):
-        is_told = subject.text.lower() in told_text
-        is_playable = subject.noun in TERMS and not isinstance(subject.entry, CharacterEntry)
-        is_in_goal = subject.text.lower() in (idea.goal or "").lower()
-        if subject.entry and (not is_told or (is_playable and not plot.lessons and not is_in_goal)):
-            items.append(subject)
-        elif not is_told and not idea.lesson and subject.text:
-            is_in_plot = any(f" {subject.noun}" in page.texts[0] for page in pages)
-            abstractions += [] if is_in_plot and subject.noun in NOUN_CATEGORIES else [subject]
+    unused_subjects = list_unused_subjects(idea, casting)
+    items = [subject for subject in unused_subjects if needs_line(subject, idea, told_text)]
+    told_text += " ".join(page.texts[0] for page in pages).lower()
+    abstractions = [
+        subject
+        for subject in unused_subjects
+        if subject.entry is None and subject.text and subject.noun not in told_text
+    ]
     return Script(
         pages=tuple(ScriptPage(page, casting) for page in pages),
         casting=casting,

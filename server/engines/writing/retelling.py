@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from engines.writing.casting import Casting
+from engines.writing.casting import Casting, build_default_subject
 from engines.writing.catalogue import Catalogue, Frame
 from engines.writing.characters import Character, build_invented_character
+from engines.writing.conditions import apply_conditions
 from engines.writing.event_text import list_event_words, split_sentence
 from engines.writing.fields import build_fields
 from engines.writing.grammar import count_words
@@ -17,6 +18,8 @@ from engines.writing.templates import can_fill, get_stable_hash, keep_optional_p
 
 FIXED_PAGE_COUNT = 2
 OUTER_PAGE_INTERVAL = 4
+FINAL_BEAT = "final"
+HOME_PLACE = "garden"
 
 
 @dataclass(frozen=True)
@@ -64,7 +67,7 @@ def plan_stages(passage_count: int, spare_page_count: int) -> list[str]:
     """Return the stage of each page. The child's choice comes just before the last event."""
     has_choice = spare_page_count > 0 and passage_count > 1
     link_count = spare_page_count - has_choice
-    start_count = (link_count + 1) // OUTER_PAGE_INTERVAL
+    start_count = link_count // OUTER_PAGE_INTERVAL
     end_count = (link_count + 2) // OUTER_PAGE_INTERVAL
     middle_count = link_count - start_count - end_count
     gap_count = max(passage_count - 1, 1)
@@ -74,7 +77,7 @@ def plan_stages(passage_count: int, spare_page_count: int) -> list[str]:
             stages.append("choice")
         stages.append("event")
         if index < gap_count:
-            stages += ["middle"] * len(range(index, middle_count, gap_count))
+            stages += ["middle"] * len(range(gap_count - 1 - index, middle_count, gap_count))
     return [*stages, *["end"] * end_count, "bed"]
 
 
@@ -90,6 +93,7 @@ class Reteller:
 
     def advance(self, passage: Passage) -> None:
         self.beat = passage.beat
+        self.current = apply_conditions(self.current, passage.text)
         for subject in passage.subjects:
             if isinstance(subject.entry, PlaceEntry) and passage.beat not in {"wish", "make"}:
                 self.current = replace(self.current, place=subject)
@@ -112,7 +116,7 @@ class Reteller:
         ]
 
     def choose_frame(self, stage: str) -> Frame:
-        """Prefer an unused frame, then one written for the current beat."""
+        """Prefer an unused frame, then one for the current beat. End frames keep their order."""
         fields = {"event", "aside", "premise", *build_fields(self.current, {})}
         frames = [
             frame
@@ -126,7 +130,7 @@ class Reteller:
             key=lambda frame: (
                 self.used_frames.count(frame),
                 not frame.beats,
-                get_stable_hash(frame.page.texts[0], self.variant_number),
+                0 if stage == "end" else get_stable_hash(frame.page.texts[0], self.variant_number),
             ),
         )
         self.used_frames.append(frame)
@@ -150,7 +154,11 @@ def build_retelling_script(
     passages = build_passages(idea.events, casting, max_word_count)
     passages = fit_passages(passages, brief.page_count - FIXED_PAGE_COUNT, max_word_count)
     stages = plan_stages(len(passages), brief.page_count - FIXED_PAGE_COUNT - len(passages))
-    reteller = Reteller(casting, catalogue, variant_number)
+    if [passage for passage in passages if passage.beat == "sleep"] != passages[-1:]:
+        passages[-1] = replace(passages[-1], beat=FINAL_BEAT)
+    is_destination = any(p.beat == "travel" and casting.place in p.subjects for p in passages)
+    first_place = build_default_subject("place", HOME_PLACE) if is_destination else casting.place
+    reteller = Reteller(replace(casting, place=first_place), catalogue, variant_number)
     remaining_passages = iter(passages)
     told_text = " ".join(passage.text for passage in passages).lower()
     return Script(

@@ -2,19 +2,19 @@
 
 from dataclasses import dataclass, replace
 
-from engines.writing.casting import Caster, Casting, get_kind, list_subjects
+from engines.writing.casting import Caster, Casting, get_kind
 from engines.writing.catalogue import RETELLING_PLOT_ID, Catalogue
 from engines.writing.characters import Character
-from engines.writing.descriptions import read_place, write_setting_phrase
+from engines.writing.conditions import apply_conditions
 from engines.writing.edits import edit_characters
 from engines.writing.event_text import drop_removed_events
 from engines.writing.fields import build_fields
 from engines.writing.interface import Outline, StoryBrief
-from engines.writing.lexicon import PlaceEntry
 from engines.writing.outlines import fill_all, write_setting
 from engines.writing.parsing.idea import ParsedIdea
 from engines.writing.plots import Plot
 from engines.writing.selection import list_general_plots, rank_plots, select_plot, split_plot_id
+from engines.writing.setting_edits import read_setting
 
 
 @dataclass(frozen=True)
@@ -51,11 +51,10 @@ def remove_characters(idea: ParsedIdea, proposed: Casting, edited: Casting) -> P
 def find_understudy(plot: Plot, casting: Casting) -> Character | None:
     """Return the friend, or else an invented character who can take the role."""
     slot = plot.slots.get("friend")
-    candidates = [c for c in casting.characters[1:] if not c.role and c is not casting.lost]
-    for character in filter(None, (casting.friend, *candidates)):
-        if slot and slot.accepts_kind(character.entry.kind):
-            return character
-    return None
+    if slot is None or casting.friend:
+        return casting.friend if slot else None
+    candidates = [other for other in casting.supporting_characters if not other.role]
+    return next((other for other in candidates if slot.accepts_kind(other.entry.kind)), None)
 
 
 def can_tell(plot: Plot, casting: Casting, idea: ParsedIdea) -> bool:
@@ -79,26 +78,30 @@ def replace_plot(brief: StoryBrief, revision: Revision, catalogue: Catalogue) ->
         place=casting.place,
         friend=casting.friend,
         lost=None,
+        time_of_day=casting.time_of_day,
+        weather=casting.weather,
     )
     return replace(revision, plot=plot, casting=casting)
 
 
-def edit_setting(revision: Revision, setting: str, catalogue: Catalogue) -> Revision:
-    place = read_place(setting, revision.casting.place)
-    casting = replace(revision.casting, place=place)
-    fields = build_fields(casting, {})
-    max_word_count = catalogue.band.max_note_word_count - 3
-    fields["setting"] = write_setting_phrase(setting, fields["place.in"], max_word_count)
-    notes = fill_all(catalogue.spare_lines["setting"], fields, 0)[:1] if fields["setting"] else []
-    old_places = list_subjects(revision.idea, PlaceEntry)
-    idea = replace(
-        revision.idea,
-        subjects=tuple(s for s in revision.idea.subjects if s not in old_places),
-        events=tuple(
-            replace(event, subjects=tuple(s for s in event.subjects if s not in old_places[:1]))
-            for event in revision.idea.events
-        ),
-    )
+def edit_setting(
+    revision: Revision, text: str, proposed_text: str, catalogue: Catalogue
+) -> Revision:
+    setting = read_setting(text, proposed_text, catalogue.band.max_note_word_count - 4)
+    idea, casting = revision.idea, apply_conditions(revision.casting, text)
+    if setting.place and setting.place.noun != casting.place.noun:
+        old_place = casting.place.noun
+        idea = replace(
+            idea,
+            subjects=tuple(subject for subject in idea.subjects if subject.noun != old_place),
+            events=tuple(
+                replace(event, subjects=tuple(s for s in event.subjects if s.noun != old_place))
+                for event in idea.events
+            ),
+        )
+    casting = replace(casting, place=setting.place or casting.place)
+    fields = build_fields(casting, {}) | {"detail": setting.detail}
+    notes = fill_all(catalogue.spare_lines[setting.detail_kind], fields, 0)[: bool(setting.detail)]
     return Revision(revision.plot, casting, idea, tuple(notes))
 
 
@@ -110,9 +113,13 @@ def revise_story(
     proposed = caster.cast_plot(plot)
     casting = edit_characters(brief, outline.characters, plot, proposed, catalogue.band)
     revision = Revision(plot, casting, remove_characters(idea, proposed, casting))
-    if outline.setting.strip() != write_setting(plot, proposed, caster.offset):
-        revision = edit_setting(revision, outline.setting, catalogue)
+    proposed_setting = write_setting(plot, proposed, caster.offset)
+    if outline.setting.strip() != proposed_setting:
+        revision = edit_setting(revision, outline.setting, proposed_setting, catalogue)
     if not can_tell(plot, revision.casting, revision.idea):
         revision = replace_plot(brief, revision, catalogue)
     friend = find_understudy(revision.plot, revision.casting) if revision.plot.pages else None
-    return replace(revision, casting=replace(revision.casting, friend=friend))
+    casting = replace(revision.casting, friend=friend, excluded_words=revision.idea.excluded_words)
+    if proposed.lost and not casting.lost:
+        casting = replace(casting, topic=Caster(brief, ParsedIdea()).cast_plot(revision.plot).topic)
+    return replace(revision, casting=casting)

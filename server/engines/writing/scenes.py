@@ -1,6 +1,6 @@
 """The picture for each finished page, and the cover."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from engines.appearance import Appearance
@@ -46,7 +46,9 @@ def list_thing_figures(things: Sequence[Subject]) -> list[SceneCharacter]:
     return [SceneCharacter(Appearance(species=name)) for name in dict.fromkeys(species) if name]
 
 
-def list_page_characters(draft: Draft) -> dict[str, tuple[Character, FigureSpec]]:
+def list_page_characters(
+    draft: Draft, introduced_keys: set[str]
+) -> dict[str, tuple[Character, FigureSpec]]:
     """Return the characters on the page by key, most important first."""
     specs = draft.source.page.scene.figures
     characters = {
@@ -61,15 +63,14 @@ def list_page_characters(draft: Draft) -> dict[str, tuple[Character, FigureSpec]
     supporting = draft.source.casting.supporting_characters
     others = [] if is_bedtime else [*draft.figures, *filter(draft.mentions_character, supporting)]
     if any(spec.role == "all" for spec in specs):
-        others += supporting
+        others += [c for c in supporting if c.cast_id or c.key in introduced_keys]
     for character in others:
         characters.setdefault(character.key, (character, bystander))
     return characters
 
 
-def build_scene(draft: Draft) -> Scene:
+def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec]]) -> Scene:
     spec, casting = draft.source.page.scene, draft.source.casting
-    characters = list_page_characters(draft).values()
     figures = [build_figure(character, figure, casting) for character, figure in characters]
     is_thing_shown = "thing" in (*spec.props, spec.vehicle, *(f.held_prop for f in spec.figures))
     things = [*draft.things, *([casting.thing] if casting.thing and is_thing_shown else [])]
@@ -81,24 +82,33 @@ def build_scene(draft: Draft) -> Scene:
     vehicle = get_artwork(casting.thing, "vehicle") if spec.vehicle == "thing" else spec.vehicle
     vehicles = [vehicle, *(get_artwork(thing, "vehicle") for thing in draft.things)]
     is_crowded = spec.shot == "close" and len(drawn) > MAX_CLOSE_SHOT_CHARACTER_COUNT
+    is_at_place = spec.location == "place"
+    is_time_free = spec.time_of_day == "day" or casting.time_of_day == "night"
+    time_of_day = casting.time_of_day if casting.time_of_day and is_time_free else spec.time_of_day
+    weather = casting.weather if casting.weather and spec.weather == "clear" else spec.weather
     story_location = get_artwork(casting.place, "location") or "meadow"
     return Scene(
-        location=story_location if spec.location == "place" else spec.location,
-        time_of_day=spec.time_of_day,
+        location=story_location if is_at_place else spec.location,
+        time_of_day=time_of_day if is_at_place else spec.time_of_day,
         shot="medium" if is_crowded else spec.shot,
         characters=tuple(drawn),
         props=tuple(p for p in dict.fromkeys(props) if p and p not in held_props)[:MAX_PROP_COUNT],
-        weather=spec.weather,
+        weather=weather if is_at_place else spec.weather,
         vehicle=next(filter(None, vehicles), None),
     )
 
 
-def vary_shots(scenes: Sequence[Scene]) -> list[Scene]:
-    varied: list[Scene] = []
-    for scene in scenes:
-        is_repeat = bool(varied) and varied[-1].shot == scene.shot
-        varied.append(replace(scene, shot=ALTERNATIVE_SHOTS[scene.shot]) if is_repeat else scene)
-    return varied
+def build_scenes(drafts: Sequence[Draft]) -> list[Scene]:
+    """No scene repeats the previous shot, or shows an invented character before the text does."""
+    scenes: list[Scene] = []
+    introduced_keys: set[str] = set()
+    for draft in drafts:
+        characters = list_page_characters(draft, introduced_keys)
+        introduced_keys.update(characters)
+        scene = build_scene(draft, characters.values())
+        is_repeat = bool(scenes) and scenes[-1].shot == scene.shot
+        scenes.append(replace(scene, shot=ALTERNATIVE_SHOTS[scene.shot]) if is_repeat else scene)
+    return scenes
 
 
 def build_cover(casting: Casting) -> Scene:
@@ -112,7 +122,8 @@ def build_cover(casting: Casting) -> Scene:
     thing_figures = list_thing_figures([casting.thing] if casting.thing else [])
     return Scene(
         location=get_artwork(casting.place, "location") or "meadow",
-        time_of_day="sunset",
+        time_of_day="night" if casting.time_of_day == "night" else "sunset",
+        weather=casting.weather or "clear",
         shot="medium",
         characters=(*filter(None, figures), *thing_figures)[:MAX_COVER_CHARACTER_COUNT],
         props=tuple(dict.fromkeys(filter(None, props)))[:MAX_PROP_COUNT],

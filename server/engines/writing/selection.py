@@ -16,14 +16,16 @@ FRIEND_SCORE = 12
 GOAL_SCORE = 8
 THING_SCORE = 6
 ACTIVITY_SCORE = 7
-THEME_SCORE = 3
+NAME_SCORE = 12
+THEME_SCORE = 4
 UNFILLED_SLOT_PENALTY = 2
 RECENT_PENALTY = 24
 MISFIT_PENALTY = 40
 JITTER = 3
 RECENT_BOOK_COUNT = 10
 VARIANT_SEPARATOR = "#"
-VARIANT_COUNT = 60
+VARIANT_CYCLE_LENGTH = 6
+VARIANT_COUNT = 600
 
 
 def split_plot_id(plot_id: str) -> tuple[str, int]:
@@ -32,11 +34,18 @@ def split_plot_id(plot_id: str) -> tuple[str, int]:
     return name, int(number) if number.isdecimal() else 0
 
 
+def list_recent_names(brief: StoryBrief) -> list[str]:
+    return [split_plot_id(plot_id)[0] for plot_id in brief.recent_plot_ids[:RECENT_BOOK_COUNT]]
+
+
 def build_plot_id(plot: Plot, brief: StoryBrief) -> str:
     """Give a plot that the child has heard before the wording that follows the last one."""
     numbers = [n for name, n in map(split_plot_id, brief.recent_plot_ids) if name == plot.id]
-    number = numbers[0] + 1 if numbers else get_stable_hash(brief.request_id, plot.id)
-    return f"{plot.id}{VARIANT_SEPARATOR}{(number + brief.regeneration_count) % VARIANT_COUNT}"
+    first_number = VARIANT_CYCLE_LENGTH * get_stable_hash(
+        brief.request_id, brief.regeneration_count
+    )
+    number = numbers[0] + 1 if numbers else first_number
+    return f"{plot.id}{VARIANT_SEPARATOR}{number % VARIANT_COUNT}"
 
 
 def is_retold(idea: ParsedIdea, catalogue: Catalogue) -> bool:
@@ -73,7 +82,9 @@ def score_slots(plot: Plot, idea: ParsedIdea) -> float:
                 bonus if is_filled else -UNFILLED_SLOT_PENALTY - FRIEND_SCORE * bool(is_displaced)
             )
     if "goal" in plot.slots:
-        score += GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY
+        score += (
+            GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY - GOAL_SCORE * bool(idea.events)
+        )
     return score
 
 
@@ -92,8 +103,9 @@ def is_misfit(plot: Plot, idea: ParsedIdea) -> bool:
 
 def score_plot(plot: Plot, idea: ParsedIdea, brief: StoryBrief) -> float:
     score = score_slots(plot, idea) + THEME_SCORE * len(idea.themes.intersection(plot.themes))
-    recent_names = [split_plot_id(plot_id)[0] for plot_id in brief.recent_plot_ids]
-    if plot.id in recent_names[:RECENT_BOOK_COUNT]:
+    score += NAME_SCORE * any(subject.text in plot.id.split("_") for subject in idea.subjects)
+    recent_names = list_recent_names(brief)
+    if plot.id in recent_names:
         score -= RECENT_PENALTY + RECENT_BOOK_COUNT - recent_names.index(plot.id)
     jitter = random.Random(f"{brief.request_id}/{plot.id}").uniform(0, JITTER)
     return score + jitter - MISFIT_PENALTY * is_misfit(plot, idea)
@@ -107,17 +119,29 @@ def list_general_plots(catalogue: Catalogue) -> list[Plot]:
     return [plot for plot in catalogue.plots.values() if not plot.lessons]
 
 
-def list_suitable_plots(idea: ParsedIdea, catalogue: Catalogue) -> list[Plot]:
-    if is_retold(idea, catalogue):
-        return [catalogue.retelling]
-    for lesson_id in (idea.lesson, *LESSONS[idea.lesson].related_ids) if idea.lesson else ():
-        if plots := [plot for plot in catalogue.plots.values() if lesson_id in plot.lessons]:
-            return plots
-    return list_general_plots(catalogue)
+def list_lesson_plots(idea: ParsedIdea, catalogue: Catalogue) -> list[Plot]:
+    """Return the plots for the idea's lesson, most direct first."""
+    if idea.lesson is None:
+        return []
+    lesson = LESSONS[idea.lesson]
+    is_covered = any(lesson.id in plot.lessons for plot in catalogue.plots.values())
+    lesson_ids = (lesson.id, *(() if is_covered else lesson.related_ids), *lesson.similar_ids)
+    plots = {
+        plot.id: plot
+        for lesson_id in lesson_ids
+        for plot in catalogue.plots.values()
+        if lesson_id in plot.lessons
+    }
+    return list(plots.values())
 
 
 def select_plot(idea: ParsedIdea, brief: StoryBrief, catalogue: Catalogue) -> Plot:
     """Each regeneration takes the next best plot."""
-    plots = rank_plots(list_suitable_plots(idea, catalogue), idea, brief)
-    plots = [plot for plot in plots if not is_misfit(plot, idea)] or plots
+    if is_retold(idea, catalogue):
+        return catalogue.retelling
+    plots = list_lesson_plots(idea, catalogue)
+    plots.sort(key=lambda plot: plot.id in list_recent_names(brief))
+    if not plots:
+        plots = rank_plots(list_general_plots(catalogue), idea, brief)
+        plots = [plot for plot in plots if not is_misfit(plot, idea)] or plots
     return plots[brief.regeneration_count % len(plots)]

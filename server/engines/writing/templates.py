@@ -3,8 +3,8 @@
 Only data files are templates. A value is inserted once and never scanned.
 """
 
+import hashlib
 import re
-import zlib
 from collections.abc import Collection, Mapping
 
 from engines.writing.grammar import WORD_CLASSES, capitalize_first, get_article
@@ -16,7 +16,8 @@ SENTENCE_START_PATTERN = re.compile(r"(?:^|[.!?] |\.” |(?<!, )“)$")
 
 
 def get_stable_hash(*parts: object) -> int:
-    return zlib.crc32(repr(parts).encode(errors="replace"))
+    digest = hashlib.blake2b(ascii(parts).encode(), digest_size=4).digest()
+    return int.from_bytes(digest)
 
 
 def curl_quotes(template: str) -> str:
@@ -26,11 +27,12 @@ def curl_quotes(template: str) -> str:
 
 
 def resolve_variants(template: str, variant_number: int) -> str:
-    """Choose from each `<a|b>`. Consecutive values of `variant_number` choose differently."""
+    """Choose from each `<a|b>`. Successive numbers use every variant before repeating one."""
 
     def choose_variant(match: re.Match[str]) -> str:
         variants = match[1].split("|")
-        return variants[(get_stable_hash(match[1]) + variant_number) % len(variants)]
+        cycle_number, step = divmod(variant_number, len(variants))
+        return variants[(get_stable_hash(match[1], cycle_number) + step) % len(variants)]
 
     return VARIANT_PATTERN.sub(choose_variant, template)
 

@@ -24,7 +24,7 @@ from engines.writing.parsing.parser import parse_idea
 from engines.writing.plotting import build_plot_script
 from engines.writing.retelling import build_retelling_script
 from engines.writing.revision import revise_story
-from engines.writing.scenes import build_cover, build_scene, vary_shots
+from engines.writing.scenes import build_cover, build_scenes
 from engines.writing.selection import build_plot_id, select_plot, split_plot_id
 
 
@@ -74,8 +74,7 @@ class PlotWriter:
         else:
             script = build_plot_script(brief, idea, plot, casting, catalogue, variant_number)
         drafts = compose_drafts(replace(script, notes=revision.notes), catalogue)
-        scenes = vary_shots([build_scene(draft) for draft in drafts])
-        pages = map(StoryPage, (draft.finish_text() for draft in drafts), scenes)
+        pages = map(StoryPage, (draft.finish_text() for draft in drafts), build_scenes(drafts))
         return Story(cover=build_cover(casting), pages=tuple(pages))
 
     def get_character_appearance(

@@ -2,25 +2,34 @@
 
 from collections.abc import Iterator, Sequence
 
-from engines.writing.parsing.mentions import get_token
-from engines.writing.parsing.tokens import SENTENCE_ENDS, Token
+from engines.writing.parsing.tokens import SENTENCE_ENDS, Token, get_token
+from engines.writing.parsing.word_forms import get_verb_lemma
 
 LONG_SENTENCE_TOKEN_COUNT = 14
+SPEECH_VERBS = frozenset({"say", "ask", "shout", "cry", "whisper", "reply"})
+CLAUSE_OPENERS = frozenset({"so", "but", "when", "because", "while", "if"})
+SUBJECT_HEAD_TAGS = frozenset({"noun", "name", "pronoun", "subject_pronoun"})
 SUBJECT_TAGS = frozenset(
     {"determiner", "possessive", "adjective", "noun", "name", "subject_pronoun", "pronoun"}
     | {"adverb", "number", "genitive"}
 )
 
 
+def is_quoted_sentence_end(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether the quotation mark at `index` ends its sentence, with no "she says" after."""
+    previous = get_token(tokens, index - 1)
+    following = tokens[index + 1 : index + 4]
+    is_continued = any(get_verb_lemma(token.word) in SPEECH_VERBS for token in following) or (
+        get_token(tokens, index + 1).tag == "conjunction"
+    )
+    is_closing = tokens[index].text == '"' and previous.is_quoted
+    return is_closing and previous.text in SENTENCE_ENDS and not is_continued
+
+
 def split_sentences(tokens: Sequence[Token]) -> Iterator[range]:
     start = 0
     for index, token in enumerate(tokens):
-        is_quote_end = (
-            token.text == '"'
-            and get_token(tokens, index - 1).text in SENTENCE_ENDS
-            and get_token(tokens, index - 1).is_quoted
-            and not any(later.is_finite for later in tokens[index + 1 : index + 3][:1])
-        )
+        is_quote_end = is_quoted_sentence_end(tokens, index)
         if is_quote_end or (token.text in SENTENCE_ENDS and not token.is_quoted):
             yield range(start, index + is_quote_end)
             start = index + 1
@@ -33,7 +42,17 @@ def starts_clause(tokens: Sequence[Token], index: int) -> bool:
     while get_token(tokens, verb_index).tag in SUBJECT_TAGS:
         verb_index += 1
     has_subject = any(token.tag != "adverb" for token in tokens[index:verb_index])
+    # In "she sees Dad and Mum waves", the "and" may join two nouns.
+    has_subject = has_subject and not (
+        get_token(tokens, index - 2).tag == get_token(tokens, index).tag == "name"
+    )
     return has_subject and get_token(tokens, verb_index).is_finite
+
+
+def ends_clause(tokens: Sequence[Token]) -> bool:
+    """Return whether `tokens` have a finite verb, and do not stop at a subject as in "so Mia"."""
+    openers = [i for i, token in enumerate(tokens) if token.word in CLAUSE_OPENERS]
+    return any(token.is_finite for token in tokens[max(openers, default=0) :])
 
 
 def split_clauses(tokens: Sequence[Token], sentence: range) -> Iterator[range]:
@@ -42,13 +61,13 @@ def split_clauses(tokens: Sequence[Token], sentence: range) -> Iterator[range]:
     is_long = len(sentence) > LONG_SENTENCE_TOKEN_COUNT
     for index in sentence:
         token = tokens[index]
-        is_boundary = token.word == "then" or (is_long and token.tag == "conjunction")
-        is_complete = any(earlier.is_finite for earlier in tokens[start:index])
+        is_boundary = token.word == "then" or (is_long and token.word in {"and", "but"})
+        is_complete = ends_clause(tokens[start:index])
         is_subordinate = tokens[start].tag == "subordinator"
-        if is_boundary and is_complete and not is_subordinate and not token.is_quoted:
-            if starts_clause(tokens, index + 1):
-                yield range(start, index)
-                start = index
+        can_split = is_boundary and is_complete and not is_subordinate and not token.is_quoted
+        if can_split and starts_clause(tokens, index + 1):
+            yield range(start, index)
+            start = index
     yield range(start, sentence.stop)
 
 
@@ -68,3 +87,43 @@ def find_clauses(tokens: Sequence[Token]) -> list[range]:
         for clause in split_clauses(tokens, sentence)
     ]
     return [clause for clause in clauses if clause]
+
+
+def find_main_verb(clause: Sequence[Token]) -> int | None:
+    """Return the index of the first finite verb, or None if no subject comes before it."""
+    index = next(
+        (i for i, token in enumerate(clause) if token.is_finite and not token.is_quoted), 0
+    )
+    has_subject = any(token.tag in SUBJECT_HEAD_TAGS or token.is_quoted for token in clause[:index])
+    return index if has_subject else None
+
+
+def has_main_clause(clause: Sequence[Token], dependent_verb_index: int) -> bool:
+    """Return whether a main verb follows, as in "a fox who is shy FINDS a hat"."""
+    for token in clause[dependent_verb_index + 1 :]:
+        if token.tag in {"relative", "subordinator", "conjunction", "subject_pronoun"}:
+            return False
+        if token.is_finite:
+            return True
+    return False
+
+
+def find_stray_relative(clause: Sequence[Token]) -> list[int]:
+    """Return the index of "who" in "a snail who delivers the post", which has no main verb."""
+    verb_index = find_main_verb(clause) or 0
+    indexes = [i for i in range(1, verb_index) if clause[i].tag == "relative"]
+    is_subject = indexes and all(
+        token.tag == "adverb" for token in clause[indexes[0] + 1 : verb_index]
+    )
+    return indexes[:1] if is_subject and not has_main_clause(clause, verb_index) else []
+
+
+def is_noun_phrase(clause: Sequence[Token]) -> bool:
+    """Return whether `clause` is like "a library where the books whisper", with no main verb."""
+    verb_index = find_main_verb(clause) or 0
+    is_modified = any(
+        token.tag in {"relative", "subordinator"} or token.word == "whose"
+        for token in clause[1:verb_index]
+    )
+    is_indefinite = clause[0].word in {"a", "an"} and not find_stray_relative(clause)
+    return is_indefinite and is_modified and not has_main_clause(clause, verb_index)

@@ -2,16 +2,16 @@
 
 from collections.abc import Sequence
 
-from engines.writing.grammar import WORD_CLASSES
-from engines.writing.parsing.events import join_parts
-from engines.writing.parsing.mentions import get_token
-from engines.writing.parsing.tagger import get_verb_lemma
-from engines.writing.parsing.tokens import Token
+from engines.writing.grammar import WORD_CLASSES, join_words
+from engines.writing.parsing.tokens import Token, get_token
+from engines.writing.parsing.word_forms import get_verb_lemma
 
 MAX_GOAL_WORD_COUNT = 6
 WISH_VERBS = frozenset({"want", "wish", "dream", "hope", "long"})
 EFFORT_VERBS = frozenset({"learn", "try", "need"})
 INABILITY_MODALS = frozenset({"can't", "cannot", "couldn't"})
+POOR_ADJECTIVES = frozenset({"bad", "terrible", "rubbish", "hopeless", "awful"})
+NOUN_PHRASE_TAGS = frozenset({"determiner", "noun", "adjective"})
 PHRASE_END_TAGS = frozenset({"punctuation", "conjunction", "subordinator", "relative"})
 FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "we", "us", "our"})
 
@@ -40,11 +40,20 @@ def find_goal(clause: Sequence[Token]) -> tuple[str | None, bool]:
         words = read_verb_phrase(clause, index + 2)
     elif clause[index].word in INABILITY_MODALS:
         words = read_verb_phrase(clause, index + 1)
+    elif lemma in WISH_VERBS and get_token(clause, index + 1).tag in NOUN_PHRASE_TAGS:
+        words = read_verb_phrase(clause, index, "have")
+    elif (
+        get_token(clause, index + 1).word in POOR_ADJECTIVES
+        and get_token(clause, index + 2).word == "at"
+    ):
+        words = ["be", "good", "at", *(token.text for token in clause[index + 3 :])]
+    elif lemma == "have" and get_token(clause, index + 1).word == "lost":
+        words = read_verb_phrase(clause, index + 1, "find")
     elif lemma == "lose":
         words = read_verb_phrase(clause, index, "find")
     elif lemma in WORD_CLASSES["job_verb"]:
         words = read_verb_phrase(clause, index)
     if not words or len(words) > MAX_GOAL_WORD_COUNT or FIRST_PERSON_WORDS & set(words):
         return None, False
-    is_whole_clause = index + 2 + len(words) == len(clause)
-    return join_parts(words), is_whole_clause and lemma in WISH_VERBS | EFFORT_VERBS
+    is_whole_clause = index + 2 + len(words) >= len(clause)
+    return join_words(words), is_whole_clause and lemma in WISH_VERBS | EFFORT_VERBS

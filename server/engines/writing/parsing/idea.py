@@ -22,6 +22,7 @@ class Subject:
     cast_id: str | None = None
     pronouns: str | None = None
     is_pet: bool = False
+    determiner: str = ""
 
     @property
     def key(self) -> str:
@@ -55,7 +56,7 @@ class ParsedIdea:
     """`subjects` and `events` are in the idea's order.
 
     `goal` is a verb phrase in its base form, and `is_goal_stated` is True when the first event says
-    no more than that. `topic` and `lost` belong to `lesson`.
+    no more than that. `topic` and `lost`, who has died or is away, belong to `lesson`.
     """
 
     subjects: tuple[Subject, ...] = ()

@@ -21,6 +21,7 @@ class Lesson:
     patterns: tuple[regex.Pattern[str], ...]
     topic_pattern: regex.Pattern[str] | None
     related_ids: tuple[str, ...]
+    similar_ids: tuple[str, ...]
     needs_child: bool
 
     def find_topic(self, text: str) -> str | None:
@@ -37,6 +38,7 @@ def read_lessons() -> dict[str, Lesson]:
             patterns=tuple(regex.compile(pattern, regex.IGNORECASE) for pattern in block["match"]),
             topic_pattern=topics[0] if topics else None,
             related_ids=tuple(split_list(block.get("related", [""])[0])),
+            similar_ids=tuple(split_list(block.get("similar", [""])[0])),
             needs_child="needs" in block,
         )
     return lessons

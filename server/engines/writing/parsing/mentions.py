@@ -1,11 +1,20 @@
 """Noun phrases in tagged tokens, each resolved to a `Subject`."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from engines.writing.grammar import WORD_CLASSES
 from engines.writing.interface import CastProfile
-from engines.writing.lexicon import CharacterEntry, PlaceEntry, ThingEntry, find_curated_entry
+from engines.writing.lexicon import (
+    CHARACTERS,
+    ActivityEntry,
+    CharacterEntry,
+    PlaceEntry,
+    ThingEntry,
+    find_curated_entry,
+    find_entry,
+)
 from engines.writing.parsing.idea import Subject
 from engines.writing.parsing.normalization import NAMING_WORDS
 from engines.writing.parsing.subjects import (
@@ -14,28 +23,28 @@ from engines.writing.parsing.subjects import (
     link_family,
     resolve_name,
 )
-from engines.writing.parsing.tagger import get_verb_lemma
-from engines.writing.parsing.tokens import Token
+from engines.writing.parsing.tokens import SENTENCE_ENDS, Token, get_token
+from engines.writing.parsing.word_forms import get_verb_lemma
 
 MAX_MODIFIER_COUNT = 2
 COPULAS = frozenset({"is", "am", "are", "was", "were", "be", "become", "becomes", "became"})
+COMPARISON_PATTERN = re.compile(r"size of|(?:turn|chang)\w* into| as$|(?:look|sound)\w* like")
+OWNER_WORDS = frozenset({"my", "our", "his", "her", "their"})
 PET_KINDS = frozenset({"animal", "water"})
 DISCARDED_MODIFIERS = frozenset({"same", "own", "whole", "first", "last", "next", "pet", "best"})
-END_TOKEN = Token(".", "punctuation")
 
 
 @dataclass(frozen=True)
 class Mention:
-    """`start` and `end` delimit the phrase's tokens. `is_predicate` marks "X is a PHRASE"."""
+    """`start` and `end` delimit the phrase's tokens.
+
+    `is_descriptive` marks a phrase that refers to nobody: "is a PIRATE", "a DRAGON egg".
+    """
 
     start: int
     end: int
     subject: Subject
-    is_predicate: bool = False
-
-
-def get_token(tokens: Sequence[Token], index: int) -> Token:
-    return tokens[index] if 0 <= index < len(tokens) else END_TOKEN
+    is_descriptive: bool = False
 
 
 def is_compound(first: Token, second: Token, has_determiner: bool) -> bool:
@@ -48,7 +57,9 @@ def is_compound(first: Token, second: Token, has_determiner: bool) -> bool:
     if first_entry is None or isinstance(second_entry, CharacterEntry):
         return True
     if isinstance(first_entry, CharacterEntry):
-        return has_determiner and second_entry is None
+        return isinstance(find_entry(get_singular(second.word)), CharacterEntry)
+    if isinstance(first_entry, ActivityEntry):
+        return False
     is_same_kind = getattr(first_entry, "kind", None) == getattr(second_entry, "kind", "")
     is_material = isinstance(first_entry, ThingEntry) and isinstance(second_entry, PlaceEntry)
     return has_determiner or is_same_kind or is_material
@@ -99,21 +110,31 @@ def read_noun_phrase(tokens: Sequence[Token], index: int, min_index: int) -> Men
     end = head_index + 1
     is_first = not any(token.tag in {"noun", "name", "verb"} for token in tokens[:start])
     preposition = get_token(tokens, start - 1).word
-    entry = find_noun_entry(noun, preposition, is_animate(tokens, start, end), is_first)
+    is_favourite = (
+        get_verb_lemma(preposition) in WORD_CLASSES["stative_verb"] and noun in CHARACTERS
+    )
+    entry = find_noun_entry(
+        noun, preposition, is_animate(tokens, start, end), is_first or is_favourite
+    )
     modifiers = [
         token.text
         for token in tokens[start:head_index]
         if token.tag in {"adjective", "noun"} and token.word not in DISCARDED_MODIFIERS
     ]
-    is_owned = tokens[start].tag == "possessive" or preposition == "'s"
+    is_owned = tokens[start].word in OWNER_WORDS or preposition == "'s"
     subject = Subject(
         noun=noun,
         text=head.text,
         entry=entry,
         modifiers=tuple(dict.fromkeys(modifiers))[-MAX_MODIFIER_COUNT:],
         is_plural=noun != head.word or noun in WORD_CLASSES["plural_only"],
+        determiner=tokens[start].word if tokens[start].tag in {"determiner", "possessive"} else "",
         is_pet=is_owned and isinstance(entry, CharacterEntry) and entry.kind in PET_KINDS,
     )
+    following = get_token(tokens, end)
+    is_used_as_name = start == head_index and following.is_finite and following.word.endswith("s")
+    if is_used_as_name and isinstance(entry, CharacterEntry) and preposition in SENTENCE_ENDS:
+        subject = replace(subject, name=None if subject.is_plural else head.text.title())
     name_index = end + (get_token(tokens, end).word in NAMING_WORDS)
     name = get_token(tokens, name_index)
     if name.tag == "name" and (isinstance(entry, CharacterEntry) or name_index > end):
@@ -133,7 +154,11 @@ def read_name_phrase(tokens: Sequence[Token], index: int, min_index: int) -> Men
         apposition = read_noun_phrase(tokens, noun_index, index + 1)
         if isinstance(apposition.subject.entry, CharacterEntry):
             return Mention(start, apposition.end, replace(apposition.subject, name=name.text))
-    subject = resolve_name(name.text, get_token(tokens, start - 1).word)
+    preposition = get_token(tokens, start - 1).word
+    is_destination = get_token(tokens, start - 2).word in WORD_CLASSES["motion_word"]
+    subject = resolve_name(
+        name.text, "in" if preposition == "to" and is_destination else preposition
+    )
     modifiers = tuple(token.word for token in tokens[start:index] if token.tag == "adjective")
     return Mention(start, index + 1, replace(subject, modifiers=modifiers[-MAX_MODIFIER_COUNT:]))
 
@@ -143,18 +168,55 @@ def is_after_copula(tokens: Sequence[Token], start: int) -> bool:
     while get_token(tokens, index).tag == "adverb":
         index -= 1
     is_existential = get_token(tokens, index - 1).word == "there"
-    return get_token(tokens, index).word in COPULAS and not is_existential
+    preceding_words = f"{get_token(tokens, index - 1).word} {get_token(tokens, index).word}"
+    is_comparison = bool(COMPARISON_PATTERN.search(preceding_words))
+    return is_comparison or (get_token(tokens, index).word in COPULAS and not is_existential)
+
+
+def link_mention(
+    mention: Mention,
+    tokens: Sequence[Token],
+    earlier: Sequence[Mention],
+    cast: Sequence[CastProfile],
+) -> Mention:
+    """Connect `mention` to a cast member, or to an earlier mention that gave a name."""
+    subject = mention.subject
+    if is_after_copula(tokens, mention.start):
+        return replace(mention, is_descriptive=True)
+    named = [m.subject for m in earlier if m.subject.name and m.subject.noun == subject.noun]
+    if earlier and earlier[-1].end == mention.start and earlier[-1].is_descriptive:
+        owner_phrase = earlier[-1].subject
+        if owner_phrase.determiner and not subject.modifiers:
+            subject = replace(subject, modifiers=(owner_phrase.text,))
+    if named and subject.determiner == "the":
+        return replace(mention, subject=named[0])
+    linked = link_family(subject, cast)
+    owner = earlier[0].subject.entry if earlier else None
+    is_creatures_relative = (
+        linked != subject
+        and not subject.is_pet
+        and (
+            tokens[mention.start].word == "its"
+            or (
+                tokens[mention.start].word in {"his", "her", "their"}
+                and isinstance(owner, CharacterEntry)
+                and owner.kind != "person"
+            )
+        )
+    )
+    if is_creatures_relative:
+        return replace(mention, subject=replace(subject, entry=None))
+    is_attribute = get_token(tokens, mention.end).tag == "noun" and not subject.name
+    return replace(mention, subject=linked, is_descriptive=is_attribute)
 
 
 def find_mentions(tokens: Sequence[Token], cast: Sequence[CastProfile]) -> list[Mention]:
     mentions: list[Mention] = []
     for index, token in enumerate(tokens):
         min_index = mentions[-1].end if mentions else 0
-        if index < min_index or token.tag not in {"noun", "name"}:
-            continue
-        read_phrase = read_noun_phrase if token.tag == "noun" else read_name_phrase
-        mention = read_phrase(tokens, index, min_index)
-        subject = link_family(mention.subject, cast)
-        is_predicate = is_after_copula(tokens, mention.start)
-        mentions.append(Mention(mention.start, mention.end, subject, is_predicate))
+        if index >= min_index and token.tag in {"noun", "name"}:
+            read_phrase = read_noun_phrase if token.tag == "noun" else read_name_phrase
+            mentions.append(
+                link_mention(read_phrase(tokens, index, min_index), tokens, mentions, cast)
+            )
     return mentions

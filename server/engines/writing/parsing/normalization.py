@@ -6,7 +6,7 @@ from collections.abc import Collection
 import regex
 
 from engines.writing.data_files import DATA_DIRECTORY, read_lines
-from engines.writing.grammar import WORD_CLASSES, get_lemmas
+from engines.writing.grammar import CLOSED_CLASSES, WORD_CLASSES, get_lemmas
 from engines.writing.lexicon import TERMS
 from engines.writing.parsing.spelling import correct_word, is_dictionary_word
 
@@ -14,17 +14,12 @@ WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]
 EMOJI_PATTERN = regex.compile(r"\p{Extended_Pictographic}")
 PUNCTUATION_MAP = str.maketrans("‘’‚`´“”„–—;\n\r", "'''''\"\"\",,...")
 EMOJI_ALIASES = {"sauropod": "dinosaur", "extraterrestrial": "alien", "honeybee": "bee"}
-NAMING_WORDS = frozenset({"called", "named"})
-FUNCTION_WORDS = frozenset().union(
-    *(
-        WORD_CLASSES[label]
-        for label in (
-            *("determiner", "possessive", "subject_pronoun", "pronoun", "relative", "conjunction"),
-            *("subordinator", "preposition", "auxiliary", "modal", "adverb", "number"),
-        )
-    ),
-    {"to", "her"},
+JOB_EMOJI_WORDS = {"🚀": "astronaut", "🚒": "firefighter", "🍳": "chef", "🔬": "scientist"}
+JOB_EMOJI_PATTERN = regex.compile(
+    rf"[🧑👨👩]\p{{Emoji_Modifier}}?\u200d([{''.join(JOB_EMOJI_WORDS)}])"
 )
+NAMING_WORDS = frozenset({"called", "named"})
+FUNCTION_WORDS = frozenset({"to", "her"}).union(*(WORD_CLASSES[name] for name in CLOSED_CLASSES))
 
 
 def read_rewrites() -> list[tuple[str, regex.Pattern[str], str]]:
@@ -73,6 +68,7 @@ def replace_emoji(text: str) -> str:
 
 
 def clean_characters(text: str) -> str:
+    text = JOB_EMOJI_PATTERN.sub(lambda match: f" {JOB_EMOJI_WORDS[match[1]]} ", text)
     text = replace_emoji(unicodedata.normalize("NFKC", text.translate(PUNCTUATION_MAP)))
     text = regex.sub(r"[\p{Cf}\p{Variation_Selector}]", "", text)
     text = regex.sub(r"(?<=\s)-+(?=\s)|(?<=\w)/(?=\w\w)", ", ", text)

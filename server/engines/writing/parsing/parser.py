@@ -7,20 +7,29 @@ from functools import lru_cache
 from engines.writing.data_files import DATA_DIRECTORY, read_word_lists
 from engines.writing.grammar import WORD_CLASSES, get_lemmas
 from engines.writing.interface import CastProfile
-from engines.writing.lexicon import ACTIVITIES, ACTIVITY_NAME_BY_VERB, CHARACTERS, CharacterEntry
+from engines.writing.lexicon import (
+    ACTIVITIES,
+    ACTIVITY_NAME_BY_VERB,
+    PLACES,
+    CharacterEntry,
+    PlaceEntry,
+)
 from engines.writing.parsing.clauses import find_clauses
 from engines.writing.parsing.events import EventBuilder, is_character
 from engines.writing.parsing.exclusions import extract_exclusions
 from engines.writing.parsing.goals import find_goal
 from engines.writing.parsing.idea import Event, ParsedIdea, Subject
+from engines.writing.parsing.lesson_subjects import find_lost, list_lesson_subjects
 from engines.writing.parsing.lessons import Lesson, find_feeling_clause, find_lesson
-from engines.writing.parsing.mentions import Mention, find_mentions
+from engines.writing.parsing.mentions import Mention, find_mentions, is_after_copula
 from engines.writing.parsing.normalization import apply_rewrites, clean_characters, normalize_text
-from engines.writing.parsing.tagger import get_verb_lemma, tag_tokens
+from engines.writing.parsing.tagger import tag_tokens
 from engines.writing.parsing.tokens import Token, tokenize_text
+from engines.writing.parsing.word_forms import get_verb_lemma
 
 THEME_WORDS = read_word_lists(DATA_DIRECTORY / "parsing" / "themes.txt")
 GENERIC_CHARACTER_NOUNS = frozenset({"friend", "best friend", "creature", "pet", "animal"})
+PARENT_VOICE_WORDS = frozenset({"we", "our", "us", "help", "teach"})
 MIN_PLOT_EVENT_COUNT = 3
 PARSE_CACHE_SIZE = 256
 
@@ -37,6 +46,11 @@ def read_phrase(text: str) -> tuple[list[Token], list[Mention]]:
     return tokens, find_mentions(tokens, ())
 
 
+def is_empty(subject: Subject) -> bool:
+    is_vague_place = subject.noun in {"world", "land", "room"} and not subject.modifiers
+    return is_vague_place or subject.noun in WORD_CLASSES["empty_noun"]
+
+
 def collect_subjects(mentions: Sequence[Mention], tokens: Sequence[Token]) -> list[Subject]:
     """Return each subject once. "X is the mayor" describes X and adds no character."""
     subjects: dict[str, Subject] = {}
@@ -46,11 +60,18 @@ def collect_subjects(mentions: Sequence[Mention], tokens: Sequence[Token]) -> li
         is_repeat = subject.name is None and any(
             subject.noun == earlier.noun for earlier in subjects.values()
         )
-        if mention.is_predicate and isinstance(subject.entry, CharacterEntry) and not subject.name:
+        if (
+            is_after_copula(tokens, mention.start)
+            and isinstance(subject.entry, CharacterEntry)
+            and not subject.name
+        ):
             if previous and previous.noun in GENERIC_CHARACTER_NOUNS and previous.key in subjects:
                 subjects[previous.key] = replace(subject, name=previous.name)
-        elif subject.noun not in WORD_CLASSES["empty_noun"] and not is_repeat:
+        elif not is_repeat and not is_empty(subject):
             subjects.setdefault(subject.key, subject)
+        for word in subject.modifiers:
+            if word in PLACES and not isinstance(subject.entry, PlaceEntry):
+                subjects.setdefault(word, Subject(word, word, PLACES[word]))
         previous = subject
     for token in tokens:
         name = ACTIVITY_NAME_BY_VERB.get(get_verb_lemma(token.word) or "")
@@ -80,7 +101,7 @@ def is_about_invented_character(mentions: Sequence[Mention], tokens: Sequence[To
         is_character(subject)
         and not is_relative
         and (is_creature or is_indefinite)
-        and (not subject.is_pet and not subject.is_plural)
+        and not subject.is_pet
     )
 
 
@@ -89,18 +110,11 @@ def apply_lesson(
 ) -> ParsedIdea:
     """Keep only the child's own feeling as an event, since the rest is the parent's framing."""
     tokens = read_tokens(find_feeling_clause(text), cast)
-    events = build_events(EventBuilder(tokens, find_mentions(tokens, cast), cast))
-    lost = None
-    if lesson.id.startswith("loss"):
-        characters = [s for s in idea.subjects if is_character(s) and s.cast_id != cast[0].id]
-        is_person_lost = lesson.id == "loss_person"
-        lost = next(
-            (s for s in characters if (getattr(s.entry, "kind", "") == "person") == is_person_lost),
-            Subject("pet", "pet", CHARACTERS["pet"]),
-        )
+    lost = find_lost(idea, lesson, text, cast[0])
     return replace(
         idea,
-        events=events,
+        subjects=tuple(list_lesson_subjects(idea, lesson, text)),
+        events=build_events(EventBuilder(tokens, find_mentions(tokens, cast), cast)),
         goal=None,
         lesson=lesson.id,
         topic=lesson.find_topic(text),
@@ -118,7 +132,9 @@ def parse_idea(idea_text: str, cast: tuple[CastProfile, ...]) -> ParsedIdea:
     builder = EventBuilder(tokens, mentions, cast)
     events = build_events(builder)
     subjects = [
-        replace(subject, pronouns=subject.pronouns or builder.pronouns_by_key.get(subject.key))
+        replace(
+            subject, pronouns=subject.pronouns or builder.resolver.pronouns_by_key.get(subject.key)
+        )
         for subject in collect_subjects(mentions, tokens)
     ]
     clauses = find_clauses(tokens)
@@ -135,6 +151,7 @@ def parse_idea(idea_text: str, cast: tuple[CastProfile, ...]) -> ParsedIdea:
     lesson = find_lesson(text)
     if lesson is None or (is_fiction and lesson.needs_child):
         return idea
-    is_parents_voice = any(token.word in {"we", "our", "us", "help", "teach"} for token in tokens)
+    words = {token.word for token in tokens}
+    is_parents_voice = "then" not in words and bool(words & PARENT_VOICE_WORDS)
     is_plot = sum(not event.is_state for event in events) >= MIN_PLOT_EVENT_COUNT
     return idea if is_plot and not is_parents_voice else apply_lesson(idea, lesson, text, cast)

@@ -8,7 +8,7 @@ from rapidfuzz.distance import OSA
 from wordfreq import top_n_list, zipf_frequency
 
 from engines.writing.grammar import CACHE_SIZE, get_lemmas, list_singular_candidates
-from engines.writing.lexicon import BRANDS, NOUN_CATEGORIES, TERMS
+from engines.writing.lexicon import BRANDS, DOMINANT_PARTS_OF_SPEECH, NOUN_CATEGORIES, TERMS
 
 COMMON_WORD_COUNT = 6000
 KNOWN_WORD_ZIPF_FREQUENCY = 3.6
@@ -16,7 +16,9 @@ MIN_WORD_LENGTH = 3
 LONG_WORD_LENGTH = 7
 MAX_EDIT_DISTANCE = 3
 LEXICON_BONUS = 1.2
-HOMOPHONE_BONUS = 1.5
+HOMOPHONE_BONUS = 2.2
+MIN_ZIPF_GAIN = 1.0
+RARE_WORD_ZIPF_FREQUENCY = 2.0
 EDIT_PENALTY = 2.0
 
 SINGLE_WORD_TERMS = {term for term in TERMS if term.isalpha()}
@@ -39,11 +41,18 @@ def score_candidate(word: str, candidate: str, distance: int) -> float | None:
     is_homophone = metaphone(word) == metaphone(candidate)
     is_long_term = is_term and len(word) >= LONG_WORD_LENGTH
     allowed_distance = 1 + (is_homophone or is_long_term) + (is_homophone and is_term)
-    if distance > allowed_distance or (word[0] != candidate[0] and not is_homophone):
+    word_frequency, candidate_frequency = (zipf_frequency(w, "en") for w in (word, candidate))
+    is_rare = word_frequency < RARE_WORD_ZIPF_FREQUENCY
+    if (
+        distance > (allowed_distance if is_rare or is_term else 1)
+        or (word[0] != candidate[0] and not (is_homophone and is_rare))
+        or candidate_frequency < word_frequency + MIN_ZIPF_GAIN
+        or word in {f"{candidate}y", f"{candidate}{candidate[-1]}y"}
+    ):
         return None
     bonus = LEXICON_BONUS * is_term + HOMOPHONE_BONUS * is_homophone
     is_anagram = sorted(word) == sorted(candidate)
-    return zipf_frequency(candidate, "en") / 2 + bonus + is_anagram - EDIT_PENALTY * distance
+    return candidate_frequency / 2 + bonus + is_anagram - EDIT_PENALTY * distance
 
 
 @lru_cache(CACHE_SIZE)
@@ -53,6 +62,7 @@ def correct_word(word: str) -> str:
         len(word) < MIN_WORD_LENGTH
         or not (word.isascii() and word.isalpha())
         or word in BRANDS
+        or word in DOMINANT_PARTS_OF_SPEECH
         or is_dictionary_word(word)
         or zipf_frequency(word, "en") >= KNOWN_WORD_ZIPF_FREQUENCY
     ):

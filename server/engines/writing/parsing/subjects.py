@@ -90,12 +90,14 @@ def find_relative(subject: Subject, cast: Sequence[CastProfile]) -> CastProfile 
 
 
 def link_family(subject: Subject, cast: Sequence[CastProfile]) -> Subject:
-    if member := find_relative(subject, cast):
+    has_job = any(word in CHARACTERS for word in subject.modifiers)
+    if not has_job and (member := find_relative(subject, cast)):
         return replace(subject, cast_id=member.id, name=member.name, pronouns=member.pronouns)
     entry = subject.entry
     is_family = isinstance(entry, CharacterEntry) and FAMILY_ROLES & set(entry.look.split())
     if is_family and subject.name is None and not subject.is_plural:
-        return replace(subject, name=" ".join(map(capitalize_first, subject.noun.split())))
+        words = (subject.label if has_job else subject.noun).split()
+        return replace(subject, name=" ".join(map(capitalize_first, words)))
     return subject
 
 

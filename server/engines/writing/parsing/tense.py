@@ -1,10 +1,11 @@
 """Conversion of a clause's verbs to the past tense."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from engines.writing.grammar import inflect_verb
-from engines.writing.parsing.tagger import get_verb_form, get_verb_lemma
 from engines.writing.parsing.tokens import Token
+from engines.writing.parsing.word_forms import get_verb_form, get_verb_lemma
 
 PAST_AUXILIARIES = {
     **dict.fromkeys(("is", "am"), "was"),
@@ -45,7 +46,7 @@ def promote_gerund(clause: Sequence[Token]) -> None:
     if any(token.is_finite for token in clause):
         return
     is_promoted = False
-    for previous, token in zip(clause, clause[1:], strict=False):
+    for previous, token in pairwise(clause):
         follows_subject = previous.tag in {"noun", "name", "pronoun", "subject_pronoun"}
         is_eligible = previous.tag == "conjunction" if is_promoted else follows_subject
         if token.tag == "verb" and get_verb_form(token.word) == "gerund" and is_eligible:

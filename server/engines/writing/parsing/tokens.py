@@ -26,7 +26,8 @@ SENTENCE_ENDS = frozenset(".!?")
 
 @dataclass
 class Token:
-    """`tag` is a word class, or one of name, noun, adjective, verb, to, genitive and punctuation.
+    """`tag` is a word class, or one of name, noun, adjective, verb, to, genitive, naming and
+    punctuation.
 
     `is_finite` marks a verb that carries its clause's tense.
     """
@@ -40,6 +41,11 @@ class Token:
     @property
     def word(self) -> str:
         return self.text.lower()
+
+
+def get_token(tokens: Sequence[Token], index: int) -> Token:
+    """Return a full stop for an `index` outside `tokens`."""
+    return tokens[index] if 0 <= index < len(tokens) else Token(".", "punctuation")
 
 
 def split_words(text: str) -> list[str]:
@@ -79,6 +85,10 @@ def match_phrase(
         return Token(member.name, "name", member.id)
     if lower_phrase in BRANDS and not (is_ordinary_word and phrase.islower()):
         return Token(PROPER_NAMES[lower_phrase] if phrase.islower() else phrase, "name")
+    if lower_phrase in WORD_CLASSES["acronym"]:
+        return Token(phrase.upper(), "adjective")
+    if lower_phrase in WORD_CLASSES["proper_adjective"]:
+        return Token(capitalize_first(lower_phrase), "adjective")
     if lower_phrase in PROPER_NAMES and lower_phrase in TERMS:
         return Token(PROPER_NAMES[lower_phrase], "noun")
     return Token(lower_phrase, "noun") if " " in phrase and is_term(lower_phrase) else None
@@ -122,5 +132,7 @@ def tokenize_text(text: str, cast: Sequence[CastProfile]) -> list[Token]:
         if tokens and token.tag == tokens[-1].tag == "name" and not tokens[-1].cast_id:
             previous_text = tokens.pop().text
             token.text = token.text if token.cast_id else f"{previous_text} {token.text}"
+        if token.tag == "name" and previous_word in NAMING_WORDS:
+            tokens[-1].tag = "naming"
         tokens.append(token)
     return tokens
