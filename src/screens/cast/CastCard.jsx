@@ -46,7 +46,7 @@ const CastCard = ({ member, width, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingHorizontal: spacing.sm },
+  card: { alignItems: 'center', paddingHorizontal: spacing.xs },
   name: { alignSelf: 'stretch', marginTop: spacing.sm },
 });
 

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useAdultCheck } from '../../app/contexts/AdultCheckContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import Button from '../../ui/components/Button';
@@ -9,6 +9,7 @@ import IconButton from '../../ui/components/IconButton';
 import Notice from '../../ui/components/Notice';
 import Screen from '../../ui/components/Screen';
 import TopBar from '../../ui/components/TopBar';
+import { spacing } from '../../ui/stylesheets/theme';
 import OfflineNotice from '../shared/OfflineNotice';
 import CastFields from './CastFields';
 import DeleteMemberSheet from './DeleteMemberSheet';
@@ -29,6 +30,10 @@ const CastFormScreen = ({ navigation, route }) => {
   const [isDeleting, setIsDeleting] = useState(false);
 
   const leave = savedMember => {
+    // A save can finish while the screen is already closing.
+    if (!navigation.isFocused()) {
+      return;
+    }
     isFinished.current = true;
     if (returnRouteName) {
       navigation.popTo(returnRouteName, { addedCastId: savedMember?.id });
@@ -65,6 +70,7 @@ const CastFormScreen = ({ navigation, route }) => {
   return (
     <Screen
       scrollRef={scrollView}
+      contentStyle={styles.content}
       topBar={
         <TopBar
           title={member?.name ?? 'Add someone'}
@@ -120,5 +126,9 @@ const CastFormScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});
 
 export default CastFormScreen;

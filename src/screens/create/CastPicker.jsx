@@ -20,6 +20,7 @@ const CastPicker = ({ selection, isDisabled, onChange, onAddMember }) => {
   const { heroes, hero, otherMembers, companions } = selection;
   const memberCount = companions.length + 1;
   const isFull = memberCount >= MAX_STORY_CAST_COUNT;
+  const countLabel = ` · ${memberCount} of ${MAX_STORY_CAST_COUNT}`;
   const companionIds = companions.map(({ id }) => id);
 
   const selectHero = ({ id }) => {
@@ -61,7 +62,7 @@ const CastPicker = ({ selection, isDisabled, onChange, onAddMember }) => {
         </View>
       </Section>
       <Section
-        label={`Also starring · ${memberCount} of ${MAX_STORY_CAST_COUNT}`}
+        label={`Also starring${companions.length > 0 ? countLabel : ''}`}
       >
         <View style={layout.wrappingRow}>
           {otherMembers.map(member => {

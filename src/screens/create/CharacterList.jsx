@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MAX_CHARACTER_COUNT } from '../../config/stories';
 import { useCast } from '../../hooks/useCast';
 import ListCard from '../../ui/components/ListCard';
@@ -51,6 +52,7 @@ const CharacterList = ({ editor, isDisabled }) => {
             title="Add a character"
             color="accent"
             isDisabled={isDisabled}
+            style={styles.addRow}
             onPress={editor.addCharacter}
           />
         )}
@@ -65,5 +67,9 @@ const CharacterList = ({ editor, isDisabled }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  addRow: { minHeight: 48, gap: 23, paddingLeft: 11 },
+});
 
 export default CharacterList;

@@ -36,7 +36,7 @@ const CharacterRow = ({
           leading={avatar}
           aria-label={`Edit ${[name, description].filter(Boolean).join(', ')}`}
           isDisabled={isDisabled}
-          style={layout.fill}
+          style={styles.details}
           onPress={onEdit}
         />
         {isHero ? (
@@ -62,6 +62,7 @@ const CharacterRow = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1, paddingVertical: spacing.sm },
   withError: { paddingBottom: spacing.md },
   hero: { marginLeft: spacing.sm },
   remove: { marginRight: -10 },

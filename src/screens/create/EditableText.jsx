@@ -70,6 +70,7 @@ const EditableText = ({
           )}
           <AppText
             variant={isHeading ? 'subheading' : 'body'}
+            maxFontSizeMultiplier={isHeading ? 1.5 : 2}
             style={
               isHeading && value.length < LONG_HEADING_LENGTH && styles.heading
             }

@@ -3,6 +3,7 @@ import worriedCloudImage from '../../assets/worriedCloud.jpg';
 import { useAccount, useRefreshCredits } from '../../hooks/useAccount';
 import { useRetryBook } from '../../hooks/useBooks';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import Button from '../../ui/components/Button';
 import EmptyState from '../../ui/components/EmptyState';
 import Notice from '../../ui/components/Notice';
@@ -20,12 +21,16 @@ const FAILURE_MESSAGES = {
   timed_out: 'It was taking far too long.',
 };
 
+// In a shorter window the picture would push the refund out of view.
+const MIN_HEIGHT_FOR_PICTURE = 640;
+
 // The refreshed balance or book explains these.
 const SELF_EXPLANATORY_CODES = ['insufficient_credits', 'book_not_failed'];
 
 /** A failed `book` with Retry. `onOutdated` is called when the book may have changed. */
 const FailedBook = ({ book, topBar, onOutdated, onLeave }) => {
   const isOnline = useIsOnline();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_PICTURE);
   const accountQuery = useAccount();
   const refreshCredits = useRefreshCredits();
   const retry = useRetryBook();
@@ -76,7 +81,8 @@ const FailedBook = ({ book, topBar, onOutdated, onLeave }) => {
       }
     >
       <EmptyState
-        image={worriedCloudImage}
+        image={isWindowShort ? undefined : worriedCloudImage}
+        icon="rainy"
         title="We couldn't finish this book"
         message={FAILURE_MESSAGES[book.errorCode]}
       >

@@ -1,4 +1,3 @@
-import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import Button from '../../ui/components/Button';
 import Notice from '../../ui/components/Notice';
@@ -10,14 +9,12 @@ import CreditShortfall from './CreditShortfall';
 /** The Outline's footer: Create book, or the ways to afford it. `onShorten` takes a page count. */
 const OutlineActions = ({ outline, requests, onShorten }) => {
   const isOnline = useIsOnline();
-  const creditBalance = useAccount().data?.creditBalance;
   const creditCost = getCreditCost(outline);
   const { isCreating, isRegenerating, isOutcomeUnknown, creationError } =
     requests;
 
-  // The balance may have dropped because an unanswered request did create this book.
-  const mayBePaid = isCreating || isOutcomeUnknown;
-  if (isOnline && creditBalance < creditCost && !mayBePaid) {
+  if (requests.isUnaffordable) {
+    const { creditBalance } = requests;
     const shorterLength = findAffordableLength(outline, creditBalance);
     return (
       <>

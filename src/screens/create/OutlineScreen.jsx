@@ -1,11 +1,9 @@
-import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_TITLE_LENGTH } from '../../config/books';
 import { MAX_SETTING_LENGTH } from '../../config/stories';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import Button from '../../ui/components/Button';
 import Card from '../../ui/components/Card';
-import ConfirmSheet from '../../ui/components/ConfirmSheet';
 import Screen from '../../ui/components/Screen';
 import Section from '../../ui/components/Section';
 import TopBar from '../../ui/components/TopBar';
@@ -16,31 +14,37 @@ import BalanceChip from '../shared/BalanceChip';
 import CharacterList from './CharacterList';
 import EditableText from './EditableText';
 import OutlineActions from './OutlineActions';
+import RegenerateButton from './RegenerateButton';
 import { useOutlineEditor } from './useOutlineEditor';
 import { useOutlineRequests } from './useOutlineRequests';
 
-const getRegenerationLabel = (remainingCount, isRegenerating) => {
-  if (isRegenerating) {
-    return 'Dreaming up another…';
-  }
-  return remainingCount > 0
-    ? `Regenerate outline · ${remainingCount} left`
-    : 'No regenerations left';
-};
+// At the default text size. In a narrower window the title needs the cover's room.
+const MIN_WIDTH_FOR_COVER = 280;
 
 const OutlineScreen = ({ navigation }) => {
-  const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const scrollView = useRef(null);
   const editor = useOutlineEditor();
   const requests = useOutlineRequests(editor);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { outline, editingId } = editor;
-  const { isRegenerating, isCreating } = requests;
-  const isBusy = isRegenerating || isCreating;
-  const remainingCount = outline.remainingRegenerationCount;
+  const { outline, editingId, errors } = editor;
+  const isBusy = requests.isRegenerating || requests.isCreating;
+  const hasCover =
+    editingId !== 'title' && width / fontScale >= MIN_WIDTH_FOR_COVER;
+
+  useEffect(() => {
+    if (editingId) {
+      return;
+    }
+    if (errors.title) {
+      scrollView.current.scrollTo({ y: 0 });
+    } else if (errors.setting) {
+      scrollView.current.scrollToEnd();
+    }
+  }, [editingId, errors]);
 
   const getTextProps = fieldName => ({
     value: outline[fieldName],
-    error: editor.errors[fieldName],
+    error: errors[fieldName],
     isEditing: editingId === fieldName,
     isDisabled: isBusy,
     onEdit: () => editor.startEditing(fieldName),
@@ -48,13 +52,16 @@ const OutlineScreen = ({ navigation }) => {
     onDone: editor.finishEditing,
   });
 
-  const regenerate = () => {
-    setIsConfirming(false);
-    requests.regenerate();
-  };
+  // Regenerate scrolls with the content when the footer has a notice to show.
+  const isFooterFull =
+    requests.isUnaffordable || requests.creationError !== null;
+  const regenerateButton = (
+    <RegenerateButton outline={outline} requests={requests} />
+  );
 
   return (
     <Screen
+      scrollRef={scrollView}
       topBar={
         <TopBar
           title="Your story"
@@ -66,17 +73,22 @@ const OutlineScreen = ({ navigation }) => {
         editingId ? (
           <Button label="Done" variant="light" onPress={editor.finishEditing} />
         ) : (
-          <OutlineActions
-            outline={outline}
-            requests={requests}
-            onShorten={pageCount => editor.applyChanges({ pageCount })}
-          />
+          <>
+            {!isFooterFull && regenerateButton}
+            <OutlineActions
+              outline={outline}
+              requests={requests}
+              onShorten={pageCount => editor.applyChanges({ pageCount })}
+            />
+          </>
         )
       }
     >
-      <View style={[styles.outline, isRegenerating && styles.outdated]}>
+      <View
+        style={[styles.outline, requests.isRegenerating && styles.outdated]}
+      >
         <Card style={[layout.row, styles.titleCard]}>
-          {editingId !== 'title' && (
+          {hasCover && (
             <CoverFrame style={styles.cover}>
               <Image source={{ uri: outline.coverUrl }} style={layout.fill} />
             </CoverFrame>
@@ -98,36 +110,16 @@ const OutlineScreen = ({ navigation }) => {
           />
         </Section>
       </View>
-      {!editingId && (
-        <Button
-          label={getRegenerationLabel(remainingCount, isRegenerating)}
-          icon={remainingCount > 0 ? 'refresh' : undefined}
-          variant="plain"
-          isLoading={isRegenerating}
-          isDisabled={!isOnline || isCreating || remainingCount === 0}
-          style={styles.regenerate}
-          onPress={outline.isEdited ? () => setIsConfirming(true) : regenerate}
-        />
-      )}
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Replace your edits?"
-        message="A new outline has its own title, characters and setting."
-        confirmLabel="Regenerate"
-        cancelLabel="Keep my edits"
-        onConfirm={regenerate}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isFooterFull && !editingId && regenerateButton}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  outline: { gap: spacing.lg },
+  outline: { gap: spacing.md },
   outdated: { opacity: 0.45 },
-  titleCard: { gap: 14 },
-  cover: { width: '25%', maxWidth: 112 },
-  regenerate: { marginTop: 'auto', marginBottom: -spacing.sm },
+  titleCard: { gap: 14, paddingVertical: spacing.md },
+  cover: { width: '23%', maxWidth: 112 },
 });
 
 export default OutlineScreen;

@@ -78,7 +78,7 @@ const RecordingPanel = ({ dictation }) => {
             label="Discard recording"
             onPress={dictation.cancel}
           />
-          <View accessible style={layout.fill}>
+          <View accessible style={styles.status}>
             <AppText variant="smallStrong">Listening</AppText>
             <AppText
               variant="small"
@@ -126,7 +126,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBorder,
   },
   activeBar: { backgroundColor: colors.accent },
-  controls: { minHeight: 44 },
+  controls: { minHeight: 44, flexWrap: 'wrap' },
+  status: { flexGrow: 1 },
   centered: { justifyContent: 'center' },
   message: { flexShrink: 1 },
 });

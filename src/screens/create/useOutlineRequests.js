@@ -1,12 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useToast } from '../../app/contexts/ToastContext';
+import { useAccount } from '../../hooks/useAccount';
 import { useBooks } from '../../hooks/useBooks';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCreateBook, useRegenerateOutline } from '../../hooks/useOutlines';
 import { useStoryDraft } from '../../hooks/useStoryDraft';
 import { getErrorMessage, isConnectionError } from '../../utils/errorMessages';
 import {
   createEditableOutline,
+  getCreditCost,
   getRefusedFieldErrors,
   validateOutline,
 } from '../../utils/outlines';
@@ -29,6 +32,8 @@ export const useOutlineRequests = editor => {
   const isFocused = useIsFocused();
   const showToast = useToast();
   const { updateDraft } = useStoryDraft();
+  const isOnline = useIsOnline();
+  const creditBalance = useAccount().data?.creditBalance;
   const { data: books } = useBooks();
   const regeneration = useRegenerateOutline();
   const creation = useCreateBook();
@@ -95,14 +100,22 @@ export const useOutlineRequests = editor => {
   const isRefusalOutdated =
     creation.error?.code === 'flagged' && creation.variables !== outline;
 
+  const isCreating = creation.isPending || Boolean(bookId);
+  const isOutcomeUnknown = isConnectionError(creation.error);
+  // The balance may have dropped because an unanswered request did create this book.
+  const mayBePaid = isCreating || isOutcomeUnknown;
+
   return {
     regenerate,
     isRegenerating: regeneration.isPending,
     createBook,
-    isCreating: creation.isPending || Boolean(bookId),
+    isCreating,
     creationError: isRefusalOutdated
       ? null
       : describeCreationError(creation.error),
-    isOutcomeUnknown: isConnectionError(creation.error),
+    isOutcomeUnknown,
+    creditBalance,
+    isUnaffordable:
+      isOnline && !mayBePaid && creditBalance < getCreditCost(outline),
   };
 };

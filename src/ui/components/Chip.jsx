@@ -48,8 +48,9 @@ const Chip = ({
       >
         {label}
       </AppText>
-      {hasCheckmark && isSelected && (
-        <Icon name="checkmark" size={16} color={color} />
+      {hasCheckmark && (isSelected || role === 'checkbox') && (
+        // A checkbox keeps its width, so that toggling it moves no other chip.
+        <Icon name={isSelected ? 'checkmark' : 'add'} size={16} color={color} />
       )}
     </Touchable>
   );
