@@ -115,3 +115,50 @@ export const buildPage = (
 
 export const buildPages = overrides =>
   [0, 1, 2].map(index => buildPage(index, overrides));
+
+/** A member who cannot be the hero. */
+export const buildRelative = (name, overrides) =>
+  buildCastMember({
+    id: `cast-${name.toLowerCase()}`,
+    name,
+    role: 'parent',
+    age: null,
+    canBeHero: false,
+    defaultPageCount: null,
+    minPageCount: null,
+    maxPageCount: null,
+    ...overrides,
+  });
+
+export const buildOutline = overrides => ({
+  requestId: 'request-cloud',
+  title: 'The Brave Little Cloud',
+  setting: 'A windy meadow',
+  characters: [
+    {
+      key: 'hero',
+      name: 'Maya',
+      description: 'Curious and kind',
+      castId: 'cast-maya',
+      isHero: true,
+      portraitUrl: null,
+    },
+    {
+      key: 'friend',
+      name: 'Pip',
+      description: 'A shy cloud',
+      castId: null,
+      isHero: false,
+      portraitUrl: 'http://api.test/media/pip.webp',
+    },
+  ],
+  coverUrl: 'http://api.test/media/preview.webp',
+  pageCount: 8,
+  creditCost: 8,
+  lengthOptions: [6, 7, 8, 9, 10, 11, 12].map(pageCount => ({
+    pageCount,
+    creditCost: pageCount,
+  })),
+  remainingRegenerationCount: 3,
+  ...overrides,
+});

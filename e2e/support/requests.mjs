@@ -32,3 +32,14 @@ export const overrideResponses = (page, path, changes) =>
     const json = { ...(await response.json()), ...changes };
     await route.fulfill({ response, json });
   });
+
+/** Applies `changesByName` to members in the cast list, for a state that is rare or brief. */
+export const overrideCastMembers = (page, changesByName) =>
+  page.route(matchPath('/cast'), async route => {
+    const response = await route.fetch();
+    const json = (await response.json()).map(member => ({
+      ...member,
+      ...changesByName[member.name],
+    }));
+    await route.fulfill({ response, json });
+  });
