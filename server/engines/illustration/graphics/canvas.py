@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import cairocffi as cairo
+from fontTools.misc.transform import Transform
 from PIL import Image
 
 from engines.illustration.graphics.colors import darken_color, mix_colors, screen_colors
@@ -46,20 +47,15 @@ class Canvas:
         self._surface = cairo.ImageSurface(cairo.FORMAT_RGB24, *self._size_px)
         self._context = cairo.Context(self._surface)
         self._context.set_tolerance(CURVE_TOLERANCE_PX)
-        self._context.scale(pixel_scale)
         self._context.set_line_cap(cairo.LINE_CAP_ROUND)
         self._context.set_line_join(cairo.LINE_JOIN_ROUND)
-        self._matrix: tuple[float, ...] = (1, 0, 0, 1, 0, 0)
+        self._matrix = Transform()
 
     @contextmanager
     def apply_matrix(self, matrix: tuple[float, ...]) -> Iterator[None]:
         """Apply the six coefficients of an SVG `matrix()` transform."""
-        previous_matrix = self._matrix
-        with self._context:
-            self._context.transform(cairo.Matrix(*matrix))
-            coefficients = self._context.get_matrix().as_tuple()
-            self._matrix = tuple(value / self.pixel_scale for value in coefficients)
-            yield
+        previous_matrix, self._matrix = self._matrix, self._matrix.transform(matrix)
+        yield
         self._matrix = previous_matrix
 
     @contextmanager
@@ -87,7 +83,9 @@ class Canvas:
         self._clip_box = previous_box.get_intersection(self._measure_shape(shape, 0))
         with self._context:
             if self._is_on_page(self._clip_box):
+                self._sync_matrix()
                 self._context.append_path(shape.segments)
+            self._context.set_fill_rule(cairo.FILL_RULE_WINDING)
             self._context.clip()
             yield
         self._clip_box = previous_box
@@ -167,6 +165,7 @@ class Canvas:
         with self.apply_transform(x, y, radius, scale_y=radius * aspect_ratio):
             if self._is_on_page(self._map_box(UNIT_BOX)):
                 color = self._color_filter(color) if self._color_filter else color
+                self._sync_matrix()
                 self._context.set_source(create_glow_pattern(color, opacity))
                 self._context.paint()
 
@@ -180,23 +179,26 @@ class Canvas:
         if abs(offset[0]) * scale < MIN_CRESCENT_WIDTH_PX:
             return
         box = shape.bounds.expand(abs(offset[0]) + 2)
-        with self._context:
-            self._context.translate(*offset)
+        with self.apply_matrix((1, 0, 0, 1, *offset)):
             self._set_paint(color, box, opacity)
             self._context.rectangle(box.left, box.top, box.width, box.height)
             self._context.append_path(shape.segments)
             self._fill_path(is_even_odd=True)
 
     def _fill_path(self, *, is_even_odd: bool) -> None:
-        self._context.set_fill_rule(
-            cairo.FILL_RULE_EVEN_ODD if is_even_odd else cairo.FILL_RULE_WINDING
-        )
+        rule = cairo.FILL_RULE_EVEN_ODD if is_even_odd else cairo.FILL_RULE_WINDING
+        self._context.set_fill_rule(rule)
         self._context.fill()
-        self._context.set_fill_rule(cairo.FILL_RULE_WINDING)
 
     def _set_paint(self, paint: Paint, bounds: Box, opacity: float) -> None:
         paint = filter_paint(paint, self._color_filter) if self._color_filter else paint
+        self._sync_matrix()
         self._context.set_source(create_pattern(paint, bounds, opacity))
+
+    def _sync_matrix(self) -> None:
+        """Calls into Cairo are slow, so it receives the matrix only when something is drawn."""
+        scale = self.pixel_scale
+        self._context.set_matrix(cairo.Matrix(*(value * scale for value in self._matrix)))
 
     def _get_light_side(self) -> int:
         """Return 1 when the light is on the local +x side, otherwise -1."""
@@ -220,11 +222,11 @@ class Canvas:
         """The mapped box of a rotated shape is too large, so an empty page measures its outline."""
         if self.width > 0 or self._matrix[1] == 0:
             return self._map_box(shape.bounds.expand(margin))
-        with self._context:
-            self._context.append_path(shape.segments)
-            self._context.identity_matrix()
-            extents = self._context.path_extents()
-            self._context.new_path()
+        self._sync_matrix()
+        self._context.append_path(shape.segments)
+        self._context.identity_matrix()
+        extents = self._context.path_extents()
+        self._context.new_path()
         box = Box(*(value / self.pixel_scale for value in extents))
         return box.expand(margin * math.hypot(*self._matrix[:2]))
 
