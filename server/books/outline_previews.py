@@ -9,6 +9,7 @@ from books.engine_inputs import build_brief, build_prompt, load_outline
 from books.models import MAX_REGENERATION_COUNT, StoryRequest, get_credit_cost
 from cast.ages import get_book_length
 from cast.previews import build_portrait_url
+from common.database import release_connection
 from common.engines import get_illustrator, get_writer
 from common.signed_urls import build_signed_url
 
@@ -49,6 +50,7 @@ def draw_cover_preview(cover_key: tuple[str, int]) -> bytes:
     story_request = StoryRequest.objects.filter(id=cover_key[0], user__deleted_at=None).first()
     if story_request is None:
         raise FileNotFoundError(f"Story request {cover_key[0]} does not exist")
+    release_connection()
     story = get_writer().write_story(build_brief(story_request), load_outline(story_request))
     return get_illustrator().draw_cover(build_prompt(story_request, story.cover)).thumbnail
 

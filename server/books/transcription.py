@@ -1,9 +1,8 @@
 from uuid import UUID
 
-from django.db import close_old_connections
-
 from books.errors import AudioInvalidError, AudioTooLongError, SpeechMissingError
 from cast.services import list_members
+from common.database import release_connection
 from common.engines import get_transcriber, get_writer
 from engines.transcription import interface
 
@@ -11,8 +10,7 @@ from engines.transcription import interface
 def transcribe_idea(*, user_id: UUID, audio: bytes) -> str:
     names = tuple(list_members(user_id=user_id).values_list("name", flat=True))
     request = interface.TranscriptionRequest(audio, names, get_writer().get_vocabulary())
-    # Decoding takes seconds, so the connection goes back to the pool for other requests.
-    close_old_connections()
+    release_connection()
     try:
         return get_transcriber().transcribe_audio(request)
     except interface.InvalidAudioError as error:

@@ -12,15 +12,17 @@ from rest_framework import serializers
 
 from common.errors import PayloadTooLargeError
 
-# Control characters, soft hyphens, zero-width spaces, direction marks and byte order marks.
+# Control characters, soft hyphens, zero-width spaces, direction marks, byte order marks, and the
+# object replacement character that iOS dictation inserts.
 INVISIBLE_CHARACTERS = re.compile(
-    "[\x01-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
+    "[\x01-\x08\x0e-\x1f\x7f-\x84\x86-\x9f"
+    "\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]"
 )
 
 
 def normalize_text(text: str) -> str:
     """Return `text` in NFC with no invisible characters and single spaces within each line."""
-    visible_text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
+    visible_text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
     lines = (" ".join(line.split()) for line in visible_text.splitlines())
     return "\n".join(line for line in lines if line)
 

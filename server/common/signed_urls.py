@@ -1,11 +1,13 @@
 """Expiring URLs that need no bearer token, because image and audio loaders send none."""
 
+import logging
 import mimetypes
 from collections.abc import Callable
 from typing import Any
 
 from django.conf import settings
 from django.core import signing
+from django.db import OperationalError
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern, re_path, reverse
 from django.views.decorators.csrf import csrf_exempt
@@ -14,6 +16,8 @@ from werkzeug.http import parse_range_header
 
 from common.error_responses import build_error_response
 from common.errors import NotFoundError, ServiceUnavailableError, SignatureInvalidError
+
+logger = logging.getLogger(__name__)
 
 mimetypes.add_type("image/webp", ".webp")
 mimetypes.add_type("audio/mp4", ".m4a")
@@ -37,7 +41,8 @@ def create_signed_route(route_name: str, get_content: Callable[[Any], bytes]) ->
             return build_error_response(SignatureInvalidError())
         except FileNotFoundError:
             return build_error_response(NotFoundError())
-        except OSError:
+        except (OSError, OperationalError):
+            logger.exception("A backing service is unavailable")
             return build_error_response(ServiceUnavailableError())
         response = _build_range_response(content, request.headers.get("Range"))
         response["Content-Type"] = mimetypes.guess_type(file_name)[0] or "application/octet-stream"
@@ -53,7 +58,8 @@ def create_signed_route(route_name: str, get_content: Callable[[Any], bytes]) ->
 
 def _build_range_response(content: bytes, range_header: str | None) -> HttpResponse:
     byte_range = parse_range_header(range_header)
-    if byte_range is None:
+    # Werkzeug calls several ranges, or a suffix longer than the content, unsatisfiable.
+    if byte_range is None or len(byte_range.ranges) > 1 or byte_range.ranges[0][0] < -len(content):
         return HttpResponse(content)
     bounds = byte_range.range_for_length(len(content))
     if bounds is None:

@@ -12,6 +12,19 @@ from rest_framework.serializers import BaseSerializer
 class ApiView(GenericAPIView[Any]):
     """An endpoint that requires a bearer token. `serializer_class` describes its response."""
 
+    is_host_checked = True
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        # Django otherwise checks ALLOWED_HOSTS only while building a URL, after the changes.
+        if self.is_host_checked:
+            request.get_host()
+        super().initial(request, *args, **kwargs)
+
+    @property
+    def default_response_headers(self) -> dict[str, str]:
+        # A phone's HTTP cache would keep tokens and names on disk after sign-out.
+        return {**super().default_response_headers, "Cache-Control": "no-store"}
+
     @property
     def user_id(self) -> UUID:
         return UUID(str(self.request.user.pk))
@@ -37,6 +50,8 @@ class PublicApiView(ApiView):
 
 
 class HealthView(PublicApiView):
+    is_host_checked = False  # Load balancers probe each instance by its IP address.
+
     @extend_schema(operation_id="check_health", responses={204: None})
     def get(self, request: Request) -> Response:
         """Report that the API is reachable. HEAD works too."""

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from botocore.config import Config
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -99,12 +100,19 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
                 "region_name": env.str("S3_REGION", default=None),
                 "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
                 "public_endpoint_url": env.str("S3_PUBLIC_ENDPOINT_URL", default=None),
-                "signature_version": "s3v4",
+                # boto3's default timeouts and retries would block a request for five minutes.
+                "client_config": Config(
+                    signature_version="s3v4",
+                    connect_timeout=3,
+                    read_timeout=10,
+                    retries={"mode": "standard", "total_max_attempts": 3},
+                ),
             },
         }
     }
 else:
     MEDIA_ROOT = env.str("MEDIA_ROOT")
+    FILE_UPLOAD_PERMISSIONS = 0o600
     STORAGES = {"default": {"BACKEND": "common.storage_backends.LocalMediaStorage"}}
 
 # API
@@ -198,7 +206,7 @@ LOGGING: dict[str, Any] = {
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": []},
-        # At WARNING this logger records the path of each 4xx response, signed URLs included.
+        # At WARNING this logger records each 4xx response.
         "django.request": {"level": "ERROR"},
     },
 }

@@ -60,3 +60,7 @@ def test_lists_hold_only_the_accounts_own_rows(other_parent, ids):
     assert other_parent.get("/cast").json() == []
     assert other_parent.get("/books").json()["results"] == []
     assert len(other_parent.get_history()) == 1
+
+
+def test_responses_stay_out_of_http_caches(parent):
+    assert parent.get("/cast")["Cache-Control"] == "no-store"

@@ -1,4 +1,5 @@
 import logging
+from base64 import b64encode
 from unittest.mock import patch
 
 import pytest
@@ -34,8 +35,23 @@ def test_json_above_64_kb_is_refused(client):
     assert get_error(post_raw(client, " " * 70_000)) == (413, "payload_too_large")
 
 
-def test_malformed_cursor_is_a_validation_error(parent):
-    assert get_error(parent.get("/books?cursor=cD14")) == (400, "validation_error")
+@pytest.mark.parametrize("content", [b"\xff", b"o=-1", b"p=x", b"p=9999-12-31T23:59:59-23:00"])
+def test_malformed_cursor_is_a_validation_error(parent, content):
+    response = parent.request("get", "/books", {"cursor": b64encode(content).decode()})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["cursor"])
+
+
+def test_request_for_an_unknown_host_changes_nothing(client, parent):
+    headers = {"Authorization": f"Bearer {parent.token}", "Host": "other.example.com"}
+
+    client.post("/cast", {"name": "Bo", "role": "pet"}, format="json", headers=headers)
+
+    assert parent.get("/cast").json() == []
+
+
+def test_health_answers_a_load_balancer_that_names_no_allowed_host(client):
+    assert client.get("/health", headers={"Host": "other.example.com"}).status_code == 204
 
 
 def test_database_outage_is_a_503(parent):
@@ -57,3 +73,9 @@ def test_logged_exception_has_its_type_but_not_its_message():
     record = logging.makeLogRecord({"msg": "Failed", "exc_info": (KeyError, error, None)})
 
     assert RedactingFormatter().format(record) == "Failed\nbuiltins.KeyError"
+
+
+def test_logged_path_omits_a_media_signature():
+    record = logging.makeLogRecord({"msg": "Failed: %s", "args": ("/media/files/a:b/photo.jpg",)})
+
+    assert RedactingFormatter().format(record) == "Failed: /media/files/[redacted]/photo.jpg"

@@ -1,7 +1,9 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from django.core.files.storage import default_storage
+from django.db import OperationalError
 
 from common.storage import save_file
 from tests.support.inspection import get_error
@@ -52,3 +54,19 @@ def test_deleted_file_is_not_found(client, url):
     default_storage.delete("accounts/1/narration.m4a")
 
     assert get_error(client.get(url)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("byte_range", ["bytes=-100", "bytes=0-1,5-6"])
+def test_long_suffix_or_several_ranges_get_the_whole_file(client, url, byte_range):
+    assert client.get(url, headers={"Range": byte_range}).content == b"0123456789"
+
+
+def test_database_outage_is_a_503(client, parent):
+    cover_url = parent.create_outline()["coverUrl"]
+
+    with patch("django.db.models.QuerySet.first", side_effect=OperationalError):
+        assert get_error(client.get(cover_url)) == (503, "service_unavailable")
+
+
+def test_only_the_servers_user_can_read_a_file(url, media_root):
+    assert (media_root / "accounts/1/narration.m4a").stat().st_mode & 0o077 == 0
