@@ -16,7 +16,13 @@ CODE_SEPARATORS = re.compile(r"[\s-]")
 
 class EmailAddressField(SingleLineField, serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        address = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
+        try:
+            # Django's validator accepts international domains that its mailer cannot encode.
+            address.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return address
 
 
 class SendCodeSerializer(serializers.Serializer[Any]):

@@ -1,9 +1,11 @@
 """Account settings and deletion."""
 
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -12,6 +14,7 @@ from accounts.sessions import end_session
 from common.removals import schedule_removal
 from common.storage import get_account_directory
 from common.task_queue import enqueue_task
+from credits.services import lock_balance
 
 
 def get_account(*, user_id: UUID) -> User:
@@ -34,6 +37,8 @@ def delete_account(*, user_id: UUID) -> None:
 
 def purge_deleted_accounts() -> None:
     for user in User.objects.filter(deleted_at__isnull=False):
-        with transaction.atomic():
+        # `lock_balance` raises Http404 if another worker has removed the account meanwhile.
+        with suppress(Http404), transaction.atomic():
+            lock_balance(user_id=user.id)
             schedule_removal(get_account_directory(user.id))
             user.delete()

@@ -4,6 +4,7 @@ import logging
 import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.core.mail import send_mail
@@ -20,6 +21,7 @@ from accounts.errors import (
 )
 from accounts.models import SignInChallenge, User
 from accounts.sessions import start_session
+from common.database import release_connection
 from credits.services import grant_signup_credits
 
 logger = logging.getLogger(__name__)
@@ -40,19 +42,17 @@ class SignInResult:
     account_id: UUID
 
 
-@transaction.atomic
 def send_code(*, email: str) -> None:
-    """Replace the address's code. A mail failure rolls back, so it starts no resend interval."""
-    challenge = _lock_challenge(email)
-    _enforce_limit(challenge.send_times, MAX_SENDS_PER_WINDOW, LIMIT_WINDOW, ResendThrottledError)
-    _enforce_limit(challenge.send_times, 1, RESEND_INTERVAL, ResendThrottledError)
-
+    """Replace the address's code. A mail failure restores the previous code and send times."""
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
-    challenge.code_hash = _hash_code(email, code)
-    challenge.code_failure_count = 0
-    challenge.send_times = [*challenge.send_times, timezone.now()][-MAX_SENDS_PER_WINDOW:]
-    challenge.save()
-    _mail_code(email, code)
+    code_hash = _hash_code(email, code)
+    previous_fields = _replace_code(email, code_hash)
+    release_connection()
+    try:
+        _mail_code(email, code)
+    except MailUnavailableError:
+        SignInChallenge.objects.filter(email=email, code_hash=code_hash).update(**previous_fields)
+        raise
 
 
 def verify_code(*, email: str, code: str) -> SignInResult:
@@ -85,6 +85,24 @@ def purge_expired_challenges() -> None:
 
 def _lock_challenge(email: str) -> SignInChallenge:
     return SignInChallenge.objects.select_for_update().get_or_create(email=email)[0]
+
+
+@transaction.atomic
+def _replace_code(email: str, code_hash: str) -> dict[str, Any]:
+    """Return the previous values of the fields that change."""
+    challenge = _lock_challenge(email)
+    _enforce_limit(challenge.send_times, MAX_SENDS_PER_WINDOW, LIMIT_WINDOW, ResendThrottledError)
+    _enforce_limit(challenge.send_times, 1, RESEND_INTERVAL, ResendThrottledError)
+    previous_fields = {
+        "code_hash": challenge.code_hash,
+        "code_failure_count": challenge.code_failure_count,
+        "send_times": challenge.send_times,
+    }
+    challenge.code_hash = code_hash
+    challenge.code_failure_count = 0
+    challenge.send_times = [*challenge.send_times, timezone.now()][-MAX_SENDS_PER_WINDOW:]
+    challenge.save()
+    return previous_fields
 
 
 def _enforce_limit(

@@ -1,13 +1,18 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
 from django.apps import apps
+from django.db import transaction
 
 from accounts.tasks import purge_deleted_accounts
+from books.services import create_book
 from common.storage import StorageError
 from common.tasks import complete_pending_removals
 from dev.fixture_engines import FixtureIllustrator
+from engines.writing.interface import OutlineCharacter
+from tests.support.concurrency import run_concurrently
 from tests.support.images import encode_image
 from tests.support.inspection import get_error, list_files
 from tests.support.parent import Parent
@@ -95,6 +100,34 @@ def test_periodic_job_completes_a_deletion_whose_task_was_lost(family, worker, m
     worker.run_all()
 
     assert list_files(media_root) == []
+
+
+def test_removal_waits_for_a_confirmation_in_progress(parent):
+    child = parent.create_member()
+    outline = parent.create_outline(child)
+    parent.delete("/account")
+
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        create_book(
+            user_id=parent.user_id,
+            request_id=outline["requestId"],
+            title="A title",
+            setting="A meadow",
+            characters=[OutlineCharacter("Maya", "", child["id"])],
+        )
+        removal = executor.submit(run_concurrently, purge_deleted_accounts)
+        wait([removal], timeout=0.5)
+
+    assert removal.exception() is None
+    assert count_rows("accounts", "credits", "cast", "books") == 0
+
+
+def test_two_simultaneous_removals_both_succeed(family):
+    family.delete("/account")
+
+    run_concurrently(purge_deleted_accounts, purge_deleted_accounts)
+
+    assert count_rows("accounts", "credits", "cast", "books") == 0
 
 
 def test_periodic_job_completes_a_removal_that_storage_refused(clock, family, worker, media_root):

@@ -5,6 +5,7 @@ from unittest.mock import patch
 
 import pytest
 from django.core import mail
+from django.db import connection
 from rest_framework.test import APIClient
 from rest_framework.throttling import ScopedRateThrottle
 
@@ -53,7 +54,8 @@ def test_second_sign_in_grants_no_more_credits(parent):
 
 
 @pytest.mark.parametrize(
-    "typed", [" Sam@Example.com ", "sam@example.com\n", "\u200bSAM@example.com"]
+    "typed",
+    [" Sam@Example.com ", "sam@example.com\n", "\u200bSAM@example.com", "sam＠ｅxample.com"],
 )
 def test_address_as_typed_reaches_the_same_account(parent, typed):
     result = submit_code(receive_code(typed), typed).json()
@@ -61,7 +63,9 @@ def test_address_as_typed_reaches_the_same_account(parent, typed):
     assert result["accountId"] == str(parent.user_id)
 
 
-@pytest.mark.parametrize("address", ["", "sam", "sam@", "a@b.com\nBcc: c@d.com", "a\0@b.com"])
+@pytest.mark.parametrize(
+    "address", ["", "sam", "sam@", "a@b.com\nBcc: c@d.com", "a\0@b.com", "a@b\ufffd.com"]
+)
 def test_invalid_address_is_refused(address):
     assert "email" in request_code(address).json()["fields"]
 
@@ -219,6 +223,26 @@ def test_smtp_outage_keeps_the_earlier_code_valid(clock):
         request_code()
 
     assert submit_code(code).status_code == 200
+
+
+def test_slow_mail_server_holds_no_database_connection():
+    held_connections = []
+
+    with patch("accounts.sign_in.send_mail") as send_mail:
+        send_mail.side_effect = lambda **options: held_connections.append(connection.connection)
+        request_code()
+
+    assert held_connections == [None]
+
+
+def test_smtp_outage_does_not_revive_an_ended_code(clock):
+    code = receive_code()
+    submit_wrong_codes(code, 5)
+    clock.shift(RESEND_INTERVAL)
+    with patch("accounts.sign_in.send_mail", side_effect=ConnectionRefusedError):
+        request_code()
+
+    assert get_error(submit_code(code)) == (400, "code_invalid")
 
 
 def test_one_ip_address_gets_twenty_requests_a_minute_whatever_it_forwards(clock, monkeypatch):
