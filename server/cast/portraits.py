@@ -52,6 +52,8 @@ def draw_portrait(*, member_id: UUID, request_id: UUID) -> None:
 def recover_stalled_portraits() -> None:
     cutoff = timezone.now() - settings.STALL_TIMEOUT
     for member in _get_pending_members().filter(portrait_requested_at__lt=cutoff):
+        # Restarting the timeout keeps a backlog from growing by a duplicate on every run.
+        CastMember.objects.filter(id=member.id).update(portrait_requested_at=timezone.now())
         _enqueue_portrait(member)
 
 

@@ -13,6 +13,7 @@ from cast.errors import CastLimitError
 from cast.models import CastMember, Role
 from cast.photos import normalize_photo
 from cast.portraits import request_portrait
+from common.database import release_connection
 from common.errors import InvalidInputError, NotFoundError
 from common.moderation import require_suitable_text
 from common.removals import schedule_removal
@@ -81,6 +82,7 @@ def update_member(*, user_id: UUID, member_id: UUID, changes: dict[str, Any]) ->
 
 
 def replace_photo(*, user_id: UUID, member_id: UUID, upload: IO[bytes]) -> CastMember:
+    release_connection()
     photo = normalize_photo(upload)
     with transaction.atomic():
         member = _lock_member(user_id, member_id)

@@ -11,7 +11,15 @@ def test_name_survives_unchanged(parent, name):
 
 
 @pytest.mark.parametrize(
-    "typed", ["  Zoë   Mae ", "Zoe\u0308 Mae", "Zoë\u00a0Mae\u200b", "Zoë\nMae"]
+    "typed",
+    [
+        "  Zoë   Mae ",
+        "Zoe\u0308 Mae",
+        "Zoë\u00a0Mae\u200b",
+        "Zoë\nMae",
+        "Zoë Mae\ufffc",
+        "Zoe\u200b\u0308 Mae\x9d",
+    ],
 )
 def test_name_as_typed_equals_the_clean_name(parent, typed):
     assert parent.create_member(name=typed)["name"] == "Zoë Mae"

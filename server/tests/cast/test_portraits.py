@@ -164,3 +164,14 @@ def test_periodic_job_draws_a_portrait_whose_task_was_lost(clock, parent, worker
     worker.run_all()
 
     assert parent.get_member(member)["portraitStatus"] == "ready"
+
+
+def test_periodic_job_enqueues_a_portrait_once_for_each_stall_timeout(clock, parent, worker):
+    parent.create_member()
+    worker.take_all()
+    clock.shift(timedelta(minutes=2))
+
+    for _ in range(3):
+        recover_stalled_portraits()
+
+    assert len(worker.tasks) == 1
