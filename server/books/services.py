@@ -61,7 +61,7 @@ def create_book(
     )
     _validate_outline(story_request, outline)
     story_request.outline = cattrs.unstructure(outline)
-    _refresh_appearances(story_request)
+    _refresh_cast_snapshots(story_request)
     story_request.save()
 
     hero_id = str(story_request.child_id)
@@ -85,6 +85,10 @@ def retry_book(*, user_id: UUID, book_id: UUID) -> Book:
     if book.status != BookStatus.FAILED:
         raise BookNotFailedError
     book.attempt_number += 1
+    # Each attempt writes its own story, which the previous cover may not depict.
+    if book.cover_id:
+        schedule_removal(book.cover_directory)
+        book.cover_id = None
     queue_book(book)
     return book
 
@@ -133,8 +137,8 @@ def _validate_outline(story_request: StoryRequest, outline: Outline) -> None:
     require_suitable_text(text_by_field, allowed_names=get_cast_names(story_request))
 
 
-def _refresh_appearances(story_request: StoryRequest) -> None:
-    """Pick up portraits that were finished or adjusted since the outline was proposed."""
+def _refresh_cast_snapshots(story_request: StoryRequest) -> None:
+    """Pick up the portraits and edits that were made since the outline was proposed."""
     members = {str(member.id): member for member in list_members(user_id=story_request.user_id)}
     story_request.cast = [
         take_snapshot(members[snapshot["profile"]["id"]])

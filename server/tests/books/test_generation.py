@@ -171,6 +171,18 @@ def test_late_tasks_of_a_failed_attempt_do_not_affect_the_retry(parent, book, wo
     assert parent.get_book(book)["pagesDone"] == 0
 
 
+def test_retry_replaces_the_cover_of_the_failed_attempts_story(parent, book, worker, media_root):
+    with patch.object(FixtureIllustrator, "draw_page", side_effect=RuntimeError):
+        worker.run_all()
+    failed_cover_id = parent.get_book(book)["coverId"]
+
+    parent.post(f"/books/{book['id']}/retry")
+    worker.run_all()
+
+    cover_ids = [path.parent.name for path in media_root.rglob("cover.webp")]
+    assert cover_ids == [parent.get_book(book)["coverId"]] != [failed_cover_id]
+
+
 def test_accounts_second_book_waits_for_its_first(parent, book, child, worker):
     parent.purchase("pack_30")
     second_book = parent.create_book(child)

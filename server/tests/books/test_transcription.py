@@ -7,7 +7,7 @@ from engines.transcription import interface
 from tests.support.inspection import get_error, list_files
 
 
-def transcribe(parent, audio=b"audio"):
+def upload_recording(parent, audio=b"audio"):
     return parent.upload("/transcribe", "audio", audio, "idea.m4a")
 
 
@@ -15,11 +15,11 @@ def test_recogniser_gets_only_this_accounts_names(parent, other_parent):
     parent.create_member(name="Zoë")
     other_parent.create_member(name="Theo")
 
-    assert transcribe(parent).json() == {"text": "a story about Zoë"}
+    assert upload_recording(parent).json() == {"text": "a story about Zoë"}
 
 
 def test_recording_is_not_stored(parent, media_root):
-    transcribe(parent)
+    upload_recording(parent)
 
     assert list_files(media_root) == []
 
@@ -34,8 +34,11 @@ def test_recording_is_not_stored(parent, media_root):
 )
 def test_each_unusable_recording_has_its_own_error(parent, engine_error, expected):
     with patch.object(FixtureTranscriber, "transcribe_audio", side_effect=engine_error):
-        assert get_error(transcribe(parent)) == expected
+        assert get_error(upload_recording(parent)) == expected
 
 
 def test_recording_above_ten_megabytes_is_refused(parent):
-    assert get_error(transcribe(parent, bytes(10 * 1024 * 1024 + 1))) == (413, "payload_too_large")
+    assert get_error(upload_recording(parent, bytes(10 * 1024 * 1024 + 1))) == (
+        413,
+        "payload_too_large",
+    )

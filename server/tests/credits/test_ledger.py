@@ -16,7 +16,7 @@ def get_sources(parent):
     return CreditBalance.objects.values("subscription", "free", "pack").get(user=parent.user_id)
 
 
-def reserve(parent, credit_count):
+def reserve_for_new_book(parent, credit_count):
     book_id = uuid4()
     reserve_credits(
         user_id=parent.user_id, book_id=book_id, credit_count=credit_count, description="A book"
@@ -47,13 +47,13 @@ def failed_book(parent, worker):
     ],
 )
 def test_spending_order_is_subscription_free_pack(subscriber, credit_count, expected):
-    reserve(subscriber, credit_count)
+    reserve_for_new_book(subscriber, credit_count)
 
     assert get_sources(subscriber) == expected
 
 
 def test_refund_returns_each_part_to_its_source(subscriber):
-    book_id = reserve(subscriber, 135)
+    book_id = reserve_for_new_book(subscriber, 135)
 
     refund_reservation(user_id=subscriber.user_id, book_id=book_id, description="")
 
@@ -61,7 +61,7 @@ def test_refund_returns_each_part_to_its_source(subscriber):
 
 
 def test_history_shows_a_reservation_across_sources_as_one_line(subscriber):
-    reserve(subscriber, 135)
+    reserve_for_new_book(subscriber, 135)
 
     assert [(line["kind"], line["delta"]) for line in subscriber.get_history()] == [
         ("book_reserve", -135),
