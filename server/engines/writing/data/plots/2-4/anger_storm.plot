@@ -14,7 +14,7 @@ text: {hero} was playing {place.in}. {premise} [Up, up, up went the blocks.]
 
 page: 6
 scene: place day medium | hero stand worried | cloud stand worried | props blocks
-text: CRASH! Down fell the blocks. And along came a small, cross cloud. {aside} [Grrr!]
+text: CRASH! Down fell the blocks. And along came a small, cross cloud. [Grrr!] {aside}
 helper: "Oh dear," said {helper}.
 item: {hero} could not {item.use}.
 
@@ -24,7 +24,7 @@ text: Then it was the wrong cup. Then it was the wrong socks. The cloud got big.
 
 page: 6
 scene: place day wide | hero cheer worried | cloud cheer worried
-text: Hot face! Tight hands! "NO, NO, NO!" {storm} {aside} [What a big storm!]
+text: Hot face! Tight hands! "NO, NO, NO!" {storm} [What a big storm!] {aside}
 pet: {pet} hid.
 helper: {helper} stayed near.
 
@@ -38,7 +38,7 @@ text: "I feel CROSS," said {hero}. Then {hero} took a big breath in, and blew. W
 
 page: 8
 scene: place day wide | hero cheer content | cloud stand content
-text: Can you help? Big breath in. And blow. Whoooosh. Smaller still! {aside} [Soft hands. Cool face.]
+text: Can you help? Big breath in. And blow. Whoooosh. Smaller still! [Soft hands. Cool face.] {aside}
 helper: {helper} blew too.
 
 page: 10
@@ -47,10 +47,10 @@ text: Now it was as small as a sheep. Whoosh. Now it was as small as a bun. Whoo
 
 page: 6
 scene: place sunset medium rainbow | hero hug happy | all
-text: Out came the sun. "Can I have a hug?" said {hero}. Yes! {aside} [Always, always yes.]
+text: Out came the sun. "Can I have a hug?" said {hero}. Yes! [Always, always yes.] {aside}
 helper: {helper} snuggled in.
 pet: {pet} came back.
-item: Then they {item.used}.
+item: Then {hero} {item.used}.
 
 page: 11
 scene: place sunset wide | hero sit laughing | props blocks

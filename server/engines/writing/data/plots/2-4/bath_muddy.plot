@@ -26,7 +26,7 @@ text: Paint on the tummy. Glue in the hair. A leaf on top. Bath time? "No, no, N
 
 page: 6
 scene: bedroom sunset medium | ted stand surprised | hero wave surprised
-text: "Who are you?" said {ted}. "It's me!" "No, you are a mud pie." {aside} [Oh dear!]
+text: "Who are you?" said {ted}. "It's me!" "No, you are a mud pie." [Oh dear!] {aside}
 helper: "Where is {hero}?" said {helper}.
 
 page: 9
@@ -39,7 +39,7 @@ text: "I will show you it's me," said {hero}. One toe in. Ooh, warm! Two toes in
 
 page: 8
 scene: bedroom sunset close | hero sit laughing | duck stand laughing | props bucket
-text: Rub, rub. There was a knee! Scrub, scrub. There was a chin! {aside} [Who could it be?]
+text: Rub, rub. There was a knee! Scrub, scrub. There was a chin! [Who could it be?] {aside}
 helper: {helper} found an ear.
 
 page: 10
@@ -48,7 +48,7 @@ text: {hero} had a bubble hat. {hero} had a bubble beard. {duck} had bubble pant
 
 page: 6
 scene: bedroom night wide | hero cheer laughing | ted cheer laughing | all
-text: Off came the mud. "It's {hero}!" said {ted}. "There you are!" {aside} [All clean and new.]
+text: Off came the mud. "It's {hero}!" said {ted}. "There you are!" [All clean and new.] {aside}
 helper: {helper} cheered.
 pet: {pet} got splashed.
 item: Next day, they {item.used}.

@@ -11,23 +11,23 @@ thing: small, food = kite, cake, ball
 define: sneeze = <Ah... ah... ACHOO|Ah... ah... ATISHOO>!
 
 page: 6
-scene: place day wide | hero hold happy +thing | friend stand curious
-text: {Place.in}, {hero} met {friend.intro}. {premise} [But {friend} had a tickle.]
+scene: place day wide | hero stand happy +hat | friend stand curious | props thing
+text: {Place.in}, {hero} met {friend.intro}. {premise} [Uh-oh! {friend} had a tickle.]
 
 page: 6
 scene: place day medium wind | friend cheer surprised | hero stand surprised | props hat
-text: {sneeze} Off flew {hero}'s hat! "Bless you, {friend}!" {aside} [Up, up and away it went.]
+text: {sneeze} Off flew {hero}'s hat! "Bless you, {friend}!" [Up, up and away it went.] {aside}
 helper: {helper} went after it.
 pet: {pet} blinked.
 
 page: 7
 scene: place day wide wind | friend stand surprised | hero point laughing
-text: {sneeze} Off flew the {place.finds}! Off flew the {place.locals}! "Bless you, {friend}!" {aside} [Wheee!]
+text: {sneeze} Off flew the {place.finds}! Off flew the {place.locals}! "Bless you, {friend}!" [Wheee!] {aside}
 helper: Off flew {helper}!
 
 page: 6
 scene: place day close | hero hold surprised +thing | friend stand worried
-text: {hero} held on to {thing}. {sneeze} Off flew {thing}! And off flew {hero}! {aside} [Bump!]
+text: {hero} held on to {thing}. {sneeze} Off flew {thing}! And off flew {hero}! [Bump!] {aside}
 helper: {helper} spun round and round.
 
 page: 9
@@ -40,17 +40,17 @@ text: Now there was a sock on {place.high}. There was a shoe on {place.spot1}. W
 
 page: 8
 scene: place day close | friend stand sad | hero think curious
-text: "Sorry," sniffed {friend}. {hero} had a good look. {friend} was all shivery. Brrr! {aside} [Poor {friend}!]
+text: "Sorry," sniffed {friend}. {hero} had a good look. {friend} was all shivery. Brrr! [Poor {friend}!] {aside}
 pet: {pet} came close.
 
 page: 6
 scene: place sunset medium | hero hold happy +scarf | friend stand content
-text: "You are cold!" said {hero}. "Have my scarf." Round and round it went. {aside} [Snug and warm.]
+text: "You are cold!" said {hero}. "Have my scarf." Round and round it went. [Snug and warm.] {aside}
 item: To warm up, they {item.used}.
 
 page: 6
 scene: place sunset wide | friend cheer laughing | hero cheer laughing | all | props thing
-text: Ah... ah... ahhh. No sneeze! Down came {thing}. Down came the hat. {aside} [Plop, plop!]
+text: Ah... ah... ahhh. No sneeze! Down came {thing}. Down came the hat. [Plop, plop!] {aside}
 item: Then they {item.used}.
 helper: {helper} said, "Phew!"
 pet: {pet} peeped out.

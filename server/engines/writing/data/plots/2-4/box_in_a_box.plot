@@ -1,7 +1,7 @@
 # Each box holds a smaller box, and the last opens only to a whisper.
 themes: birthday, party, secret, mystery, treasure, small
 title: {hero} and the Surprise {thing.name}
-title: A {thing.name} in a Box
+title: The {thing.name} in the Box
 title: What's in the Box?
 setting: {Place}, where a big box is waiting
 place: any = garden, living_room, beach
@@ -17,13 +17,13 @@ text: {Place.in} was a big, big box. It was for {hero}! {premise} [Ooh!]
 
 page: 6
 scene: place day medium | hero point laughing | sheep stand happy | props box
-text: {ask} A sheep! "Baa!" And a red box. {aside} [A box in a box!]
+text: {ask} A sheep! "Baa!" And a red box. [A box in a box!] {aside}
 helper: {helper} helped with the lid.
 pet: {pet} liked the paper.
 
 page: 7
 scene: place day close | hero stand laughing | frog cheer happy | props box
-text: {ask} A frog! "Ribbit!" And a blue box. {aside} [A box in a box in a box!]
+text: {ask} A frog! "Ribbit!" And a blue box. [A box in a box in a box!] {aside}
 helper: {helper} jumped.
 
 page: 9
@@ -37,7 +37,7 @@ item: They {item.used} for luck.
 
 page: 6
 scene: place day medium | hero hold worried +box | sheep stand curious | mouse stand curious
-text: It would not open. They pulled. They banged. They shouted, "OPEN UP!" {aside} [No luck.]
+text: It would not open. They pulled. They banged. They shouted, "OPEN UP!" [No luck.] {aside}
 helper: {helper} had a go.
 pet: {pet} had a look.
 

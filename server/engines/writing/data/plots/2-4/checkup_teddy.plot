@@ -16,10 +16,10 @@ text: {hero} and {ted} were off to see the {topic}. {premise} [Off they went.]
 
 page: 6
 scene: place day medium | hero sit content | ted sit worried
-text: They had to wait {place.in}. "My fluff feels funny," said {ted}. {aside} [So did {hero}'s tummy.]
+text: They had to wait {place.in}. "My fluff feels funny," said {ted}. [So did {hero}'s tummy.] {aside}
 helper: {helper} waited too.
 item: They {item.used}.
-pet: {pet} had wished them luck.
+pet: {pet} waited at home.
 
 page: 7
 scene: place day close | ted stand worried | hero point laughing | props book
@@ -36,7 +36,7 @@ text: There was a big chair, just for {hero}. There was a little light. Click! "
 
 page: 6
 scene: place day close | hero sit happy | medic hold happy +torch
-text: "Open wide, like a lion." "Aaah!" said {hero}. {done} {aside} [Can you say it, too?]
+text: "Open wide, like a lion." "Aaah!" said {hero}. {done} [Can you say it, too?] {aside}
 helper: "Aaah!" said {helper}.
 
 page: 8
@@ -49,7 +49,7 @@ text: Then {ted} had a go. "Aaah!" What could the {topic} see? Fluff, fluff and 
 
 page: 6
 scene: place day medium | hero cheer laughing | ted cheer laughing | medic wave happy | all
-text: A sticker for {hero}! A sticker for {ted}! "We did it!" {aside} [So brave!]
+text: A sticker for {hero}! A sticker for {ted}! "We did it!" [So brave!] {aside}
 helper: {helper} clapped.
 item: Then they {item.used}.
 pet: {pet} would be proud.

@@ -16,7 +16,7 @@ text: {Place.in} was {friend.intro}. {premise} {hero} waved. [{friend} waved bac
 
 page: 6
 scene: place day medium | hero cheer laughing | friend cheer laughing
-text: {hero} went wiggle, wiggle, wiggle. {too} {aside} [{hero} went jiggle, jiggle, jiggle.]
+text: {hero} went wiggle, wiggle, wiggle. {too} [{hero} went jiggle, jiggle, jiggle.] {aside}
 helper: {helper} wiggled as well.
 pet: {pet} just stared.
 
@@ -26,7 +26,7 @@ text: {hero} said, "<Bibble|Wibble> bobble boo!" {too} {hero} blew a big, wet ra
 
 page: 6
 scene: place day wide | hero cheer happy | friend cheer happy | props thing
-text: {hero} {thing.used}. {too} {aside} [Again and again and again.]
+text: {hero} {thing.used}. {too} [Again and again and again.] {aside}
 item: Then they both {item.used}.
 helper: {helper} had a go.
 
@@ -36,7 +36,7 @@ text: {hero} bumped into {place.spot1}. Oops! {too} "That was not part of the ga
 
 page: 6
 scene: place sunset close | hero point worried | friend point laughing
-text: Now {hero} was tired. "Stop!" "Stop!" said {friend}. "No, you stop!" "No, YOU stop!" {aside} [Oh dear.]
+text: Now {hero} was tired. "Stop!" "Stop!" said {friend}. "No, you stop!" "No, YOU stop!" [Oh dear.] {aside}
 helper: "Oh my," said {helper}.
 pet: {pet} hid.
 
@@ -50,8 +50,8 @@ text: "Why do you copy me?" said {hero}. "Because I like you," said {friend}. So
 
 page: 6
 scene: place sunset wide | hero sit sleepy | friend stand sleepy | all
-text: Then {hero} had a plan. {hero} did a great big yawn. {too} {aside} [Yaaawn.]
-item: No more time to {item.use}.
+text: Then {hero} had a plan. {hero} did a great big yawn. {too} [Yaaawn.] {aside}
+item: No more {item.using}.
 helper: {helper} yawned as well.
 
 page: 11

@@ -15,13 +15,13 @@ text: Click! Off went the light. In came the dark. {premise} [{hero} held on tig
 
 page: 6
 scene: bedroom night close | hero hug worried | ted stand worried
-text: "I don't like it," said {ted}. "I will look after you," said {hero}. {aside} [Click went the torch.]
+text: "I don't like it," said {ted}. "I will look after you," said {hero}. [Click went the torch.] {aside}
 helper: {helper} {helper.was} close by.
 pet: {pet} was near.
 
 page: 6
 scene: bedroom night medium | hero hold curious +torch | ted stand worried
-text: What was that, long and floppy? {who} It was just {hero}'s coat! {aside} [Good night, coat.]
+text: What was that, long and floppy? {who} It was just {hero}'s coat! [Good night, coat.] {aside}
 helper: "Just a coat," said {helper}.
 
 page: 7
@@ -39,7 +39,7 @@ text: What was that, wiggling in the bed? {who} It was {hero}'s own toes! [Good 
 page: 6
 scene: place night wide | hero wave happy | moon wave content | ted stand happy
 text: What was that, big and bright? {who} The moon, shining on {place}! {aside}
-item: They softly {item.used}.
+item: Softly, they {item.used}.
 
 page: 8
 scene: garden night medium | moon stand content | hero point happy
@@ -47,7 +47,7 @@ text: "I love the dark," said the moon. "It helps me shine." The stars all twink
 
 page: 6
 scene: bedroom night close | hero sit content | ted stand content
-text: So {hero} put the torch down. "Hello, dark." The dark was soft. {aside} [Soft as a blanket.]
+text: So {hero} put the torch down. "Hello, dark." The dark was soft. [Soft as a blanket.] {aside}
 helper: {helper} blew a kiss.
 pet: {pet} slept.
 item: {hero} could {item.use} in dreams.

@@ -16,13 +16,13 @@ text: It was {hero}'s first day at {topic}. {premise} [<What a big day|Up you ge
 
 page: 7
 scene: kitchen day wide | hero hold happy +backpack | all
-text: Shoes on. Coat on. Bag on. Zip! {hero}'s tummy went <flip, flop|wibble, wobble>. {aside} [Off we go!]
+text: Shoes on. Coat on. Bag on. Zip! {hero}'s tummy went <flip, flop|wibble, wobble>. [Off we go!] {aside}
 pet: {pet} said bye-bye with a look.
 
 page: 6
 scene: place day wide | hero hug worried | grownup hug content
 text: At the door, {grownup} put a kiss in {hero}'s pocket. "I will be back." {aside}
-text: At the door, {hero} got a kiss to keep. It went in {hero.their} pocket. {aside} [{pat}]
+text: At the door, {hero} got a kiss to keep. It went in {hero.their} pocket. [{pat}] {aside}
 helper: {helper} added one more.
 pet: There was one from {pet}, too.
 
@@ -46,7 +46,7 @@ text: A boy called {boy} was sad. So {hero} went over. "It's my first day, too. 
 
 page: 8
 scene: place day wide | hero cheer laughing | boy cheer laughing | props blocks
-text: They built a tower, up, up, up. CRASH! "Again!" said {boy}. {aside} [{hero} forgot to pat at all.]
+text: They built a tower, up, up, up. CRASH! "Again!" said {boy}. [{hero} forgot to pat at all.] {aside}
 item: Then they {item.used}.
 
 page: 11
@@ -58,7 +58,7 @@ scene: place sunset medium | hero cheer laughing | all
 text: Home time! Who was at the door? {grownup}! "You came back!" "I always do." {aside}
 text: Home time! There at the door was a great big hug. Grown-ups come back! {aside}
 helper: {helper} cheered.
-item: Later, they {item.used}.
+item: Later, {hero} {item.used}.
 pet: {pet} was glad.
 
 page: 12

@@ -16,17 +16,17 @@ text: It was teatime {place.in}. What was that? {Topic}! {premise} [Hmm.]
 
 page: 6
 scene: place day close | hero point worried | props bowl
-text: {hero} gave the plate a push. {no} {aside} [The plate just sat there.]
+text: {hero} gave the plate a push. {no} [The plate just sat there.] {aside}
 helper: "That's all right," said {helper}.
 pet: {pet} looked hopeful.
 
 page: 7
-scene: place day medium | hero hold curious +hat | props bowl
+scene: place day medium | hero think curious | props hat
 text: {hero} hid the {topic} under a hat. Gone! {hero} had a peep. Oh. Still there. [{no}]
 
 page: 6
 scene: place day wide | mouse wave happy | hero sit surprised | props bowl
-text: Up popped {mouse}. "You don't have to eat. Just say hello." {aside} ["Hello, {topic}."]
+text: Up popped {mouse}. "You don't have to eat. Just say hello." ["Hello, {topic}."] {aside}
 helper: {helper} said hello, too.
 item: First they {item.used}.
 
@@ -48,7 +48,7 @@ text: Was it yum? Was it yuck? {hero} had a think. It was a bit of both. It was.
 
 page: 6
 scene: place sunset medium | hero cheer laughing | mouse cheer laughing | all
-text: "I tried it!" said {hero}. "You did!" said {mouse}. "That was brave." {aside} [Squeak, squeak, hooray!]
+text: "I tried it!" said {hero}. "You did!" said {mouse}. "That was brave." [Squeak, squeak, hooray!] {aside}
 helper: {helper} had a bite, too.
 item: Then they {item.used}.
 pet: {pet} looked proud.

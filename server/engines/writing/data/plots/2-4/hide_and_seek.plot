@@ -13,11 +13,11 @@ define: count = <One, two, three! Where can you be|Ready or not! Have you found 
 
 page: 6
 scene: place day wide | hero wave happy | friend wave happy
-text: {hero} had a friend {place.in}, {friend.intro}. {premise} ["Let's play hide-and-seek!"]
+text: {Place.in}, {hero} met {friend.intro}. {premise} "Let's play hide-and-seek!"
 
 page: 6
 scene: place day medium | hero point laughing | friend stand surprised
-text: "{count}" What was that, behind {place.spot1}? A {friend.part}! {aside} ["Found you!"]
+text: "{count}" What was that, behind {place.spot1}? A {friend.part}! ["Found you!"] {aside}
 helper: {helper} helped to count.
 pet: {pet} did not peep.
 
@@ -27,23 +27,23 @@ text: {friend} hid behind {thing.a}. But {thing} began to giggle. Hee, hee, hee!
 
 page: 6
 scene: place day wide | friend stand content | hero think laughing
-text: Next, {friend} just shut both eyes. "You can't see me!" "Oh yes I can!" {aside} [Can you?]
+text: Next, {friend} just shut both eyes. "You can't see me!" "Oh yes I can!" [Can you?] {aside}
 item: So they {item.used}.
 helper: "So can we!" said {helper}.
 
 page: 9
-scene: place day medium | friend stand happy | hero stand laughing | props hat
+scene: place day medium | friend stand happy +hat | hero stand laughing
 text: {friend} put on a hat. "I am not {friend}. I am a lamp." But lamps do not say, "{friend.sound}!" ["Found you!"]
 
 page: 6
 scene: place day wide | hero think worried
-text: {friend} had one more go. "{count}" No {friend}! {aside} [Not here. Not there.]
+text: {friend} had one more go. "{count}" No {friend}! [Not here. Not there.] {aside}
 helper: {helper} looked high and low.
 pet: {pet} looked too.
 
 page: 8
 scene: place day medium | hero point curious | little stand surprised
-text: Was that {friend}, by {place.spot2}? No! That was a little {little.kind}. {aside} ["Oops! Sorry!" said {hero}.]
+text: Was that {friend}, by {place.spot2}? No! That was a little {little.kind}. ["Oops! Sorry!" said {hero}.] {aside}
 helper: {helper} looked again.
 
 page: 10
@@ -56,7 +56,7 @@ text: {hero} looked up at {place.high}. {hero} looked down at {place.ground}. Th
 
 page: 6
 scene: place sunset medium | hero cheer happy | friend cheer laughing
-text: So {hero} sang out, "{friend.sound}?" And a small voice sang back, "{friend.sound}!" Found you! {aside} [What a hug!]
+text: So {hero} sang out, "{friend.sound}?" And a small voice sang back, "{friend.sound}!" Found you! [What a hug!] {aside}
 item: Then they {item.used}.
 
 page: 12

@@ -16,13 +16,13 @@ text: {hero} was {place.in} with {friend.intro}. {premise} [What a fine day!]
 
 page: 6
 scene: place day medium | friend point surprised | hero stand happy | props thing
-text: Look! They found {thing.a}. "Ooh!" said {friend}. "What do we have here?" {aside} [Do you know?]
+text: Look! They found {thing.a}. "Ooh!" said {friend}. "What do we have here?" [Do you know?] {aside}
 helper: {helper} came to see.
 pet: {pet} had a look.
 
 page: 6
-scene: place day close | friend cheer happy | hero stand laughing | props thing
-text: "I know! A hat!" said {friend}. Wibble, wobble, PLOP! {no} {aside} [Not a hat.]
+scene: place day close | friend cheer happy +thing | hero stand laughing
+text: "I know! A hat!" said {friend}. Wibble, wobble, PLOP! {no} [Not a hat.] {aside}
 helper: {helper} giggled.
 item: They {item.used} instead.
 
@@ -48,7 +48,7 @@ text: "I give up," said {friend}. "Don't be sad," said {hero}. "I will show you.
 
 page: 6
 scene: place sunset wide | friend cheer laughing | hero cheer laughing | all | props thing
-text: Then {friend} had a go. "{friend.sound}!" Yes, {friend}, YES! {aside} [That is the way!]
+text: Then {friend} had a go. "{friend.sound}!" Yes, {friend}, YES! [That is the way!] {aside}
 helper: {helper} had a go, too.
 item: Then they {item.used}.
 pet: {pet} looked proud.

@@ -18,13 +18,13 @@ text: {hero} was {activity.doing} {place.in}. {premise} [What fun it was!]
 
 page: 6
 scene: place day medium | rabbit cheer laughing | hero cheer happy +activity
-text: "Can I join in?" said a rabbit. {yes} Boing, boing, boing! {aside} [That was the bouncy way.]
+text: "Can I join in?" said a rabbit. {yes} Boing, boing, boing! [That was the bouncy way.] {aside}
 helper: {helper} joined in, too.
 pet: {pet} watched.
 
 page: 6
 scene: place day wide | elephant cheer laughing | rabbit cheer happy | hero cheer laughing +activity
-text: "Can I join in?" said an elephant. {yes} Stomp, stomp, stomp! {aside} [That was the loud way.]
+text: "Can I join in?" said an elephant. {yes} Stomp, stomp, stomp! [That was the loud way.] {aside}
 item: They {item.used}, too.
 helper: {helper} wobbled.
 
@@ -38,7 +38,7 @@ text: Boing, stomp, wiggle! Boing, stomp, wiggle! Faster and faster they went. A
 
 page: 6
 scene: place day close | snail stand sad | hero think curious
-text: "Can I join in?" said a snail. But they were all too fast. {aside} [Poor snail!]
+text: "Can I join in?" said a snail. But they were all too fast. [Poor snail!] {aside}
 pet: {pet} saw him first.
 
 page: 10
@@ -47,7 +47,7 @@ text: The snail went back in his shell. "Never mind," he said. It was a very sma
 
 page: 6
 scene: place sunset wide | hero point happy | snail cheer happy | rabbit stand content | elephant stand content | all
-text: "STOP!" said {hero}. "Now we do it the snail way." Slow... slow... slow. {aside} [It was lovely.]
+text: "STOP!" said {hero}. "Now we do it the snail way." Slow... slow... slow. [It was lovely.] {aside}
 helper: {helper} went slow, too.
 item: Slowly, they {item.used}.
 

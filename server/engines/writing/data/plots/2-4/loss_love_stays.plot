@@ -14,12 +14,12 @@ text: {hero} loved {lost}. And {lost} loved {hero}. {premise} [So, so much.]
 
 page: 7
 scene: place day medium | lost cheer happy | hero cheer laughing
-text: They had happy days {place.in}. They had snuggly days at home. {aside} [Big days and little days.]
+text: They had happy days {place.in}. They had snuggly days at home. [Big days and little days.] {aside}
 item: {hero} {item.used}, and {lost} watched.
 
 page: 6
 scene: living_room day medium | hero sit sad | all
-text: {lost} died. {Lost.their} body stopped, and {lost.they} can't come back. {aside} [Nothing hurts {lost.them} now.]
+text: {lost} died. {Lost.their} body stopped, and {lost.they} can't come back. [Nothing hurts {lost.them} now.] {aside}
 helper: {helper} stayed close.
 pet: {pet} was quiet.
 
@@ -29,9 +29,9 @@ text: {hero} looked here. {hero} looked there. "Is it because of me?" No, {hero}
 
 page: 6
 scene: living_room day close | hero hug sad | grownup hug sad
-text: "I miss {lost}," said {hero}. The tears came, drip, drop. {aside} [It is all right to cry.]
+text: "I miss {lost}," said {hero}. The tears came, drip, drop. [It is all right to cry.] {aside}
 helper: {helper} felt sad, too.
-item: Later, they {item.used}.
+item: Later, {hero} {item.used}.
 
 page: 10
 scene: place day wide | hero cheer happy | props ball
@@ -48,10 +48,10 @@ helper: {helper} remembered, too.
 
 page: 6
 scene: place sunset wide | hero hold content +flower | all
-text: {hero} took a flower {place.to}. "Bye-bye, {lost}. I love you." {aside} [{stay}]
+text: {hero} took a flower {place.to}. "Bye-bye, {lost}. I love you." [{stay}] {aside}
 helper: {helper} said it, too.
 pet: {pet} came close.
-item: Then they {item.used}.
+item: Then {hero} {item.used}.
 
 page: 11
 scene: place sunset close | hero think content

@@ -7,7 +7,6 @@ setting: {Place}, where one sound is missing
 place: any = farm, meadow, jungle
 friend: any = lion, owl, train
 about: who has lost {friend.their} own special sound
-extra: clock = robot
 extra: baby = baby
 define: no = <"No, no, no! That's not how you go!"|"Oh dear me! That's not it, you see!">
 
@@ -17,18 +16,18 @@ text: {Place.in}, {hero} met {friend.intro}. {premise} [But something was wrong.
 
 page: 6
 scene: place day close | friend stand sad | hero think curious
-text: "I have lost my sound," said {friend}. "We will find it," said {hero}. {aside} [Off they went.]
+text: "I have lost my sound," said {friend}. "We will find it," said {hero}. [Off they went.] {aside}
 helper: {helper} came to help.
 pet: {pet} listened hard.
 
 page: 6
 scene: place day medium | friend cheer surprised | hero stand laughing | props bell
-text: Behind {place.spot1} was a sound. {friend} tried it. "Ding-dong!" {no} {aside}
+text: They found a sound by {place.spot1}. {friend} tried it. "Ding-dong!" {no} {aside}
 helper: {helper} giggled.
 
 page: 7
 scene: place day wide | friend cheer surprised | hero point laughing
-text: By {place.spot2} was a sound. {friend} tried it. "Boing, boing, boing!" {no} [Try again.]
+text: They found one by {place.spot2}. {friend} tried it. "Boing, boing, boing!" {no} [Try again.]
 
 page: 9
 scene: place day medium | friend cheer surprised | baby stand laughing | hero stand laughing
@@ -40,7 +39,7 @@ text: {friend} tried a very small one. "Hic." {friend} tried a very big one. "BU
 
 page: 6
 scene: place sunset wide | friend sit sad | hero stand worried
-text: They looked high. They looked low. No sound. {friend} was so sad. {aside} [Drip, drop went the tears.]
+text: They looked high. They looked low. No sound. {friend} was so sad. [Drip, drop went the tears.] {aside}
 item: They {item.used}. Still no sound!
 pet: {pet} was sad too.
 
@@ -50,7 +49,7 @@ text: "What if it is gone for good?" said {friend}. "I will still love you," sai
 
 page: 6
 scene: place sunset medium | hero hug laughing | friend cheer laughing | all
-text: So {hero} gave {friend} a big, big squeeze. And out popped... "{friend.sound}!" {aside} [It was inside all along!]
+text: So {hero} gave {friend} a big, big squeeze. And out popped... "{friend.sound}!" [It was inside all along!] {aside}
 helper: {helper} cheered.
 item: Then they {item.used}.
 

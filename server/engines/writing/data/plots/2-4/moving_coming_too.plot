@@ -15,7 +15,7 @@ text: Boxes here. Boxes there. {hero} was going to a new house. {premise} [So ma
 
 page: 6
 scene: town day medium | van stand happy | hero point curious | props box
-text: Beep, beep! A big van. "Is my bed coming?" {yes} {aside} [Bump, bump.]
+text: Beep, beep! A big van. "Is my bed coming?" {yes} [Bump, bump.] {aside}
 helper: {helper} helped to pack.
 pet: {pet} was coming, too.
 
@@ -25,11 +25,11 @@ text: "Is my cup coming?" {yes} "Is my ball coming?" {yes} ["Is my left sock?" Y
 
 page: 9
 scene: place day wide | hero wave sad
-text: "Is {place} coming?" No. That has to stay. {hero} felt sad, and gave a wave. ["Bye-bye. Thank you."]
+text: "Can we take {place}?" No. That has to stay. {hero} felt sad, and gave a wave. ["Bye-bye. Thank you."]
 
 page: 6
 scene: living_room day close | hero hug worried | ted stand worried
-text: "Am I coming?" said {ted}. "Yes," said {hero}. "We all go together." {aside} [Bye-bye, old house!]
+text: "Am I coming?" said {ted}. "Yes," said {hero}. "We all go together." [Bye-bye, old house!] {aside}
 helper: "All of us," said {helper}.
 item: First they {item.used}.
 
@@ -43,12 +43,12 @@ text: The new room was bare. "I don't like it," said {ted}. "I can fix it," said
 
 page: 8
 scene: bedroom sunset close | hero hold laughing +ball | props box cup
-text: Out came the cup. Hello, cup! Out came the ball. Hello, ball! {aside} [And hello, left sock!]
+text: Out came the cup. Hello, cup! Out came the ball. Hello, ball! [And hello, left sock!] {aside}
 helper: {helper} found the books.
 
 page: 6
 scene: bedroom sunset wide | hero cheer laughing | ted cheer happy | all | props blanket
-text: {hero} put the blanket on the bed. There! Now it was home. {aside} [Hello, new house!]
+text: {hero} put the blanket on the bed. There! Now it was home. [Hello, new house!] {aside}
 helper: {helper} cheered.
 pet: {pet} liked it.
 item: Then they {item.used}.

@@ -15,13 +15,13 @@ text: Someone new was on the way. A {topic} for {hero}! {premise} [Wait, wait, w
 
 page: 6
 scene: place day close | baby sleep sleepy | hero stand surprised
-text: And here was the baby! Tiny nose. Tiny toes. <Tiny, tiny|Teeny, weeny> ears. {aside} ["Hello," said {hero}.]
+text: And here was the baby! Tiny nose. Tiny toes. <Tiny, tiny|Teeny, weeny> ears. ["Hello," said {hero}.] {aside}
 helper: "Aww," said {helper}.
 pet: {pet} had a peep.
 
 page: 6
 scene: place day medium | hero cheer laughing | baby stand curious
-text: Can the baby <sing a song|count to three>? No! {can} {aside} [Just like this.]
+text: Can the baby <sing a song|count to three>? No! {can} [Just like this.] {aside}
 item: And {hero} can {item.use}.
 helper: {helper} clapped.
 
@@ -40,10 +40,10 @@ text: {hero} felt a bit left out. Was there still a hug for {hero}? Yes! There i
 
 page: 6
 scene: place sunset wide | baby stand sad | hero stand worried | all
-text: "WAH! WAH! WAH!" Who can make the baby stop? No one can! {aside} [Oh, what a noise!]
+text: "WAH! WAH! WAH!" Who can make the baby stop? No one can! [Oh, what a noise!] {aside}
 helper: {helper} tried a song.
 pet: {pet} hid.
-item: They {item.used}. "WAH!"
+item: {hero} {item.used}. "WAH!"
 
 page: 10
 scene: place sunset medium | baby stand sad | hero think curious | props blanket

@@ -12,17 +12,17 @@ define: go = <Ready, steady, GO|One, two, three, WHEE>!
 
 page: 6
 scene: place day wide | hero wave happy | friend cheer happy
-text: {hero} knew {friend.intro}. {premise} [They met {place.in}.]
+text: {Place.in}, {hero} met {friend.intro}. {premise} ["{friend.sound}! Hello!"]
 
 page: 6
 scene: place day medium | friend cheer happy | hero cheer happy
-text: "Today is the day!" {friend} was going to {goal}. {aside} [What a big thing to do!]
+text: "Today is the day!" {friend} was going to {goal}. [What a big thing to do!] {aside}
 helper: {helper} came to watch.
 pet: {pet} watched, too.
 
 page: 6
 scene: place day wide | friend sit surprised | hero stand surprised
-text: {go} Wibble, wobble... BUMP. "I can't!" said {friend}. "Not yet," said {hero}. {aside} ["Try again."]
+text: {go} Wibble, wobble... BUMP. "I can't!" said {friend}. "Not yet," said {hero}. ["Try again."] {aside}
 item: They {item.used} first.
 helper: {helper} said, "Good try!"
 
@@ -31,7 +31,7 @@ scene: place day close | friend stand curious | hero hold happy +bowl
 text: {friend} had some {friend.food}, to get big and strong. {go} Flip, flop... FLUMP. "Not yet," said {hero}.
 
 page: 9
-scene: place day medium | friend stand surprised | hero stand laughing | props hat
+scene: place day medium | friend stand surprised +hat | hero stand laughing
 text: {friend} put on a lucky hat. {go} Whizz, fizz... BONK. The hat went a long way. ["Not yet," said {hero}.]
 
 page: 10
@@ -40,7 +40,7 @@ text: {friend} tried with both eyes shut. {go} "Wrong way!" called {hero}. "Mind
 
 page: 8
 scene: place sunset close | friend sit sad | hero hug content
-text: {friend} went all droopy. So {hero} kissed the bumps better. One, two, three. {aside} [Mwah, mwah, mwah!]
+text: {friend} went all droopy. So {hero} kissed the bumps better. One, two, three. [Mwah, mwah, mwah!] {aside}
 pet: {pet} stayed close.
 
 page: 6
@@ -49,7 +49,7 @@ text: "No more," said {friend}. "One more," said {hero}. "This time I will come 
 
 page: 6
 scene: place sunset wide rainbow | friend cheer laughing | hero cheer laughing | all
-text: YES! {friend} {goal.did}! "{friend.sound}! I did it!" {aside} [Hooray for {friend}!]
+text: YES! {friend} {goal.did}! "{friend.sound}! I did it!" [Hooray for {friend}!] {aside}
 helper: {helper} cheered and cheered.
 item: Then they {item.used}.
 pet: {pet} was so proud.

@@ -26,7 +26,7 @@ helper: "Potty?" said {helper}.
 
 page: 6
 scene: place day close | hero stand surprised | props puddle
-text: Oops! A puddle. Never mind! Wipe, wipe. Dry pants. All better. {aside} [It happens to us all.]
+text: Oops! A puddle. Never mind! Wipe, wipe. Dry pants. All better. [It happens to us all.] {aside}
 helper: "Next time," said {helper}.
 
 page: 9
@@ -43,12 +43,12 @@ text: Then... {feel} That feeling! "STOP!" said {hero}. "Toys, you wait here. It
 
 page: 8
 scene: bedroom day close | hero sit content +book
-text: Pants down. Sit down. {hero} had a book. {hero} had a hum. {aside} [Wait... wait... wait...]
+text: Pants down. Sit down. {hero} had a book. {hero} had a hum. [Wait... wait... wait...] {aside}
 helper: {helper} hummed too.
 
 page: 6
 scene: bedroom day wide | hero cheer laughing | ted cheer laughing | all
-text: Tinkle, tinkle, plink! "I did it!" Wipe, pants up, wash hands. {aside} [Hooray for {hero}!]
+text: Tinkle, tinkle, plink! "I did it!" Wipe, pants up, wash hands. [Hooray for {hero}!] {aside}
 helper: {helper} did a dance.
 pet: {pet} looked proud.
 item: Then they {item.used}.

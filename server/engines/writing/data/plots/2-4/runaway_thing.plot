@@ -23,8 +23,8 @@ pet: {pet} stared.
 
 page: 6
 scene: place day wide | dog walk laughing | hero walk surprised | props thing
-text: Past {place.spot1}. {away} A dog joined in. "Woof! Stop!" {aside} [Did {thing} stop? No!]
-item: They {item.used} on the way.
+text: Past {place.spot1}. {away} A dog joined in. "Woof! Stop!" [Did {thing} stop? No!] {aside}
+item: On the way, they {item.used}.
 helper: {helper} puffed along.
 
 page: 7
@@ -37,7 +37,7 @@ text: Over {place.spot3}. {away} A duck joined in. "Quack! Stop!" Did {thing} st
 
 page: 8
 scene: place day close | hero sit laughing | dog sit surprised | pig sit surprised
-text: Then they all tried to grab at once. CRASH! What a heap! {aside} [And no {thing.name}.]
+text: Then they all tried to grab at once. CRASH! What a heap! [And no {thing.name}.] {aside}
 helper: {helper} landed on top.
 
 page: 6
@@ -50,7 +50,7 @@ text: It went very quiet. Then... bump. Bump, bump. Who was that, peeping out? A
 
 page: 6
 scene: place sunset close | hero cheer laughing | dog cheer happy | all | props thing
-text: {away} Back came {thing}! And {hero} {thing.used}. {aside} [Hooray!]
+text: {away} Back came {thing}! And {hero} {thing.used}. [Hooray!] {aside}
 helper: {helper} had a turn.
 item: Then they {item.used}.
 pet: {pet} looked glad.

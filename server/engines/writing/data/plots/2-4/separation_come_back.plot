@@ -16,15 +16,15 @@ text: {Topic} had to go out. A hug, a kiss, bye-bye. {premise} ["Back soon!"]
 
 page: 6
 scene: living_room day close | hero sit sad
-text: {hero} felt sad. {hero} had a little cry. That was all right. {aside} [Sniff, sniff.]
+text: {hero} felt sad. {hero} had a little cry. That was all right. [Sniff, sniff.] {aside}
 pet: {pet} stayed close.
 helper: {helper} sent a kiss.
 
 page: 6
 scene: place day medium | hero hold curious +ball
-text: {Place.in}, {hero} threw a ball up high. {back} {aside} [Plop!]
+text: {Place.in}, {hero} threw a ball up high. {back} [Plop!] {aside}
 item: {hero} {item.used}, too.
-helper: That was a trick from {helper}.
+helper: {helper} had taught {hero.them} that.
 
 page: 7
 scene: place day wide | hero point happy | bee wave happy | props flower
@@ -40,7 +40,7 @@ text: A little duck was sad. "My mummy went off." "She will come back," said {he
 
 page: 8
 scene: place day wide | hero cheer laughing | duckling cheer laughing | props ball
-text: They played peekaboo. They had a snack. They sang a song. {aside} [The wait went by so fast!]
+text: They played peekaboo. They had a snack. They sang a song. [The wait went by so fast!] {aside}
 item: They {item.used}.
 
 page: 10
@@ -53,7 +53,7 @@ text: "Quack, quack!" Who was that? Mummy Duck! "I told you," said {hero}. And t
 
 page: 6
 scene: living_room sunset wide | hero cheer laughing | all
-text: And who came back for {hero}? {Topic}! What a great big hug! {aside} [Squeeeeze!]
+text: And who came back for {hero}? {Topic}! What a great big hug! [Squeeeeze!] {aside}
 helper: {helper} cheered.
 pet: {pet} was glad.
 item: Then they {item.used}.

@@ -1,7 +1,7 @@
 # A see-saw of a song turns a tug into turns.
 lessons: sharing
 title: {hero} and the {thing.name}
-title: One {thing.name}, Two Friends
+title: Two Friends and the {thing.name}
 title: My Turn, Your Turn
 setting: {Place}, with one thing that everyone wants
 place: any = park, garden
@@ -16,7 +16,7 @@ text: {Place.in}, {hero} had {thing.a}. {premise} [Oh, what fun!]
 
 page: 6
 scene: place day medium | hero point worried | bear point worried | props thing
-text: Along came {bear}. "Mine!" he said. "Mine!" said {hero}. Tug, tug, tug. {aside} [Mine, mine, MINE!]
+text: Along came {bear}. "Mine!" he said. "Mine!" said {hero}. Tug, tug, tug. [Mine, mine, MINE!] {aside}
 helper: "Oh dear," said {helper}.
 pet: {pet} kept out of it.
 
@@ -26,7 +26,7 @@ text: They tugged this way. They tugged that way. Then BUMP! Down went {bear}. A
 
 page: 6
 scene: place day close | hero sit sad | bear sit sad | props thing
-text: Now {hero} was cross. {bear} was sad. Was that fun? No. {aside} [Not one bit.]
+text: Now {hero} was cross. {bear} was sad. Was that fun? No. [Not one bit.] {aside}
 item: They {item.used}. Still no fun.
 helper: {helper} waited.
 
@@ -40,13 +40,13 @@ text: So {hero} said, "You have a go. Then me." And they sang, {song}
 
 page: 8
 scene: place day close | hero think content | bear cheer laughing | props thing
-text: Waiting was hard. {hero} had a wiggle. {hero} had a hum. {aside} [And then... "Your turn!"]
+text: Waiting was hard. {hero} had a wiggle. {hero} had a hum. [And then... "Your turn!"] {aside}
 helper: {helper} hummed too.
 item: {hero} {item.used}.
 
 page: 6
 scene: place sunset medium | hero cheer laughing | bear cheer laughing | all | props thing
-text: {bear} {thing.used}. Then {hero} did! Was that fun? YES! {aside} [Twice the fun!]
+text: {bear} {thing.used}. Then {hero} did! Was that fun? YES! [Twice the fun!] {aside}
 helper: {helper} had a turn.
 pet: {pet} watched.
 item: Then they {item.used}.

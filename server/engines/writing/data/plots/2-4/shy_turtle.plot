@@ -15,18 +15,18 @@ text: It was busy {place.in}. {hero} felt small. {premise} [Flutter, flutter wen
 
 page: 6
 scene: place day medium | hero sit worried
-text: So {hero} hid behind {place.spot1}. {peep} {aside} [Not yet. Not yet.]
+text: So {hero} hid behind {place.spot1}. {peep} [Not yet. Not yet.] {aside}
 helper: "Take your time," said {helper}.
 pet: {pet} stayed close.
 
 page: 7
 scene: place day wide | rabbit wave happy | hero stand worried
-text: "Come and play!" said a rabbit. But {hero}'s words got stuck. That is all right. {aside} [Watching is fine.]
+text: "Come and play!" said a rabbit. But {hero}'s words got stuck. That is all right. [Watching is fine.] {aside}
 item: The others {item.used}.
 
 page: 6
 scene: place day close | turtle stand worried | hero think surprised
-text: Next to {hero} was a stone. It had a nose! {peep} {aside} [It was {turtle}.]
+text: Next to {hero} was a stone. It had a nose! {peep} [It was {turtle}.] {aside}
 helper: {helper} kept very still.
 item: She wanted to {item.use}.
 
@@ -48,7 +48,7 @@ text: It was as small as a crumb. But the rabbit had big ears. "Hello!" he said.
 
 page: 6
 scene: place sunset wide | hero cheer laughing | turtle cheer laughing | rabbit cheer laughing | all | props ball
-text: They played and played. Where did the flutters go? They flew away! {aside} [Bye-bye, flutters!]
+text: They played and played. Where did the flutters go? They flew away! [Bye-bye, flutters!] {aside}
 helper: {helper} played, too.
 item: They {item.used}.
 pet: {pet} looked proud.

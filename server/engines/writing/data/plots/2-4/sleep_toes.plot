@@ -15,7 +15,7 @@ text: The day was done {place.in}. Time for bed, {hero}! {premise} [{not}]
 
 page: 6
 scene: place sunset medium | hero walk laughing | all
-text: The {place.locals} went to bed. Did {hero}? {not} {aside} [Wiggle, jiggle, bounce!]
+text: The {place.locals} went to bed. Did {hero}? {not} [Wiggle, jiggle, bounce!] {aside}
 item: First, {hero} {item.used}.
 pet: {pet} was sleepy.
 helper: {helper} yawned.
@@ -35,8 +35,8 @@ helper: {helper} listened.
 
 page: 6
 scene: bedroom night medium | hero point content | ted sit sleepy | in bed
-text: "Good night, toes. You had a busy day." One last wiggle, and... flop. {aside} [The toes were asleep.]
-item: They had {item.used}, too.
+text: "Good night, toes. You had a busy day." One last wiggle, and... flop. [The toes were asleep.] {aside}
+item: No more {item.using}.
 
 page: 8
 scene: bedroom night wide | hero sit content | ted sit sleepy | in bed
@@ -48,7 +48,7 @@ text: "Good night, hands. No more clapping." One last squeeze. One last wave. An
 
 page: 6
 scene: bedroom night wide | hero hug sleepy | ted sleep sleepy | in bed
-text: "Good night, arms. Good night, nose." Flop, flop. Now {ted} was asleep. {aside} [Shh!]
+text: "Good night, arms. Good night, nose." Flop, flop. Now {ted} was asleep. [Shh!] {aside}
 helper: {helper} crept away.
 pet: So was {pet}.
 

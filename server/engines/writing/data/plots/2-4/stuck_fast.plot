@@ -15,21 +15,21 @@ define: pull = <Heave-ho! Heave-ho|Pull and tug! Pull and tug>!
 
 page: 6
 scene: place day wide | friend walk happy | hero wave happy | props thing
-text: Here came {friend.intro}, off to see {hero}. {premise} [Look out, {friend}!]
+text: {Place.in}, {hero} saw {friend.intro}. {premise} [Look out, {friend}!]
 
 page: 6
 scene: place day medium | friend stand surprised | hero stand surprised | props puddle
-text: <Squish, squash, SQUELCH|Slip, slop, SPLODGE>! {friend} was stuck in the goo. "{friend.sound}! Help!" {aside} [Stuck, stuck, stuck.]
+text: <Squish, squash, SQUELCH|Slip, slop, SPLODGE>! {friend} was stuck in the goo. "{friend.sound}! Help!" [Stuck, stuck, stuck.] {aside}
 pet: {pet} kept out of the goo.
 helper: "Oh dear!" said {helper}.
 
 page: 9
 scene: place day close | friend think worried | hero hold curious +thing
-text: {friend} gave a wiggle. {friend} gave a jiggle. "Come and see {thing}!" said {hero}. But {friend} could not come. [Still stuck!]
+text: {friend} gave a wiggle. {friend} gave a jiggle. "Come on! I have {thing.a}!" said {hero}. But it was no good. [Still stuck!]
 
 page: 6
 scene: place day wide | hero hold worried +rope | friend stand worried | cow stand curious
-text: {hero} pulled. A cow pulled too. {pull} Did {friend} come out? No! {aside} [Moo! Still stuck.]
+text: {hero} pulled. A cow pulled too. {pull} Did {friend} come out? No! [Moo! Still stuck.] {aside}
 helper: {helper} pulled too.
 item: They {item.used}. Still stuck!
 
@@ -47,12 +47,12 @@ text: "Can I help?" said a mouse. "Too small!" said the cow. But {hero} said, "Y
 
 page: 8
 scene: place day medium | mouse hold happy +rope | hero hold happy +rope | cow stand curious | friend stand curious
-text: The mouse took the very end of the rope. Ready? Steady? {pull} {aside} [And one tiny... squeak!]
+text: The mouse took the very end of the rope. Ready? Steady? {pull} [And one tiny... squeak!] {aside}
 helper: {helper} got ready too.
 
 page: 6
 scene: place sunset wide | friend cheer laughing | hero cheer laughing | mouse cheer happy | cow cheer happy | props thing
-text: {pull} POP! Out came {friend}! Then they all {thing.used}. {aside} [Well done, mouse!]
+text: {pull} POP! Out came {friend}! Then they all {thing.used}. [Well done, mouse!] {aside}
 item: And they {item.used}.
 helper: {helper} cheered.
 pet: {pet} got splashed.

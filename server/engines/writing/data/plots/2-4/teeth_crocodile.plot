@@ -14,14 +14,14 @@ text: {hero} had been {place.in} all day. Now it was teeth time. {premise} ["No,
 
 page: 6
 scene: bedroom sunset medium | croc wave happy | hero stand surprised +toothbrush
-text: In came a crocodile. "I never brush," said {croc}. He smiled. Pooh! {aside} [What a pong!]
+text: In came a crocodile. "I never brush," said {croc}. He smiled. Pooh! [What a pong!] {aside}
 pet: {pet} hid.
 helper: "Phew!" said {helper}.
 
 page: 6
 scene: bedroom sunset close | croc stand laughing | hero point surprised
-text: What was in there? Old jam. Old peas. And one old sock! {aside} [Yuck, yuck, YUCK!]
-item: He had {item.used}, too.
+text: What was in there? Old jam. Old peas. And one old sock! [Yuck, yuck, YUCK!] {aside}
+item: "I just {item.used}," he said.
 helper: {helper} counted the peas.
 
 page: 7
@@ -38,7 +38,7 @@ text: {croc} had a go. He brushed his nose. No! He brushed his tail. No! ["Your 
 
 page: 8
 scene: bedroom sunset wide | croc hold laughing +toothbrush | hero hold laughing +toothbrush
-text: Say "eee" for the front ones. Eee! Say "aah" for the back ones. Aah! {aside} [So many bubbles!]
+text: Say "eee" for the front ones. Eee! Say "aah" for the back ones. Aah! [So many bubbles!] {aside}
 helper: {helper} said it too.
 
 page: 10
@@ -47,7 +47,7 @@ text: {hero} was all done. But a crocodile has a LOT of teeth. Brush, brush, bru
 
 page: 6
 scene: bedroom night wide | hero cheer laughing | croc cheer laughing | all
-text: Then they both went SPIT! Ting! Two bright, shiny smiles. {aside} [No more pong.]
+text: Then they both went SPIT! Ting! Two bright, shiny smiles. [No more pong.] {aside}
 helper: {helper} checked every tooth.
 pet: {pet} came back.
 item: Next day, they {item.used}.

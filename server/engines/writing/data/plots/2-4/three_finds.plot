@@ -8,7 +8,7 @@ place: any = forest, beach, park
 extra: first = local
 extra: turtle = turtle
 extra: mouse = mouse
-define: give = <"One for you," said {hero}|"Here you are," said {hero}>.
+define: give = "One for you," said {hero}.
 
 page: 6
 scene: place day wide | hero hold happy +basket
@@ -20,13 +20,13 @@ text: {hero} had a look. There were {place.sight}! {hero} had a sniff. Mmm! {her
 
 page: 6
 scene: place day close | hero hold happy +basket
-text: Look! {Place.finds}! One, two, three. Plip, plop, plunk, into the basket. {aside} [Three for {hero}!]
+text: Look! {Place.finds}! One, two, three. Plip, plop, plunk, into the basket. [Three for {hero}!] {aside}
 helper: {helper} helped to count.
 pet: {pet} peeped in.
 
 page: 6
 scene: place day medium | hero hold content +basket | first stand sad | turtle stand sad
-text: Two sad friends had none at all. {give} {give} {aside}
+text: A {first.kind} and a turtle had none. {give} "And one for you." {aside}
 helper: {helper} smiled.
 item: They {item.used}, too.
 
@@ -44,13 +44,13 @@ text: Then came a mouse. "It is my birthday," she said. {hero} had a long think.
 
 page: 8
 scene: place sunset wide | hero sit sad +basket
-text: How many were left? {hero} tipped the basket up. Shake, shake. None at all. {aside} [Oh.]
+text: How many were left? {hero} tipped the basket up. Shake, shake. None at all. [Oh.] {aside}
 pet: {pet} came close.
 helper: {helper} stayed near.
 
 page: 6
 scene: place sunset wide | mouse cheer laughing | turtle cheer happy | first cheer happy | hero cheer laughing | all | props cake
-text: "Come to my party!" said the mouse. Now {hero} had three friends! {aside} [One, two, three!]
+text: "Come to my party!" said the mouse. Now {hero} had three friends! [One, two, three!] {aside}
 item: They all {item.used}.
 helper: {helper} came too.
 pet: {pet} had a treat.

@@ -14,14 +14,14 @@ text: {hero} got out ALL the toys {place.in}. {premise} [Tip, tip, CRASH!]
 
 page: 6
 scene: place day medium | hero sit happy | props blocks drum
-text: Toys up here. Toys down there. Tidy up? "Not now!" said {hero}. {aside} [What a mess!]
+text: Toys up here. Toys down there. Tidy up? "Not now!" said {hero}. [What a mess!] {aside}
 item: {hero} {item.used}.
 helper: {helper} could not get in.
 pet: {pet} was under a hat.
 
 page: 6
 scene: place sunset close | hero think worried | props blocks box
-text: Then came a small voice. "Help!" It was {ted}. But where was he? {aside} [Oh no!]
+text: Then came a small voice. "Help!" It was {ted}. But where was he? [Oh no!] {aside}
 helper: {helper} could not see him.
 
 page: 9
@@ -34,7 +34,7 @@ text: "I know!" said {hero}. "I will take you all home." Blocks in the box. {hom
 
 page: 7
 scene: place sunset close | hero hold happy +book
-text: Books on the shelf. {home} Was {ted} there? No. {aside} [Keep going!]
+text: Books on the shelf. {home} Was {ted} there? No. [Keep going!] {aside}
 helper: {helper} helped.
 
 page: 8
@@ -47,7 +47,7 @@ text: Socks in the fridge? No! Socks on your ears? No! Socks in the drawer. {hom
 
 page: 6
 scene: place sunset wide | hero hug laughing | ted cheer laughing | all
-text: One last hat. And under it... {ted}! "You found me!" {aside} [What a hug!]
+text: One last hat. And under it... {ted}! "You found me!" [What a hug!] {aside}
 helper: {helper} cheered.
 item: Now they could {item.use}.
 pet: {pet} had room again.
@@ -58,7 +58,7 @@ text: Listen. The blocks were snoring. The books were snoring. They like to be i
 
 page: 12
 scene: place night wide | hero think sleepy | ted point happy
-text: "One thing is still out," said {ted}. "It has two ears and a big yawn." What could it be?
+text: "One thing is still out," said {ted}. "It has a nose and a big yawn." What could it be?
 
 page: 6
 scene: bedroom night medium | hero sleep sleepy | in bed

@@ -18,13 +18,13 @@ text: {Place.in} lived {friend.intro}. {premise} [{hero} came to call.]
 
 page: 6
 scene: place day medium | friend stand happy | hero stand happy | props backpack
-text: {friend} was off to {goal}. "Let's go!" said {hero}. {aside} [But {friend} had to pack.]
+text: {friend} was off to {goal}. "Let's go!" said {hero}. [But {friend} had to pack.] {aside}
 helper: {helper} came too.
 pet: {pet} was ready.
 
 page: 6
 scene: place day close | friend think curious | hero stand surprised | props backpack cup umbrella
-text: {more} In went a cup, a mop and a bath. {aside} [A bath? Oh, {friend}!]
+text: {more} In went a cup, a mop and a bath. [A bath? Oh, {friend}!] {aside}
 helper: {helper} gasped.
 item: "We could {item.use}, too!"
 
@@ -38,7 +38,7 @@ text: {more} In went some {friend.food}, and a duck. "Quack!" said the duck. "I 
 
 page: 6
 scene: place day wide | friend stand worried | hero stand surprised | props backpack box
-text: {friend} went huff. {friend} went puff. But the bag would not budge. Then... POP! {aside} [Out it all fell!]
+text: {friend} went huff. {friend} went puff. But the bag would not budge. Then... POP! [Out it all fell!] {aside}
 pet: {pet} got a sock on the head.
 
 page: 10
@@ -51,7 +51,7 @@ text: {hero} gave the cup to a little {little.kind}. The {place.locals} had the 
 
 page: 6
 scene: place sunset wide | friend cheer laughing | hero cheer laughing | all
-text: "Just bring me," said {hero}. So off they went, and {friend} {goal.did}! {aside} [Hooray!]
+text: "Just bring me," said {hero}. So off they went, and {friend} {goal.did}! [Hooray!] {aside}
 item: Then they {item.used}.
 helper: {helper} cheered.
 

@@ -18,13 +18,13 @@ text: Sniff, sniff. {Place.in}, {hero} found {friend.intro}. {premise} [Oh dear!
 
 page: 6
 scene: place day close | hero hug content | friend stand worried
-text: "I am lost," said {friend}. "Stay with me," said {hero}. "I will help." {aside} [So off they went.]
+text: "I am lost," said {friend}. "Stay with me," said {hero}. "I will help." [So off they went.] {aside}
 helper: {helper} came too.
 pet: {pet} kept watch.
 
 page: 6
 scene: place day medium | hero point curious | friend think worried | snail stand surprised | props shell
-text: They found a shell. {ask} "No! Too curly!" Out popped a snail. {aside} ["Do you mind?"]
+text: They found a shell. {ask} "No! Too curly!" Out popped a snail. ["Do you mind?"] {aside}
 helper: "Sorry!" said {helper}.
 item: So they {item.used}.
 
@@ -42,7 +42,7 @@ text: They found an old boot. {ask} "No! Too smelly! Pooh!" And no one popped ou
 
 page: 8
 scene: place sunset wide | friend stand sad | hero think curious
-text: The light was going. "I want my own {friend.home}," said {friend}. {aside} [{hero} stayed very close.]
+text: The light was going. "I want my own {friend.home}," said {friend}. [{hero} stayed very close.] {aside}
 helper: {helper} said, "There, there."
 
 page: 6
@@ -55,7 +55,7 @@ text: They went past {place.spot1}. They went past {place.spot2}. The call got l
 
 page: 6
 scene: place sunset medium | friend cheer laughing | hero cheer happy | all
-text: {ask} "YES!" There was {friend}'s {friend.home}, and all {friend.their} family. {aside} [Just right!]
+text: {ask} "YES!" There was {friend}'s {friend.home}, and all {friend.their} family. [Just right!] {aside}
 item: They all {item.used}.
 helper: {helper} waved.
 pet: {pet} looked pleased.

@@ -10,7 +10,7 @@ define: roar = <RAAARGH|GRRRAAAH|ROAAAR>
 
 page: 8
 scene: kitchen day medium | hero stand worried | props bowl
-text: It began with a sock that had a lump in it. Then the toast was cut the wrong way. {premise} Deep in {hero}'s tummy, something small and hot opened one eye. [It had stripes.]
+text: It began with a sock that had a lump in it. Then the toast was cut the wrong way. {premise} Deep in {hero}'s tummy, something small and hot opened one eye. [It had stripes.] [It also had whiskers, and it did not like being woken up.]
 
 page: 9
 scene: place day medium | hero think worried
@@ -19,13 +19,13 @@ item: {hero} tried to {item.use}, and even that went wrong.
 
 page: 8
 scene: place day wide | temper cheer surprised | hero stand surprised | props blocks
-text: {Place.in}, {hero} spent an hour building a <tower|castle|spaceship>. Then, right at the end, it fell down. "{roar}!" Out leapt a full-sized tiger. {aside} [His name was {temper}, and he had been waiting all morning.]
+text: {Place.in}, {hero} spent an hour building a <tower|castle|spaceship>. Then, right at the end, it fell down. "{roar}!" Out leapt a full-sized tiger called {temper}. [He had been waiting all morning.] [He was considerably bigger than {hero}, and he did not look sorry.] {aside}
 pet: {pet} vanished in a flash.
 helper: {helper} jumped a mile.
 
 page: 8
 scene: place day medium | temper walk worried | hero point worried | props blocks box
-text: {temper} stamped. {temper} threw things. {temper} shouted some words that {hero} didn't mean, in a voice that sounded just like {hero}'s. It felt wonderful for about four seconds. {aside} [Then it felt horrible.]
+text: {temper} stamped. {temper} threw things. {temper} shouted some words that {hero} didn't mean, in a voice that sounded just like {hero}'s. It felt wonderful for about four seconds. [Then it felt horrible.] [It is very difficult to get words back in, once they have been let out.] {aside}
 helper: {helper} looked hurt.
 
 page: 11
@@ -34,7 +34,7 @@ text: "Calm down!" said everybody. This has never once worked on a tiger. {tempe
 
 page: 8
 scene: bedroom day medium | hero stand worried | temper stand worried | props box
-text: {hero} squashed {temper} into the wardrobe and leaned on the door. "I'm FINE," {hero.they} said. But a tiger in a wardrobe only gets bigger. Soon there were stripes bulging out of the keyhole. {aside}
+text: {hero} squashed {temper} into the wardrobe and leaned on the door. "I'm FINE," {hero.they} said. But a tiger in a wardrobe only gets bigger. Soon there were stripes bulging out of the keyhole. [The hinges began to creak, and the coat hangers jangled nervously.] {aside}
 item: {Hero.they} {item.used}, pretending not to hear.
 
 page: 13
@@ -43,7 +43,7 @@ text: {hero} tried posting him to Peru, but he wouldn't go in the envelope. {Her
 
 page: 8
 scene: bedroom day close | hero sit content | temper sit curious
-text: So {hero} stopped pushing, and opened the door. {Hero.they} put one hand on the hot, stripy fur, and breathed in slowly, and breathed out even more slowly. In, and out. In, and out. "You can be cross," said {hero}, "but you can't break things. What's the matter?"
+text: So {hero} stopped pushing, and opened the door. {Hero.they} put one hand on the hot, stripy fur, and breathed in slowly, and breathed out even more slowly. In, and out. In, and out. "You can be cross," said {hero}, "but you can't break things. What's the matter?" [Gradually, the growling slowed down until it matched {hero}'s breathing.]
 
 page: 10
 scene: garden day wide | hero cheer laughing | temper cheer laughing
@@ -51,7 +51,7 @@ text: There was still a lot of roar left over, so they took it outside. They roa
 
 page: 8
 scene: bedroom sunset close | temper sit sad | hero hug content
-text: Nobody had ever asked {temper} that before. "We worked so hard on it," he said, in a wobbly voice, "and nobody even saw." Underneath all that roar, he was sad. By the time he had finished telling, he was no bigger than a kitten.
+text: Nobody had ever asked {temper} that before. "We worked so hard on it," he said, in a wobbly voice, "and nobody even saw." Underneath all that roar, he was sad. By the time he had finished telling, he was no bigger than a kitten. [It is surprising how much of a tiger is only fur standing on end.]
 
 page: 12
 scene: bedroom sunset medium | hero think curious | temper stand content
@@ -59,9 +59,10 @@ text: "I only come when something matters to you," said {temper}. "Couldn't you 
 
 page: 8
 scene: place sunset wide | hero hold content +blocks | temper stand content | all
-text: {hero} went back and said sorry, which was harder than any roaring. "I was angry because it fell down. Will you help me?" Everyone still loved {hero.them}, exactly as much as before. {aside}
+text: {hero} went back and said sorry, which was harder than any roaring. "I was angry because it fell down. Will you help me?" Everyone still loved {hero.them}, exactly as much as before. [They had been loving {hero.them} the entire time, even during the roaring.] {aside}
 helper: {helper} found all the pieces.
 pet: {pet} came out again.
+item: Later they {item.used}, with {temper} purring along.
 
 page: 14
 scene: place sunset medium | hero think worried | temper stand curious | props blocks

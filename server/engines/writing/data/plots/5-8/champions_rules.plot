@@ -12,17 +12,17 @@ define: rule = <New rule|I've just remembered a rule>
 
 page: 8
 scene: place day wide | hero cheer happy +activity
-text: {hero} loved {activity} more than <pudding|birthdays|staying up late>. {premise} So when a poster went up for the Grand Championship {place.in}, {hero} was first in the queue. [In fact, {hero} was the whole queue, which seemed odd.]
+text: {hero} loved {activity} more than <pudding|birthdays|staying up late>. {premise} So when a poster went up for the Grand Championship {place.in}, {hero} was first in the queue. [In fact, {hero} was the whole queue, which seemed odd.] [Everybody else had suddenly remembered that they were busy that afternoon.]
 
 page: 9
 scene: place day medium | hero walk happy +activity
-text: {hero} had been practising all week: before breakfast, after breakfast, and once, by accident, during breakfast. {Hero.they} could very nearly {activity.trick}. {aside} [It worked about one time in five, and the other four were interesting.]
+text: {hero} had been practising all week: before breakfast, after breakfast, and once, by accident, during breakfast. {Hero.they} could very nearly {activity.trick}. [It worked about one time in five, and the other four were interesting.] {aside}
 helper: {helper} had been the coach, and {helper.was} very proud.
-item: For extra training, they {item.used}.
+item: For extra training, {hero} {item.used}.
 
 page: 8
 scene: place day medium | champ hold content +trophy | hero stand curious | ref stand sleepy
-text: The champion was {champ}, a flamingo who had never lost. "Nobody else enters any more," she said. "I can't think why." The referee sighed and opened a very fat rule book. {aside} ["Begin," he said.]
+text: The champion was {champ}, a flamingo who had never lost. "Nobody else enters any more," she said. "I can't think why." The referee sighed and opened a very fat rule book. ["Begin," he said.] [He was a turtle, and he looked as if he had seen all this before.] {aside}
 helper: {helper} found a good spot for cheering.
 pet: {pet} came along as the mascot.
 
@@ -32,13 +32,14 @@ text: {hero} {activity.did} beautifully. {champ} got her legs in a knot. "{rule}
 
 page: 11
 scene: place day close | hero hold laughing +paintbrush | champ stand surprised
-text: So in the break, {hero} found some paint and came back pink from top to toe. {champ} looked {hero.them} up and down. "{rule}," she said. "Twenty points off for copying." {aside} [The paint took three baths to come off.]
+text: So in the break, {hero} found some paint and came back pink from top to toe. {champ} looked {hero.them} up and down. "{rule}," she said. "Twenty points off for copying." [The paint took three baths to come off.] {aside}
 helper: {helper} had gone pink too, and {helper.was} sent to wash.
 
 page: 8
 scene: place day medium | hero cheer laughing +activity | champ point worried | ref think sleepy
-text: In round two, {hero} took a deep breath and {activity.tricked}. The crowd went wild! "{rule}!" shrieked {champ}. "That only counts on a Thursday." "It is Thursday." "In the morning!" {aside} [It was one minute past twelve.]
-item: At half-time they {item.used}, and she took off five points for that.
+text: In round two, {hero} took a deep breath and {activity.tricked}. The crowd went wild! "{rule}!" shrieked {champ}. "That only counts on a Thursday." "It is Thursday." "In the morning!" [It was one minute past twelve.] [{champ} gave herself fifty points for being able to tell the time.] {aside}
+item: At half-time {hero} {item.used}, and she took off five points for that.
+helper: "Boo!" called {helper}, and lost three points for booing.
 
 page: 10
 scene: place day wide | champ point happy | hero think worried | ref hold sleepy +book
@@ -59,7 +60,7 @@ text: {hero} could have fetched the whole crowd to come and look. It would have 
 
 page: 8
 scene: place sunset wide | hero point happy | ref hold happy +book | champ stand surprised
-text: Now, the runner-up was allowed to make one rule. {hero} could have made any rule at all. "Rule one hundred," {hero.they} said. "You get a point every time you mess up and try again." {aside}
+text: Now, the runner-up was allowed to make one rule. {hero} could have made any rule at all. "Rule one hundred," {hero.they} said. "You get a point every time you mess up and try again." [The referee searched through the entire book, but he couldn't find anything against it.] {aside}
 helper: {helper} went to fetch everybody back.
 pet: {pet} scored straight away.
 
@@ -69,7 +70,7 @@ text: {champ} had a go, and toppled over. "One point!" called the referee. She h
 
 page: 8
 scene: place sunset wide | champ cheer laughing | hero cheer laughing +activity | ref cheer happy | all
-text: Soon everybody was {activity.doing}, dreadfully and happily. On her fortieth try, {champ} {activity.tricked}. "That's no points," said the referee. "I know," she beamed. "Wasn't it wonderful?" {aside} [And this time, everybody clapped.]
+text: Soon everybody was {activity.doing}, dreadfully and happily. On her fortieth try, {champ} {activity.tricked}. "That's no points," said the referee. "I know," she beamed. "Wasn't it wonderful?" [And this time, everybody clapped.] [She was so surprised by the noise that she fell over again, and got a point.] {aside}
 item: Afterwards they all {item.used}, with no rules at all.
 
 page: 15

@@ -11,23 +11,23 @@ extra: medic = doctor, Dr Anand, she
 
 page: 8
 scene: living_room day medium | hero think worried
-text: Today {hero} was going to see the {topic}. {premise} {Hero.they} had explained that {hero.they_were} far too busy, and had even offered to send <a photograph|a teddy|a nice letter> instead. [But apparently you have to go in person.]
+text: Today {hero} was going to see the {topic}. {premise} {Hero.they} had explained that {hero.they_were} far too busy, and had even offered to send <a photograph|a teddy|a nice letter> instead. [But apparently you have to go in person.] [{hero} considered this to be a very old-fashioned way of doing things.]
 
 page: 9
 scene: town day wide | hero walk worried | all
-text: {hero} took as long as possible to get there. {Hero.they} lost a shoe, found it, and lost the other one. All the way, the what-ifs buzzed round {hero.their} head like flies round a bun. {aside}
+text: {hero} took as long as possible to get there. {Hero.they} lost a shoe, found it, and lost the other one. All the way, the what-ifs buzzed round {hero.their} head like flies round a bun. [The more {hero.they} flapped at them, the more of them there seemed to be.] {aside}
 helper: "We'll be with you the whole time," said {helper}.
 pet: {pet} had been to the vet, and understood.
 
 page: 8
 scene: place day wide | hero sit worried | dragon stand worried | props book
-text: The waiting room {place.in} had six chairs, a pile of comics and a pot plant. The pot plant was trembling. It also had a long green tail. {aside} ["I'm not here," said the pot plant.]
+text: The waiting room {place.in} had six chairs, a pile of comics and a pot plant. The pot plant was trembling. It also had a long green tail. ["I'm not here," said the pot plant.] [A little curl of smoke drifted up from behind the leaves.] {aside}
 helper: {helper} moved along to make room for the tail.
 pet: {pet} stared.
 
 page: 8
 scene: place day medium | dragon stand worried | hero stand curious
-text: It was a dragon called {dragon}. "I'm not scared," he said. "I've fought eleven knights. I just happen to like it behind this plant." His knees were knocking so hard that the comics slid off the table. ["I'm a bit scared too," said {hero}.]
+text: It was a dragon called {dragon}. "I'm not scared," he said. "I've frightened eleven knights. I just happen to like it behind this plant." His knees were knocking so hard that the comics slid off the table. ["I'm a bit scared too," said {hero}.] [It was surprisingly comforting to say so to somebody the size of a caravan.]
 
 page: 10
 scene: place day close | dragon point worried | hero think curious
@@ -35,12 +35,12 @@ text: "I've heard that they turn you inside out," whispered {dragon}, "and hang 
 
 page: 11
 scene: place day medium | hero sit content | dragon sit worried
-text: "Try breathing out slowly," said {hero}, "as if you're cooling soup." {dragon} breathed out slowly, and toasted the noticeboard. "That's the idea," said {hero}. "Perhaps point it at the ceiling." {aside}
+text: "Try breathing out slowly," said {hero}, "as if you're cooling soup." {dragon} breathed out slowly, and toasted the noticeboard. "That's the idea," said {hero}. "Perhaps point it at the ceiling." [The receptionist, who had seen everything, quietly opened a window.] {aside}
 item: To pass the time, they {item.used}.
 
 page: 8
 scene: place day wide | medic wave happy | dragon stand surprised | hero stand worried
-text: The door opened. "Who's next?" asked {medic}. {dragon} tried to climb inside a comic. {hero}'s tummy turned over, but somebody had to show him. "I'll go first," {hero.they} said. "You can watch." {aside}
+text: The door opened. "Who's next?" asked {medic}. {dragon} tried to climb inside a comic. {hero}'s tummy turned over, but somebody had to show him. "I'll go first," {hero.they} said. "You can watch." [{Hero.their} legs were not at all sure about it, but they came along anyway.] {aside}
 helper: {helper} came in too.
 
 page: 8
@@ -53,7 +53,7 @@ text: She shone a little light, and {hero} said, "Aaah." "What can you see?" cal
 
 page: 8
 scene: place day medium | hero sit content | medic stand content | dragon stand worried
-text: One part was cold, and one part tickled. One part wasn't very nice, so {hero} wiggled {hero.their} toes and counted slowly to ten. It was over by seven. {aside} ["All done," said {medic}.]
+text: One part was cold, and one part tickled. One part wasn't very nice, so {hero} wiggled {hero.their} toes and counted slowly to ten. It was over by seven. ["All done," said {medic}.] [{hero} was so surprised that {hero.they} carried on counting, all the way to twelve.] {aside}
 item: {Hero.they} thought hard about the last time {hero.they} {item.used}.
 helper: {helper} counted along.
 
@@ -63,7 +63,7 @@ text: "Was it dreadful?" asked {dragon}. {hero} thought about it, because he des
 
 page: 8
 scene: place day wide | dragon cheer laughing | hero hug laughing | medic hold happy +torch
-text: So {dragon} had his turn, while {hero} held his claw. The trouble was only a bit of old shield, stuck behind a tooth. Ping! They each got a sticker saying I WAS BRAVE. {aside}
+text: So {dragon} had his turn, while {hero} held his claw. The trouble was only a bit of old shield, stuck behind a tooth. Ping! They each got a sticker saying I WAS BRAVE. [{dragon} had been putting up with that toothache for three hundred years.] {aside}
 pet: {pet} got one for waiting.
 item: Afterwards, they {item.used} to celebrate.
 
@@ -77,7 +77,7 @@ text: {dragon} gave {hero} a lift home, high over the rooftops. "I have to go ba
 
 page: 16
 scene: living_room sunset medium | hero hold happy +torch | all
-text: After tea, {hero} gave all the toys a check-up. Some of them were nervous, so {hero.they} explained everything first, and promised to stop if they put a paw up. {aside} [They were all fine, apart from a slight case of fluff.]
+text: After tea, {hero} gave all the toys a check-up. Some of them were nervous, so {hero.they} explained everything first, and promised to stop if they put a paw up. [They were all fine, apart from a slight case of fluff.] {aside}
 helper: {helper} had to say "Aaah" as well.
 
 page: 8

@@ -9,16 +9,16 @@ extra: dark = cloud, the Dark, it
 
 page: 8
 scene: bedroom night wide | hero sit worried | in bed
-text: {hero} was not afraid of <spiders, or sprouts, or the big slide|worms, or thunder, or the deep end>. But every night, the light went click, and in came the dark. {premise} [It never even knocked.]
+text: {hero} was not afraid of <spiders, or sprouts, or the big slide|worms, or thunder, or the deep end>. But every night, the light went click, and in came the dark. {premise} [It never even knocked.] [It simply poured in from the corners, and filled the whole bedroom up to the ceiling.]
 
 page: 9
 scene: bedroom night medium | hero wave worried | grownup stand sleepy | in bed
-text: {hero} had ways of putting it off. First {hero.they} needed a drink, and then a different drink. Then {hero.they} urgently needed to know <whether fish have eyebrows|how cheese was invented|where Wednesday goes>. {aside} [But in the end, the click always came.]
+text: {hero} had ways of putting it off. First {hero.they} needed a drink, and then a different drink. Then {hero.they} urgently needed to know <whether fish have eyebrows|how cheese was invented|where Wednesday goes>. [But in the end, the click always came.] {aside}
 helper: {helper} came back four times.
 
 page: 8
 scene: bedroom night close | hero think worried | props blanket
-text: In the dark, everything changed. The chair grew a hump. Something on the door had long, dangly arms. And from the corner came a noise: <tick, tick, gurgle|creak, creak, glug>. {aside} [{hero} pulled the covers up to {hero.their} nose.]
+text: In the dark, everything was different. The chair grew a hump, and something on the door had long, dangly arms. From the corner came a noise: <tick, tick, gurgle|creak, creak, glug>. [{hero} pulled the covers up to {hero.their} nose.] [Everybody knows that nothing can get through a duvet, but it was a very small comfort.] {aside}
 pet: {pet} slept through it all, which was no help.
 helper: {helper} had checked, and found nothing.
 
@@ -28,7 +28,7 @@ text: One night, {hero} tried to get rid of it. {Hero.they} scooped some dark in
 
 page: 8
 scene: bedroom night medium | hero hold surprised +torch
-text: So {hero} got a torch. Flick! The dark dived under the bed. Flick! It shot behind the wardrobe. Wherever the light went, the dark scrambled out of the way. "That's funny," thought {hero}. "That's just what I would do if I was scared." [And that gave {hero.them} an idea.]
+text: So {hero} borrowed a torch. The dark dived under the bed, and then it disappeared behind the wardrobe. Wherever the light went, the dark scrambled out of the way. "That's funny," thought {hero}. "That's just what I would do if I was scared." [And that gave {hero.them} an idea.] [It was an enormous idea, and {hero.they} needed a minute to get used to it.]
 
 page: 8
 scene: bedroom night close | hero sit curious +torch | dark stand worried
@@ -40,8 +40,8 @@ text: "Why do you creep in like that?" asked {hero}. "I'm trying not to wake any
 
 page: 8
 scene: bedroom night wide | hero point laughing | dark stand content
-text: "What about the thing with the arms?" "Dressing gown," said the Dark. "And the hump?" "That's your clothes. You were asked to put them away." "And the noise?" "That's the pipes. They're called <Keith|Maureen|Norman>." {aside}
-helper: "And that rumbling?" "That's {helper}, snoring."
+text: "What about the thing with the arms?" "That's only your dressing gown," said the Dark, "and the hump is the clothes that you were asked to put away." "And the noise?" "That's the radiator, whose name is <Keith|Maureen|Norman>." [It was difficult to go on being terrified of anything with a name like that.] {aside}
+helper: "And that rumbling?" "That's only {helper}, snoring."
 
 page: 13
 scene: bedroom night close | hero think content | dark stand happy
@@ -49,12 +49,12 @@ text: "I don't change anything, you know," said the Dark. "I just look after it 
 
 page: 12
 scene: place night wide | hero point surprised | dark stand happy
-text: The Dark showed {hero} round {place}, the way it looked at night. All the corners had gone soft, and all the colours were having a rest. Somewhere nearby, {place.sound}. {aside} ["It's rather nice," admitted {hero}.]
+text: The Dark showed {hero} round {place}, the way it looked at night. All the corners had gone soft, and all the colours were having a rest. Somewhere nearby, {place.sound}. ["It's rather nice," admitted {hero}.] [It was like visiting somebody you know, and finding them in their slippers.] {aside}
 item: Very quietly, they {item.used}.
 
 page: 8
 scene: garden night wide | hero cheer surprised | dark cheer happy
-text: "Would you like to see the best thing I do?" asked the Dark. They peeped outside, and the whole sky was crowded with stars. "They're there all day," it said, "but they only show up on me." {aside}
+text: "Would you like to see the best thing I do?" asked the Dark. They peeped outside, and the whole sky was crowded with stars. "They're there all day," it said, "but they only show up on me." [{hero} had never realised that the Dark was carrying anything so beautiful.] {aside}
 item: Under the stars, they {item.used}.
 pet: {pet} woke up just in time to see.
 
@@ -68,7 +68,7 @@ text: "Can I tell you something?" said the Dark. "I'm a bit frightened of the mo
 
 page: 8
 scene: bedroom night wide | hero sit happy | dark stand happy | props lantern
-text: They made a deal. {hero} would keep one little light on, and would always say "Ready or not" before using the torch. The Dark would knock first, and stop making the dressing gown look like that. {aside}
+text: They made a deal. {hero} would keep one little light on, and would always say "Ready or not" before using the torch. The Dark would knock first, and stop making the dressing gown look like that. [They shook hands on it, which felt exactly like shaking hands with nothing at all.] {aside}
 helper: {helper} thought that was very fair.
 item: Some nights, they {item.used} as well.
 

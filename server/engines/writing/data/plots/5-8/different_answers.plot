@@ -11,23 +11,24 @@ extra: small = girl, Posy, she
 
 page: 8
 scene: place day wide | hero stand happy
-text: There were at least a hundred interesting things about {hero}. {Hero.they} could <burp the first half of the alphabet|name nineteen dinosaurs|do a very good goose>, for a start. But lately, people only noticed {hero.their} {topic}. {premise} [That left ninety-nine things going to waste.]
+text: There were at least a hundred interesting things about {hero}. {Hero.they} could <burp the first half of the alphabet|name nineteen dinosaurs|do a very good goose>, for a start. But lately, people only noticed {hero.their} {topic}. {premise} [That left ninety-nine things going to waste.] [It was like being a whole library where everybody borrowed the same book.]
 
 page: 8
 scene: place day medium | nosy point curious | hero stand worried
-text: "What's that for?" they asked, or "Why are you like that?" Mostly they weren't being unkind. But it made {hero} feel hot and prickly, like something in a museum. {aside} [{nosy} asked the most questions of all.]
+text: "What's that for?" they asked, or "Why are you like that?" Mostly they weren't being unkind. But it made {hero} feel hot and prickly, like something in a museum. [{nosy} asked the most questions of all.] [He had so many that he sometimes had to stop and get his breath back.] {aside}
 helper: "You look just right to us," said {helper}.
 pet: {pet} had never asked a single question.
 
 page: 9
 scene: bedroom day close | hero think sad
-text: At home, {hero} had a long look in the mirror. {Hero.they} tried from the left, and from the right, and by surprise. "I wish I was the same as everybody else," {hero.they} said. {aside} [The mirror looked as if it would be sorry to hear that.]
+text: At home, {hero} had a long look in the mirror. {Hero.they} tried from the left, and from the right, and by surprise. "I wish I was the same as everybody else," {hero.they} said. [The mirror looked as if it would be sorry to hear that.] {aside}
 helper: {helper} listened, and didn't say, "Don't be silly."
 
 page: 8
 scene: place day wide | hero walk worried +box
-text: So {hero} came up with a disguise, and went {place.to} in a large cardboard box. It worked, and nobody mentioned {hero.their} {topic} all morning. They were too busy asking about the box. {aside}
+text: So {hero} came up with a disguise, and went {place.to} in a large cardboard box. It worked, and nobody mentioned {hero.their} {topic} all morning. They were too busy asking about the box. [It turns out that a box with legs is even more interesting than a person.] {aside}
 item: It was very hard to {item.use} in there.
+helper: {helper} steered, by calling out "Left!" and "Mind the step!"
 
 page: 11
 scene: place day medium | hero stand worried +box | nosy think curious
@@ -35,7 +36,7 @@ text: It was stuffy in the box, and lunch had to be posted through the slot. Wor
 
 page: 8
 scene: place day medium | hero point laughing | nosy stand surprised
-text: Next, {hero} tried making things up. "I'm a secret agent," {hero.they} told {nosy}. "I'm from <Jupiter|the future|the bottom of the sea>," {hero.they} told somebody else. It was fun, but soon there was a queue. {aside}
+text: Next, {hero} tried making things up. "I'm a secret agent," {hero.they} told {nosy}. "I'm from <Jupiter|the future|the bottom of the sea>," {hero.they} told somebody else. It was fun, but soon there was a queue. [Everybody wanted to meet such a remarkable person, and they all had more questions.] {aside}
 helper: {helper} had to pretend to be from there too.
 
 page: 13
@@ -44,7 +45,7 @@ text: By Thursday, {hero} was supposed to be a royal spy who could talk to pigeo
 
 page: 8
 scene: place day close | small sit sad | hero stand curious | props box
-text: Then {hero} found the old box behind {place.spot1}, with somebody in it. It was {small}, who was very small, and had a patch over one eye. "Can I borrow this?" she sniffed. "Everybody keeps looking at me."
+text: Then {hero} found the old box behind {place.spot1}, with somebody in it. It was {small}, who was very small, and had a patch over one eye. "Can I borrow this?" she sniffed. "Everybody keeps looking at me." [She had drawn a door on the front, and written GO AWAY on it, backwards.]
 
 page: 10
 scene: place day medium | hero think curious | small sit sad
@@ -60,7 +61,7 @@ text: {nosy} went first. "I've got two toes that are stuck together," he said. "
 
 page: 8
 scene: place sunset wide | small cheer happy | hero cheer laughing | nosy cheer laughing | all
-text: Slowly, the box lifted, and out came {small}. "I'm {small}," she said, "and I can whistle through my nose." Everybody wanted to hear that. Soon they were all far too interested to stare. {aside}
+text: Slowly, the box lifted, and out came {small}. "I'm {small}," she said, "and I can whistle through my nose." Everybody wanted to hear that. Soon they were all far too interested to stare. [It was a truly astonishing noise, like a kettle with a cold.] {aside}
 item: Then they all {item.used}, each in their own way.
 pet: {pet} was different from everyone, and proud of it.
 

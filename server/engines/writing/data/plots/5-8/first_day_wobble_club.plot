@@ -13,7 +13,7 @@ define: wobble = <Wibble, wobble|Flip, flop|Jiggle, joggle>
 
 page: 8
 scene: bedroom day medium | hero stand worried +backpack
-text: It was {hero}'s first day at {topic}. {premise} {Hero.they} had a new bag, new shoes and a new feeling, like a <jelly|blancmange|bowl of trifle> on a bumpy bus. {wobble}, it went. [The bag and the shoes were fine.]
+text: It was {hero}'s first day at {topic}. {premise} {Hero.they} had a new bag, new shoes and a new feeling, like a <jelly|blancmange|bowl of trifle> on a bumpy bus. {wobble}, it went. [The bag and the shoes were fine.] [It was only the person in the middle who wanted to go back to bed.]
 
 page: 9
 scene: kitchen day medium | hero sit worried | grownup stand content | props bowl
@@ -23,12 +23,12 @@ helper: {helper} promised to be there at home time.
 
 page: 8
 scene: place day wide | hero stand worried +backpack | girl stand happy | boy stand content
-text: Everything {place.in} was <enormous|bigger than expected>, and everybody else seemed to know exactly what to do. {hero} was sure that they had all had a secret practice. {wobble}. {aside} [Even the door looked as if it had been there before.]
+text: Everything {place.in} was <enormous|bigger than expected>, and everybody else seemed to know exactly what to do. {hero} was sure that they had all had a secret practice. {wobble}. [Even the door looked as if it had been there before.] {aside}
 helper: {helper} gave a big, brave wave goodbye.
 
 page: 8
 scene: place day medium | teacher wave happy | hero stand worried
-text: "<Welcome|Good morning>!" said {teacher}. "What's your name?" {hero} had known it for years, but just then it slipped out of reach. "<Tuesday|Sandwich|Yes, please>," said {hero}. {aside} ["Lovely," said {teacher}, checking his list. "And do you also answer to {hero}?"]
+text: "<Welcome|Good morning>!" said {teacher}. "What's your name?" {hero} had known it for years, but just then it slipped out of reach. "<Tuesday|Sandwich|Yes, please>," said {hero}. ["Lovely," said {teacher}, checking his list. "And do you also answer to {hero}?"] {aside}
 item: To begin with, everyone {item.used}, which helped a bit.
 
 page: 11
@@ -54,7 +54,7 @@ text: At break time, {hero} noticed something. {boy}'s knees were shaking. {hero
 
 page: 8
 scene: place day medium | girl stand worried | hero stand surprised | boy stand surprised
-text: "Me too," said {girl}. "That's why I can't stop talking. I've just told a <coat|radiator|pot plant> all about my hamster." So {hero} started the Secret Wobble Club. To get in, you just had to wiggle one finger. {aside}
+text: "Me too," said {girl}. "That's why I can't stop talking. I've just told a <coat|radiator|pot plant> all about my hamster." So {hero} started the Secret Wobble Club. To get in, you just had to wiggle one finger. [There was no need for a badge, because everybody had brought their own wobble.] {aside}
 item: At the first meeting, they {item.used}.
 
 page: 12
@@ -67,8 +67,9 @@ text: It is hard to wobble and eat at the same time. It is even harder when {boy
 
 page: 8
 scene: place day medium | teacher wave content | hero cheer surprised
-text: At home time, {teacher} stopped {hero} by the door. He looked left, and he looked right. Then, very slightly, he wiggled one finger. "Every single year," he whispered. {aside} ["You can join," {hero} whispered back.]
+text: At home time, {teacher} stopped {hero} by the door. He looked left, and he looked right. Then, very slightly, he wiggled one finger. "Every single year," he whispered. ["You can join," {hero} whispered back.] [It had never occurred to {hero.them} that teachers have first days too.] {aside}
 helper: And there, right on time, {helper.was} {helper}.
+pet: Back at home, {pet} was waiting to hear all about it.
 
 page: 15
 scene: town sunset wide | hero walk happy +backpack | all

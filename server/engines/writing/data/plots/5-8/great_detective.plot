@@ -13,7 +13,7 @@ define: boast = <Nothing gets past me|I never miss a thing|I notice absolutely e
 
 page: 8
 scene: place day wide | hero stand surprised | friend stand curious
-text: {hero} had left {thing.a} {place.in}, and in the morning, {thing.they_were} gone. Luckily, along came {friend.intro}. {premise} "I am also a great detective," said {friend}. ["I started on Monday."]
+text: {hero} had left {thing.a} {place.in}, and in the morning, {thing.they_were} gone. Luckily, along came {friend.intro}. {premise} "I am also a great detective," said {friend}. ["I started on Monday."] [{hero} had never hired a detective before, and there didn't seem to be any others.]
 
 page: 8
 scene: place day medium | friend point happy | hero hold curious +magnifier
@@ -27,7 +27,7 @@ text: "Where were you last night?" {friend} demanded. "In bed," said {hero}. "Ah
 
 page: 8
 scene: place day wide | hero point curious | friend think curious
-text: The first clue was a trail across {place.ground}. {friend} {friend.moved} along beside it, leaving another trail exactly the same. "Good heavens!" {friend.they} cried, looking back. "Now there are two of them!" {aside} [{hero} wrote that down.]
+text: The first clue was a trail across {place.ground}. {friend} {friend.moved} along beside it, leaving another trail exactly the same. "Good heavens!" {friend.they} cried, looking back. "Now there are two of them!" [{hero} wrote that down.] [It seemed to {hero.them} that the two trails were remarkably alike.] {aside}
 item: To help them think, they {item.used}.
 
 page: 11
@@ -37,7 +37,7 @@ helper: {helper} got dizzy and had to have a rest.
 
 page: 8
 scene: place day medium | witness point surprised | hero think curious | friend stand curious
-text: Next they found a witness. "I saw it all," said the {witness.kind}. "The thief was just your size, and kept mumbling, '{friend.sound}.'" "Copying my voice!" said {friend}. "What a cheek!" {aside} [{hero} wrote that down, too.]
+text: Next they found a witness. "I saw it all," said the {witness.kind}. "The thief was just your size, and kept mumbling, '{friend.sound}.'" "Copying my voice!" said {friend}. "What a cheek!" [{hero} wrote that down, too.] [The notebook was beginning to point in a very peculiar direction.] {aside}
 helper: "Was the thief awake?" asked {helper}. The {witness.kind} wasn't sure.
 
 page: 13
@@ -50,12 +50,12 @@ text: The third clue was behind {place.spot2}, where somebody had stopped for a 
 
 page: 14
 scene: place sunset wide | hero hold curious +rope | friend cheer happy | props box bell
-text: They built a trap out of a box, a bell and a long piece of string. "No thief could possibly escape from that," said {friend}, and went inside to demonstrate. It was an excellent trap. {aside} [It took twenty minutes to get {friend.them} out again.]
+text: They built a trap out of a box, a bell and a long piece of string. "No thief could possibly escape from that," said {friend}, and went inside to demonstrate. It was an excellent trap. [It took twenty minutes to get {friend.them} out again.] {aside}
 item: While they waited for the knots to loosen, they {item.used}.
 
 page: 8
 scene: place night medium | friend sleep sleepy | hero sit surprised
-text: That evening they kept watch. "{boast}," said {friend}, and fell fast asleep. Then, still snoring, the great detective got up and {friend.moved} away. "Must keep it safe," {friend.they} mumbled. "Safe for {hero}." {aside}
+text: That evening they kept watch. "{boast}," said {friend}, and fell fast asleep. Then, still snoring, the great detective got up and {friend.moved} away. "Must keep it safe," {friend.they} mumbled. "Safe for {hero}." [{hero} had heard of people sleepwalking, but had never seen anybody do it so professionally.] {aside}
 pet: {pet} watched with wide, round eyes.
 helper: "Shh," whispered {helper}. "Follow that snore!"
 
@@ -69,12 +69,12 @@ text: "Wake up," whispered {hero}. "I'm stuck, and I need an expert. Who leaves 
 
 page: 8
 scene: place night medium | friend cheer surprised | hero hold laughing +thing
-text: {hero} laid out the clues and let {friend} do the rest. "I've got it!" cried {friend}. "It was ME!" "Brilliant," said {hero}. "You solved the case, and you guarded my {thing.name} even in your sleep." {aside}
+text: {hero} laid out the clues and let {friend} do the rest. "I've got it!" cried {friend}. "It was ME!" "Brilliant," said {hero}. "You solved the case, and you guarded my {thing.name} even in your sleep." [{friend} glowed with pride, because very few detectives catch a criminal as clever as that.] {aside}
 item: As a reward, they {item.used}.
 
 page: 15
 scene: place night wide | friend stand worried | hero hug happy | all | props thing
-text: "I shall have to arrest myself," said {friend}. "I'll come quietly." But {hero} was the judge, and decided that the sentence should be one early night, with a pillow. "That's very fair," said {friend}. {aside} ["I hope it teaches me a lesson."]
+text: "I shall have to arrest myself," said {friend}. "I'll come quietly." But {hero} was the judge, and decided that the sentence should be one early night, with a pillow. "That's very fair," said {friend}. ["I hope it teaches me a lesson."] {aside}
 helper: {helper} agreed, and the court was closed.
 
 page: 16

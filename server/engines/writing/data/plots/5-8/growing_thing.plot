@@ -12,11 +12,11 @@ define: grow = <BLOOMP|FOOMP|WHUMP>
 
 page: 8
 scene: place day wide | hero stand surprised | props thing
-text: One perfectly ordinary morning, {hero} found {thing.a} {place.in}. {premise} There was a label, and the label said: "For whoever finds this. Do not use the M-word." ["Marmalade?" wondered {hero}. "Moose?" Nothing happened.]
+text: One perfectly ordinary morning, {hero} found {thing.a} {place.in}. {premise} There was a label, and the label said: "For whoever finds this. Do not use the M-word." ["Marmalade?" wondered {hero}. "Moose?" Nothing happened.] [So {hero} decided that the label was probably meant for somebody else.]
 
 page: 8
 scene: place day medium | little stand curious | hero stand happy | props thing
-text: A small {little.kind} came over to look. "Ooh," {little.they} said. "Whose is that?" "Mine," said {hero}. {grow}! All at once, {thing} {thing.was} twice as big. {aside} ["Well," said {hero}, "that's even better."]
+text: A small {little.kind} came over to look. "Ooh," {little.they} said. "Whose is that?" "Mine," said {hero}. {grow}! All at once, {thing} {thing.was} twice as big. ["Well," said {hero}, "that's even better."] [It didn't occur to {hero.them} to have another look at the label.] {aside}
 helper: "Did anybody else hear a funny noise?" asked {helper}.
 pet: {pet} backed away a little.
 
@@ -26,7 +26,7 @@ text: {hero} {thing.used} for a while, and it was twice as good as usual. Then {
 
 page: 8
 scene: place day wide | hero stand worried | little wave happy | props thing
-text: Soon there was a queue of {place.locals}, all wanting a turn. "Sorry," said {hero}. "Mine." {grow}! "Mine." {grow}! "Mine, mine, MINE!" Now {thing} {thing.was} bigger than a bus. {aside} [The queue took a large step backwards.]
+text: Soon there was a queue of {place.locals}, all wanting a turn. "Sorry," said {hero}. "Mine." {grow}! "Mine." {grow}! "Mine, mine, MINE!" Now {thing} {thing.was} bigger than a bus. [The queue took a large step backwards.] [Somebody at the end of it went home to fetch a ladder.] {aside}
 item: "We could {item.use} instead," somebody said. So they did, but {hero} stayed on guard.
 
 page: 11
@@ -50,7 +50,7 @@ text: By teatime, {thing} had been put on the map. People were sending postcards
 
 page: 8
 scene: place sunset wide | hero sit sad | props thing
-text: {hero} ended up right at the top, higher than {place.high}. Nobody had ever had so much {thing.name} all to themselves. It was very grand, and very quiet. {aside} [Far below, everyone else seemed to be having fun.]
+text: {hero} ended up right at the top, higher than {place.high}. Nobody had ever had so much all to themselves. It was very grand, and very quiet. [Far below, everyone else seemed to be having fun.] [That is the trouble with having everything: there is nowhere to put anybody else.] {aside}
 pet: Even {pet} was only a dot.
 
 page: 14
@@ -67,7 +67,7 @@ text: {hero} and the {little.kind} looked at each other. "Ours," said {hero} aga
 
 page: 8
 scene: place sunset wide | hero cheer laughing | little cheer happy | mayor cheer laughing | all | props thing
-text: "Come on, everybody!" shouted {hero}. "Ours, ours, OURS!" They all {thing.used}, even the mayor, until {thing} {thing.was} just the right size again. {aside} [Somehow, there was more fun to go round than before.]
+text: "Come on, everybody!" shouted {hero}. "Ours, ours, OURS!" They all {thing.used}, even the mayor, until {thing} {thing.was} just the right size again. [Somehow, there was more fun to go round than before.] [{hero} couldn't understand the arithmetic, but it was definitely true.] {aside}
 helper: {helper} had two turns each way.
 item: Now there was room, they {item.used} too.
 

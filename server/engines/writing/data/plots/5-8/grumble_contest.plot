@@ -9,29 +9,30 @@ friend: any = bear, crab, goat
 about: who is having a thoroughly bad day
 thing: any = kite, cake, trampoline
 extra: jolly = parrot, Sunny Jim, he
+extra: cloud = cloud
 define: humph = <Humph|Harrumph|Pah>
 
 page: 8
 scene: place day wide | hero wave happy | friend stand sad
-text: It was a glorious day {place.in}, except for one small patch. In the middle of the patch was {friend.intro}. {premise} "Good morning!" said {hero}. "{humph}," said {friend}. ["I've had better."]
+text: It was a glorious day {place.in}, except for one small patch. In the middle of the patch was {friend.intro}. {premise} "Good morning!" said {hero}. "{humph}," said {friend}. ["I've had better."] [{hero} had never seen anybody look so thoroughly fed up, all the way to the edges.]
 
 page: 8
-scene: place day medium rain | friend stand sad | hero hold curious +umbrella
-text: {friend} had the Grumps. It was such a bad case that a little grey cloud had come to drizzle on {friend.them}. {hero} had brought {thing.a} specially, but {friend} wouldn't even look. {aside}
+scene: place day medium rain | friend stand sad | hero hold curious +umbrella | cloud stand sad | props thing
+text: {friend} had the Grumps. It was such a bad case that a little grey cloud had come to drizzle on {friend.them}. {hero} had brought {thing.a} specially, but {friend} wouldn't even look. ["It's probably the wrong sort," {friend.they} muttered. "Everything is, today."] {aside}
 helper: {helper} tried shooing the cloud, and it rumbled.
 pet: {pet} kept well out of the drips.
 
 page: 8
-scene: place day medium | jolly cheer laughing | friend stand sad | hero stand surprised
-text: "Did somebody say GRUMPS?" In swooped {jolly}, the Cheerer-Upper, with a badge and a hooter. "Turn that frown upside down!" he squawked. {friend} thought about it, and slowly turned {friend.their} whole self upside down instead. "{humph}." [The cloud got a little bigger.]
+scene: place day medium | jolly cheer laughing | friend stand sad | hero stand surprised | cloud stand sad
+text: "Did somebody say GRUMPS?" In swooped {jolly} the parrot, with a badge and a hooter. "Turn that frown upside down!" he squawked. {friend} thought about it, and slowly turned {friend.their} whole self upside down instead. "{humph}." [The cloud got a little bigger.] [{jolly} was not discouraged, because nothing had ever discouraged him in his life.]
 
 page: 9
 scene: place day close | jolly point laughing | friend stand sad
-text: {jolly} tried a joke. "Knock, knock!" "Nobody's in," said {friend}. "No, you have to say, 'Who's there?'" "I know who's there. That's why nobody's in." {aside} [{hero} had to pretend to cough.]
+text: {jolly} tried a joke. "Knock, knock!" "Nobody's in," said {friend}. "No, you have to say, 'Who's there?'" "I know who's there. That's why nobody's in." [{hero} had to pretend to cough.] {aside}
 helper: {helper} thought that was better than the real joke.
 
 page: 11
-scene: place day wide | jolly cheer happy | friend stand sad | hero think worried
+scene: place day wide | jolly cheer happy | friend stand sad | hero think worried | cloud stand sad
 text: "Count your blessings!" cried {jolly}. "You've got a lovely {friend.home}! You've got plenty of {friend.food}! You can {friend.skill}!" "I know," said {friend}. "And now I feel bad about feeling bad, so that's two things." [The cloud grew as big as a sofa.]
 
 page: 8
@@ -49,12 +50,12 @@ text: {hero} decided to try something different, and settled down right in the w
 
 page: 8
 scene: place day medium | hero point laughing | friend point curious
-text: "Wet sleeves," said {hero}. "Mondays," said {friend}. "When your sock goes to sleep inside your shoe." "When you wave back, and they were waving at somebody else." "Ooh," said {hero}. "That's a good one." {aside}
+text: "Wet sleeves," said {hero}. "Mondays," said {friend}. "When your sock goes to sleep inside your shoe." "When you wave back, and they were waving at somebody else." "Ooh," said {hero}. "That's a good one." [It was wonderful to meet somebody who really understood how annoying everything was.] {aside}
 helper: "Stepping on building bricks," said {helper}, and scored eight points.
 pet: {pet} joined in with a disgusted look.
 
 page: 10
-scene: place day wide | friend cheer curious | hero cheer laughing
+scene: place day wide | friend cheer curious | hero cheer laughing | cloud stand curious
 text: They grumbled that {place.high} was too high, and that {place.ground} was too low. They grumbled that soup was too wet and that toast was too loud. "And what is the point," demanded {friend}, "of the letter K in knee?" [The cloud had shrunk to the size of a pillow.]
 
 page: 14
@@ -68,7 +69,7 @@ text: Then {friend} did a very quiet one. "When you wake up sad, and there isn't
 
 page: 8
 scene: place sunset wide rainbow | friend cheer laughing | hero cheer laughing | props thing
-text: "You win," said {hero}. "You're the Grumpiest in the World." {friend} was so pleased that a smile slipped out. Pop went the cloud! "Bother," said {friend}. "I was enjoying that." So they {thing.used} instead. {aside}
+text: "You win," said {hero}. "You're the Grumpiest in the World." {friend} was so pleased that a smile slipped out. Pop went the cloud! "Bother," said {friend}. "I was enjoying that." So they {thing.used} instead. [Everybody agreed that it was a very disappointing end to a beautifully miserable day.] {aside}
 item: Then they {item.used}, without one complaint.
 helper: {helper} wrung out the last puddle.
 

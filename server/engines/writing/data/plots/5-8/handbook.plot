@@ -11,16 +11,16 @@ goal: any = reach the stars, win a medal, lead the parade
 
 page: 8
 scene: place day wide | hero wave curious | friend stand happy | props book
-text: {Place.in}, {hero} found an enormous book, and behind the book was {friend.intro}. {premise} Today, {friend} was determined to {goal}, and to do it perfectly. [There was just one little problem: {friend} didn't feel ready.]
+text: {Place.in}, {hero} found an enormous book, and behind the book was {friend.intro}. {premise} Today, {friend} was determined to {goal}, and to do it perfectly. [There was just one little problem: {friend} didn't feel ready.] [{Friend.they} had been not feeling ready for about a year and a half.]
 
 page: 8
 scene: place day close | hero hold curious +book | friend stand happy
-text: The book was called How to Do Anything in Ninety-Nine Easy Steps, by Professor Knowall. "It can't go wrong," said {friend}. "Will you read it out?" {hero} heaved it open. {aside} [A moth flew out, looking exhausted.]
+text: The book was called How to Do Anything in Ninety-Nine Easy Steps, by Professor Knowall. "It can't go wrong," said {friend}. "Will you read it out?" {hero} heaved it open. [A moth flew out, looking exhausted.] [It had been trying to get to the end of chapter one since Easter.] {aside}
 helper: {helper} promised to count the steps.
-pet: {pet} took one look and had a nap.
+pet: {pet} took one look and lost interest.
 
 page: 8
-scene: place day medium | friend stand worried | hero hold laughing +book | props hat
+scene: place day medium | friend stand worried +hat | hero hold laughing +book
 text: "Step one," read {hero}. "Wear a serious hat." The only hat they could find was a <bucket|flowerpot|saucepan>, and it came right down over {friend}'s eyes. "How do I look?" "Serious," said {hero}. "I'm over here, by the way." [Clonk, went {friend}, into {place.spot1}.]
 
 page: 9
@@ -33,7 +33,7 @@ scene: place day close | friend think worried | hero hold curious +book
 text: "Step twenty. Whatever you do, don't think about <pineapples|sausages|jellyfish>." "I wasn't," said {friend}. There was a short silence. "Oh no. Now I can't think about anything else!" {hero} turned the page. "Step twenty-one," {hero.they} read. "I told you not to."
 
 page: 8
-scene: place day medium | friend stand worried | hero hold curious +book | props rope balloon
+scene: place day medium | friend stand worried +hat | hero hold curious +book | props scarf
 text: By step forty, {friend} was wearing three scarves, balancing a spoon and humming. "Step forty-one," read {hero}. "Relax." {aside} "I AM RELAXED!" squeaked {friend}, and the spoon fell off. [That meant going back to step six.]
 item: For step forty-two, they {item.used}. That was the only good one.
 
@@ -43,8 +43,8 @@ text: Step fifty-five said to go left. Step fifty-six said, "No, your other left
 helper: {helper} said it needed salt.
 
 page: 8
-scene: place day wide | friend sit sad | hero stand worried | props book hat
-text: At last, {friend} tried to {goal} while remembering every step at once. Wobble, wobble, tangle, FLUMP! "It's no use," said a voice from under the hat. "The book is perfect, so it must be me that's wrong." {aside}
+scene: place day wide | friend sit sad +hat | hero stand worried | props book
+text: At last, {friend} tried to {goal} while remembering every step at once. Wobble, wobble, tangle, FLUMP! "It's no use," said a voice from under the hat. "The book is perfect, so it must be me that's wrong." [{hero} had a feeling that this was exactly the wrong way round.] {aside}
 pet: {pet} came over to check for dents.
 helper: {helper} untangled the scarves.
 
@@ -62,18 +62,18 @@ text: "What if it goes wrong?" asked {friend}. "Then we'll know one way not to d
 
 page: 12
 scene: place sunset wide | friend walk happy | hero cheer happy
-text: The first try was wobbly. The second try was wobbly in a new and interesting way. But on the third try, {friend} forgot all about being perfect, and something began to feel right. {aside} ["Keep going!" yelled {hero}.]
+text: The first try was wobbly. The second try was wobbly in a new and interesting way. But on the third try, {friend} forgot all about being perfect, and something began to feel right. ["Keep going!" yelled {hero}.] {aside}
 item: Between tries they {item.used}, for energy.
 
 page: 8
 scene: place sunset wide rainbow | friend cheer laughing | hero cheer laughing | all
-text: So {friend} {friend.skilled}, and that felt so good that {friend.they} kept going. And then, in a way that wasn't in any book, {friend} really and truly {goal.did}. "{friend.sound}!" {aside} [You could hear the cheering all over {place}.]
+text: So {friend} {friend.skilled}, and that felt so good that {friend.they} kept going. And then, in a way that wasn't in any book, {friend} really and truly {goal.did}. "{friend.sound}!" [You could hear the cheering all over {place}.] [Nobody could remember which step it was, and nobody cared in the slightest.] {aside}
 item: To celebrate, they {item.used}.
 helper: {helper} cheered the longest.
 
 page: 15
 scene: place sunset medium | friend stand happy | hero sit happy | props book
-text: "It seems a shame to waste the book," said {friend}. But it turned out to be very useful after all. It was exactly the right height for sitting on, while you shared some cold soup and talked about how brilliant you had been.
+text: "It seems a shame to waste the book," said {friend}. But it turned out to be very useful after all. It was exactly the right height for sitting on, while you talked about how brilliant you had been, and went over the best parts again.
 
 page: 16
 scene: place sunset close | hero hold content +letter | friend stand content

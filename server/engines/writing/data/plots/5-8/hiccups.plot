@@ -12,23 +12,23 @@ extra: doctor = owl, Doctor Fuss, she
 
 page: 8
 scene: place day wide | hero hold curious +thing | friend stand worried
-text: {hero} was {place.in} with {thing.a} when along came {friend.intro}. {premise} "Excuse me," said {friend}. "I was wondering if... if... HIC!" [It was the <loudest|biggest> hiccup that {hero} had ever heard.]
+text: {hero} was {place.in} with {thing.a} when along came {friend.intro}. {premise} "Excuse me," said {friend}. "I was wondering if... if... HIC!" [It was the <loudest|biggest> hiccup that {hero} had ever heard.] [Several {place.locals} packed their bags immediately, and went to stay with relations.]
 
 page: 8
 scene: place day medium | hero stand surprised | friend stand surprised | props thing
-text: This was no ordinary hiccup. When it was over, {thing} had turned <purple with yellow spots|bright green and stripy>, and {hero}'s socks had swapped feet. "Sorry," said {friend}. "That keeps happening." {aside} ["I didn't even feel them go," said {hero}.]
+text: This was no ordinary hiccup. When it was over, {thing} had turned <purple with yellow spots|bright green and stripy>, and {hero}'s socks had swapped feet. "Sorry," said {friend}. "That keeps happening." ["I didn't even feel them go," said {hero}.] {aside}
 helper: {helper} {helper.was} suddenly facing the other way.
 pet: {pet} had grown a small, neat moustache.
 
 page: 9
 scene: place day wide | friend stand worried | hero point laughing
-text: "What were you wondering?" asked {hero}. "Only whether you might... HIC!" All the {place.locals} began talking in French. "HIC!" All the {place.finds} floated up and hung about like washing. ["We had better do something," said {hero}, "before you hic anything important."]
+text: "What were you wondering?" asked {hero}. "Only whether you might... HIC!" All the {place.locals} began talking backwards. "HIC!" All the {place.finds} floated up and hung about like washing. ["We had better do something," said {hero}, "before you hic anything important."]
 
 page: 8
 scene: place day close | friend think worried | hero point curious
-text: First, they tried counting backwards from twenty. {friend} got all the way down to three, looked at {hero}, and HIC! The number two disappeared completely. {aside} [It turned up later behind {place.spot1}, looking rather shaken.]
+text: First, they tried counting backwards from twenty. {friend} got all the way down to three, looked at {hero}, and HIC! The number two disappeared completely. [It turned up later behind {place.spot1}, looking rather shaken.] [For a while, everybody had to count straight from three to one.] {aside}
 item: Next they {item.used}, which was lovely, but no cure at all.
-helper: "Try it upside down," said {helper}. That just made the hiccups come out as cuphics.
+helper: "Try it upside down," said {helper}. That only turned them into cup-hics.
 
 page: 11
 scene: place day medium | hero cheer laughing | friend stand content
@@ -36,16 +36,16 @@ text: "You need a fright," said {hero}. "I'll hide behind {place.spot2} and shou
 
 page: 10
 scene: place day medium | doctor think curious | friend stand worried | hero stand curious
-text: They sent for {doctor}, who knew everything. She peered at {friend} from the front, and then from the back. "There's something stuck in there," she said. "It's small and curly, with a dot underneath." "HIC!" went {friend}, and the doctor laid a <turnip|tennis ball|teapot>. [She left in a hurry.]
+text: They sent for {doctor}, who knew everything. She peered at {friend} from the front, and then from the back. "There's something stuck in there," she said. "It's small and curly, with a dot underneath." "HIC!" went {friend}, and the doctor, who was an owl, laid a <turnip|tennis ball|teapot>. [She left in a hurry.]
 
 page: 13
 scene: place day wide | friend cheer happy | hero stand curious
-text: "Think about something else," said {hero}. "What are you best at?" So {friend} {friend.skilled}, and there wasn't a single hic. "That was brilliant!" said {hero}. "Was it? Then perhaps you would... HIC!" {aside} [It began to rain, very gently, upwards.]
+text: "Think about something else," said {hero}. "What are you best at?" So {friend} {friend.skilled}, and there wasn't a single hic. "That was brilliant!" said {hero}. "Was it? Then perhaps you would... HIC!" [It began to rain, very gently, upwards.] {aside}
 helper: {helper} had only just started to cheer.
 
 page: 8
 scene: place day wide wind | friend stand surprised | hero stand surprised | props thing
-text: Then came the biggest one yet. "HIC-HIC-HICCUP!" The whole of {place} jumped up, turned round twice and came down slightly to the left. {aside} "It's no good," said {friend}. "I'd better go away and hiccup by myself."
+text: Then came the biggest one yet. "HIC-HIC-HICCUP!" Everything {place.in} jumped up, turned round twice and came down slightly to the left. {aside} "It's no good," said {friend}. "I'd better go away and hiccup by myself." [{hero} tried to answer, but {hero.their} voice had landed somewhere else.]
 pet: {pet} landed last, looking astonished.
 item: Calmly and carefully, they {item.used}. HIC!
 
@@ -60,7 +60,7 @@ helper: "Go on," said {helper}. "We'll keep everything quiet."
 
 page: 12
 scene: place sunset wide | hero walk curious
-text: It wasn't hard to follow the trail. {hero} turned left at a tartan puddle and right at a singing sandwich. And there was {friend}, trying to hide behind {place.spot3}, which was now made of jelly. {aside} [You could see straight through it.]
+text: It wasn't hard to follow the trail. {hero} turned left at a tartan puddle and right at a singing sandwich. And there was {friend}, trying to hide behind {place.spot3}, which was now made of jelly. [You could see straight through it.] {aside}
 pet: {pet} spotted {friend} first.
 
 page: 8
@@ -69,7 +69,7 @@ text: {hero} settled down beside {friend} and did the hardest cure of all, which
 
 page: 8
 scene: place sunset wide | hero cheer laughing | friend cheer laughing | all | props thing
-text: "Yes," said {hero}. "Is that all?" said {friend}. "Just yes?" They both listened, but the hiccups had gone. Pop, pop, pop! Everything turned back to normal, and together they {thing.used}. {aside} [Only the socks stayed swapped.]
+text: "Yes," said {hero}. "Is that all?" said {friend}. "Just yes?" They both listened, but the hiccups had gone. Pop, pop, pop! Everything turned back to normal, and together they {thing.used}. {aside} [Only the socks stayed swapped.] [{hero} decided that they were more comfortable that way, anyhow.]
 item: After that they {item.used}, because {friend} asked.
 helper: {helper} joined in as well.
 

@@ -10,11 +10,11 @@ extra: owner = old woman, Mrs Pargeter, she
 
 page: 8
 scene: place day wide | hero stand surprised | props ball cup
-text: {hero} was {place.in}, doing something that {hero.they} had been asked not to do, when CRASH! That was the end of {owner}'s best teapot. {premise} [It had been one teapot, and now it was eleven.]
+text: {hero} was {place.in}, doing something that {hero.they} had been asked not to do, when CRASH! That was the end of {owner}'s best teapot. {premise} [It had been one teapot, and now it was eleven.] [{hero} stared at the pieces, and wished very hard for it to be a minute ago.]
 
 page: 8
 scene: place day medium | owner stand surprised | hero stand worried
-text: "Whatever happened?" asked {owner}. {hero} opened {hero.their} mouth to say sorry, but something else slipped out. "It was a seal," {hero.they} said. "In a <bow tie|bowler hat|yellow waistcoat>." {aside} ["I see," said {owner}.]
+text: "Whatever happened?" asked {owner}. {hero} opened {hero.their} mouth to say sorry, but something else slipped out. "It was a seal," {hero.they} said. "In a <bow tie|bowler hat|yellow waistcoat>." ["I see," said {owner}.] [It had been surprisingly easy, and {hero} thought that was the end of it.] {aside}
 helper: {helper} had not noticed any seal.
 pet: {pet} gave {hero} a long look.
 
@@ -24,17 +24,17 @@ text: When {hero} got to {hero.their} bedroom, there was a seal on the bed. "I'm
 
 page: 9
 scene: kitchen day medium | fib sit happy | hero sit worried | props bowl
-text: {fib} came to lunch and sat on {hero}'s lap. Nobody else could see him, but he was terribly heavy, and {hero} couldn't manage any pudding. {aside} ["Isn't this cosy?" said {fib}.]
+text: {fib} came to lunch and sat on {hero}'s lap. Nobody else could see him, but he was terribly heavy, and {hero} couldn't manage any pudding. ["Isn't this cosy?" said {fib}.] {aside}
 helper: "Are you feeling all right?" asked {helper}.
 
 page: 8
 scene: place day wide | owner think curious | hero point worried | fib cheer happy
-text: "How did the seal get in?" asked {owner}. "On a bicycle," said {hero}. "With his band." At once there was a bicycle, and three more seals with trombones. {aside} [A fib always needs more fibs to hold it up.]
+text: "How did the seal get in?" asked {owner}. "On a bicycle," said {hero}. "With his band." At once there was a bicycle, and three more seals with trombones. [A fib always needs more fibs to hold it up.] [They played only one tune, and they weren't particularly good at it.] {aside}
 item: "And then they {item.used}," {hero} added. So of course they did.
 
 page: 11
 scene: town day wide | hero walk worried | fib walk happy | props bicycle drum
-text: After that, they followed {hero} everywhere, parping. It was hard to play, and hard to think, and very hard to remember whether the bicycle was supposed to be red or blue. {aside} [{hero} had never been so tired.]
+text: After that, they followed {hero} everywhere, parping. It was hard to play, and hard to think, and very hard to remember whether the bicycle was supposed to be red or blue. [{hero} had never been so tired.] {aside}
 item: {Hero.they} couldn't even {item.use} in peace.
 
 page: 10
@@ -43,7 +43,7 @@ text: Later, {hero} saw {owner} trying to fit two pieces together. "My sister ga
 
 page: 8
 scene: town day medium | owner hold worried +letter | hero stand surprised | fib stand worried
-text: Then {owner} put up a poster. NO SEALS ALLOWED, it said. "That's not fair on seals," thought {hero}. {Hero.their} tummy felt like a bag of wet sand. {aside} ["Just say I had a moustache, too," whispered {fib}.]
+text: Then {owner} put up a poster. NO SEALS ALLOWED, it said. "That's not fair on seals," thought {hero}. {Hero.their} tummy felt like a bag of wet sand. ["Just say I had a moustache, too," whispered {fib}. He had grown since breakfast, and could hardly get through the door.] {aside}
 helper: "You can tell us anything, you know," said {helper}.
 
 page: 13
@@ -60,7 +60,7 @@ text: {owner} took a moment. "I am sad about my teapot," she said. "But that was
 
 page: 8
 scene: place sunset wide | hero cheer happy | owner hold happy +cup | all
-text: Pop, pop, pop went the band. Pop went {fib}, with a friendly wave. {hero} felt light enough to float! Together, {hero.they} and {owner} glued the teapot, piece by piece. {aside}
+text: Pop, pop, pop went the band. Pop went {fib}, with a friendly wave. {hero} felt light enough to float! Together, {hero.they} and {owner} glued the teapot, piece by piece. [It took the rest of the afternoon, and it was the nicest part of the day.] {aside}
 helper: {helper} found the spout.
 item: Then they {item.used}, well away from it.
 pet: {pet} supervised.

@@ -14,17 +14,17 @@ define: label = For the Most Important Person
 
 page: 8
 scene: place day wide | hero stand surprised | props gift
-text: {hero} was {place.in} when a parcel landed with a bump. Through a rip in the paper, {hero.they} could see {thing.a}. {premise} The label said, "{label}." [There was no address at all.]
+text: {hero} was {place.in} when a parcel landed with a bump. Through a rip in the paper, {hero.they} could see {thing.a}. {premise} The label said, "{label}." [There was no address at all.] [Whoever had sent it obviously thought that everybody would know who that was.]
 
 page: 9
 scene: place day close | hero hold curious +gift
 text: {hero} gave the parcel a little shake. "{thing.sound}," it went. It would have been very easy to keep it, and {hero} thought about that for quite a long time. But somebody, somewhere, was waiting for it. {aside}
-pet: {pet} clearly thought it was for {pet}.
+pet: {pet} seemed fairly sure who it was for.
 helper: "We'd better deliver it," said {helper}.
 
 page: 8
 scene: castle day medium | queen stand content | hero hold happy +gift
-text: Obviously, {hero} tried the Queen first. "I am tremendously important," she agreed. "But without my breakfast, I get so cross that I once declared war on a cushion. You had better take it to my cook." {aside}
+text: Obviously, {hero} tried the Queen first. "I am tremendously important," she agreed. "But without my breakfast, I get so cross that I once declared war on a cushion. You had better take it to my cook." [She said it quite cheerfully, as queens do when somebody else will be doing the stairs.] {aside}
 helper: {helper} bowed, and nearly toppled over.
 
 page: 11
@@ -33,13 +33,13 @@ text: "Who won?" asked {hero}. "The cushion," said the Queen. "We don't talk abo
 
 page: 8
 scene: kitchen day medium | cook hold surprised +bowl | hero hold curious +gift
-text: "Me?" said {cook}, the cook. "All I do is boil an egg. Without the egg, I'm just a man standing next to some hot water. It's {hen} you want." {aside} [So {hero} picked up the parcel again.]
-item: Before leaving, they {item.used}, to keep their strength up.
+text: "Me?" said {cook}, the cook. "All I do is boil an egg. Without the egg, I'm just a man standing next to some hot water. It's {hen} you want." [So {hero} picked up the parcel again.] [It was beginning to look as though importance was rather difficult to catch.] {aside}
+item: On the way out, {hero} {item.used}, for a bit of a rest.
 pet: {pet} was given a royal snack.
 
 page: 8
 scene: farm day wide | hen stand happy | hero hold curious +gift | props egg
-text: {hen} was a hen. "Oh, I couldn't," she clucked. "I can't lay a thing unless I've had a good night's sleep, and I can't sleep unless {worm} sings to me. He's {place.in}, dear. Mind where you tread." {aside}
+text: {hen} was a hen. "Oh, I couldn't," she clucked. "I can't lay a thing unless I've had a good night's sleep, and I can't sleep unless {worm} sings to me. He's {place.in}, dear. Mind where you tread." [Then she yawned so widely that {hero} could see her breakfast.] {aside}
 helper: {helper} asked the cows for directions.
 
 page: 10
@@ -48,8 +48,8 @@ text: It was a long way back, and it started to rain. The parcel seemed to get h
 
 page: 13
 scene: place day wide | hero hold curious +gift
-text: {hero} looked behind {place.spot1}, and under {place.spot2}. {Hero.they} asked eleven {place.locals}, and it turned out that three of them were called {worm}, but none of them could sing. {aside} [One of them insisted on proving it.]
-item: They {item.used}, listening hard the whole time.
+text: {hero} looked behind {place.spot1}, and under {place.spot2}. {Hero.they} asked eleven {place.locals}, and it turned out that three of them were called {worm}, but none of them could sing. [One of them insisted on proving it.] {aside}
+item: Next {hero} {item.used}, listening hard the whole time.
 
 page: 8
 scene: place sunset close | worm stand sad | hero hold curious +gift
@@ -61,7 +61,7 @@ text: {hero} thought about what would happen next. There would be no song, so th
 
 page: 8
 scene: place sunset wide | hero point happy | worm stand surprised | queen wave happy | cook wave happy | hen stand happy
-text: "Wait there," said {hero}, and went all the way back for the hen, the cook and the Queen. "No song, no egg," {hero.they} explained. "No egg, no breakfast." The Queen curtsied to {worm}. {aside} [He went pink at both ends.]
+text: "Wait there," said {hero}, and went all the way back for the hen, the cook and the Queen. "No song, no egg," {hero.they} explained. "No egg, no breakfast." The Queen curtsied to {worm}. [He went pink at both ends.] [Nobody had ever curtsied to him before, and he wasn't sure which legs to bow with.] {aside}
 helper: {helper} led three cheers.
 
 page: 12
@@ -70,8 +70,9 @@ text: Then {worm} cleared his throat and sang. It was a very small song, about a
 
 page: 8
 scene: place sunset medium | hero hold laughing +thing | worm cheer happy | queen cheer happy | all
-text: "So it's for all of you," said {hero}. "And for whoever carried it all day to show us," said {worm}. So they opened the parcel together, and everybody {thing.used}, with {hero} going first. {aside}
+text: "So it's for all of you," said {hero}. "And for whoever carried it all day to show us," said {worm}. So they opened the parcel together, and everybody {thing.used}, with {hero} going first. [It was the first time that a queen had ever queued behind a caterpillar.] {aside}
 item: Then they {item.used}, by royal command.
+pet: {pet} was made a Knight of the Wrapping Paper.
 
 page: 15
 scene: place night medium | queen think curious | hero hold curious +letter

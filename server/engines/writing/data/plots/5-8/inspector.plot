@@ -12,17 +12,17 @@ define: tut = <Tut, tut, and double tut|Dear, dear, and dear again|Oh no, no, no
 
 page: 8
 scene: place day wide | hero wave happy | friend wave happy
-text: <The best thing about|The nicest part of any visit to> {place} was {friend.intro}. {premise} {hero} thought that {friend} was just about perfect, and until that <Tuesday|Thursday|morning>, nobody had ever said anything different. [Then somebody behind them gave a small, important cough.]
+text: <The best thing about|The nicest part of any visit to> {place} was {friend.intro}. {premise} {hero} thought that {friend} was just about perfect, and until that <Tuesday|Thursday|morning>, nobody had ever said anything different. [Then somebody behind them gave a small, important cough.] [It was the kind of cough that has come to make trouble.]
 
 page: 8
 scene: place day medium | inspector hold content +book | hero stand surprised | friend stand worried
-text: Along came a penguin with a clipboard. "I am {inspector}, and I inspect everything," he announced. "Today I shall find out whether this is a proper {friend.kind}." {aside} ["What else would I be?" whispered {friend}.]
+text: Along came a penguin with a clipboard. "I am {inspector}, and I inspect everything," he announced. "Today I shall find out whether this is a proper {friend.kind}." ["What else would I be?" whispered {friend}.] [It had never occurred to {friend.them} that you could get it wrong.] {aside}
 helper: "Good morning," said {helper}. The Inspector checked, and said it was only average.
 pet: He frowned at {pet}, who frowned right back.
 
 page: 11
 scene: place day wide | inspector point content | hero think curious
-text: The Inspector had been busy already. He had told off {place.high} for showing off. He had counted all the {place.finds} and found that there was one too many. {aside} [On the way over, he had given Wednesday four out of ten.]
+text: The Inspector had been busy already. He had told off {place.high} for showing off. He had counted all the {place.finds} and found that there was one too many. [On the way over, he had given Wednesday four out of ten.] {aside}
 item: He watched while they {item.used}, and wrote down, "Far too enjoyable."
 
 page: 8
@@ -40,13 +40,13 @@ text: Then came the written test. "What is seven plus five?" asked the Inspector
 
 page: 8
 scene: place day medium | friend stand worried | inspector point content | hero think worried
-text: "Final test," said the Inspector. "Be completely serious for one minute." {friend} lasted <four|six|nine> seconds. Then {friend.they} caught {hero}'s eye, and out burst an enormous giggle. {aside} ["{tut}," sighed the Inspector.]
+text: "Final test," said the Inspector. "Be completely serious for one minute." {friend} lasted <four|six|nine> seconds. Then {friend.they} caught {hero}'s eye, and out burst an enormous giggle. ["{tut}," sighed the Inspector.] [His pencil squeaked, and he underlined something three times.] {aside}
 item: To settle their nerves, they {item.used}, but that only made the giggles worse.
 helper: {helper} tried to pass it off as a sneeze.
 
 page: 8
 scene: place day close | friend stand sad | hero hug worried | inspector hold content +letter
-text: Thump went the Inspector's stamp. NOT A PROPER {friend.kind}, it said, right in the middle of the form. "Oh," said {friend}, in a very small voice. "And I've been one for such a long time." {aside} [Nobody felt like giggling now.]
+text: Thump went the Inspector's stamp. "Not a proper {friend.kind}," it said, in big red letters. "Oh," said {friend}, in a very small voice. "And I've been one for such a long time." [Nobody felt like giggling now.] {aside}
 pet: {pet} stayed very close to {friend}.
 
 page: 10
@@ -63,12 +63,12 @@ text: That was when {hero} decided to borrow the clipboard. "My turn," {hero.the
 
 page: 12
 scene: place day close | inspector stand worried | hero hold curious +book
-text: "Can you slide on your tummy?" asked {hero}. "It makes me dizzy." "Can you waddle?" "I'm more of a skipper." The Inspector shut his eyes and waited for the big red cross. {aside} [He had been expecting it all his life.]
+text: "Can you slide on your tummy?" asked {hero}. "It makes me dizzy." "Can you waddle?" "I'm more of a skipper." The Inspector shut his eyes and waited for the big red cross. [He had been expecting it all his life.] {aside}
 helper: "He does skip nicely," said {helper}.
 
 page: 8
 scene: place sunset medium | hero hold happy +letter | inspector cheer laughing | friend cheer laughing
-text: {hero} drew an enormous tick. "You're a penguin, so however you do it, that's how a penguin does it." The Inspector blinked. Then he gave {friend} ten out of ten, plus one for the wobble. {aside}
+text: {hero} drew an enormous tick. "You're a penguin, so however you do it, that's how a penguin does it." The Inspector blinked. Then he gave {friend} ten out of ten, plus one for the wobble. [He had never written a ten before, and he had to ask which way round it went.] {aside}
 item: To celebrate, they {item.used}, quite improperly.
 helper: {helper} got top marks, too.
 pet: {pet} was awarded a gold star.

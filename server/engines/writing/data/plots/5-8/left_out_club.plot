@@ -11,21 +11,21 @@ extra: little = local
 
 page: 8
 scene: place day wide | hero stand worried | boss point happy
-text: Everybody {place.in} seemed to be in the middle of something, and {hero} was on the edge of it. {premise} The edge is a chilly place to be. [You can see everything from there, which only makes it worse.]
+text: Everybody {place.in} seemed to be in the middle of something, and {hero} was on the edge of it. {premise} The edge is a chilly place to be. [You can see everything from there, which only makes it worse.] [{hero} had been there since Monday, and was getting to know it rather well.]
 
 page: 8
 scene: place day medium | boss stand content | hero wave worried | props tent
-text: {boss} had started a club. "Can I play?" asked {hero}. "What's the password?" "<Pineapple|Marzipan|Hedgehog>?" That was right, so {boss} changed it. "Sorry," she said. "We're full." {aside} [{hero} felt as if {hero.they} had swallowed a cold stone.]
+text: {boss} had started a club. "Can I play?" asked {hero}. "What's the password?" "<Pineapple|Marzipan|Hedgehog>?" That was right, so {boss} changed it. "Sorry," she said. "We're full." [{hero} felt as if {hero.they} had swallowed a cold stone.] [There was quite obviously room for at least another eleven people.] {aside}
 pet: {pet} would have let {hero} into any club at all.
 
 page: 9
 scene: place day close | hero think sad
-text: {hero} pretended to be busy. {Hero.they} studied {place.spot1} as though there would be a test on it. {Hero.they} did up a button, undid it, and did it up again. {aside} [It is amazing how long ten minutes can last.]
+text: {hero} pretended to be busy. {Hero.they} studied {place.spot1} as though there would be a test on it. {Hero.they} did up a button, undid it, and did it up again. [It is amazing how long ten minutes can last.] {aside}
 item: {Hero.they} {item.used} alone, which was only half as good.
 
 page: 8
 scene: place day medium | hero stand worried +hat | boss think curious
-text: The next day, the club was only for people with hats, so {hero} brought a hat. The day after, it was only for people who hated hats. {aside} [{hero} was getting tired of turning into other people.]
+text: The next day, the club was only for people with hats, so {hero} brought a hat. The day after, it was only for people who hated hats. [{hero} was getting tired of turning into other people.] [Nobody seemed to want the perfectly good one that {hero.they} had started with.] {aside}
 helper: "It isn't you that's wrong," said {helper}. "It's the rules."
 
 page: 10
@@ -35,8 +35,9 @@ text: That night, {hero} told the whole story at home, even the part about the h
 
 page: 8
 scene: place day wide | hero think curious | boy sit sad
-text: Back on the edge, {hero} looked sideways for a change. There was {boy}, staring very hard at {place.spot2}. Further along, somebody else was doing up a button. The edge was actually quite crowded. {aside}
+text: Back on the edge, {hero} looked sideways for a change. There was {boy}, staring very hard at {place.spot2}. Further along, somebody else was doing up a button. The edge was actually quite crowded. [They had all been so busy looking at the middle that they had never noticed each other.] {aside}
 helper: {helper} had noticed that too.
+item: One of them looked like somebody who would love to {item.use}.
 
 page: 11
 scene: place day close | hero think worried
@@ -52,7 +53,7 @@ text: The third member was a passing {little.kind}, who got in by mistake. The f
 
 page: 8
 scene: place day wide | hero cheer laughing | boy cheer laughing | all
-text: The Everybody Club invented a game called <Lava Penguins|Backwards Pirates|Emergency Sausages>, which got better with every person who joined. You could hear the laughing all over {place}. {aside}
+text: The Everybody Club invented a game called <Lava Penguins|Backwards Pirates|Emergency Sausages>, which got better with every person who joined. You could hear the laughing all over {place}. [Nobody was ever out, and the rules were whatever the newest member thought they were.] {aside}
 item: In between games, they {item.used}.
 helper: {helper} joined, naturally.
 pet: {pet} was elected president.
@@ -67,11 +68,11 @@ text: "Tell her we're full," whispered somebody. {hero} thought about it, and fo
 
 page: 8
 scene: place sunset medium | boss stand worried | hero wave content | boy stand happy
-text: At last, {boss} came to the edge of the game. "I don't know your password," she mumbled. "You hurt my feelings," said {hero}. "I know. I'm sorry." {hero} nodded, and then said it first. "Hello." [It was the same password for everybody.]
+text: At last, {boss} came to the edge of the game. "I don't know your password," she mumbled. "You hurt my feelings," said {hero}. "I know. I'm sorry." {hero} nodded, and then said it first. "Hello." [It was the same password for everybody.] [She had to try twice, but eventually she managed to say it back.]
 
 page: 15
 scene: place sunset wide | boss cheer laughing | hero cheer laughing | boy cheer happy | all
-text: {boss} turned out to be good fun, once she had nothing to guard. She did try to bring in a few rules about hats, but everybody just said, "No, thank you," and she seemed quite relieved. {aside} [Being in charge had been very hard work.]
+text: {boss} turned out to be good fun, once she had nothing to guard. She did try to bring in a few rules about hats, but everybody just said, "No, thank you," and she seemed quite relieved. [Being in charge had been very hard work.] {aside}
 item: She even showed them a new way to {item.use}.
 
 page: 16

@@ -11,16 +11,16 @@ extra: small = boy, Otis, he
 
 page: 8
 scene: place day wide | hero cheer laughing | lost stand happy
-text: Nobody in the world was quite like {lost}. When {hero} came in, {lost.their} whole face switched on, as though the best part of the day had just arrived. {premise} [It happened every single time.]
+text: Nobody in the world was quite like {lost}. When {hero} came in, {lost.their} whole face switched on, as though the best part of the day had just arrived. {premise} [It happened every single time.] [It even happened when {hero} had only been out of the room for a minute.]
 
 page: 9
 scene: place day medium | lost point happy | hero stand laughing
-text: They used to go {place.to} together, and it always took ages, because there was so much to talk about. {lost} listened properly, even to the long bits. {aside} [Hardly anybody listens to the long bits.]
+text: They used to go {place.to} together, and it always took ages, because there was so much to talk about. {lost} listened properly, even to the long bits. [Hardly anybody listens to the long bits.] {aside}
 item: Sometimes they {item.used}, and forgot all about the time.
 
 page: 8
 scene: living_room day medium | hero sit sad | all
-text: When {lost} died, it meant that {lost.their} body had stopped, and {lost.they} could not come back. It wasn't because of anything that {hero} had done, or said, or thought. {aside} [It was just very, very sad.]
+text: When {lost} died, it meant that {lost.their} body had stopped, and {lost.they} could not come back. It wasn't because of anything that {hero} had done, or said, or thought. [It was just very, very sad.] [Everybody wished that they could mend it, and nobody in the world was able to.] {aside}
 helper: {helper} stayed close by.
 pet: {pet} seemed to know, and was extra gentle.
 
@@ -30,12 +30,12 @@ text: The house filled up with flowers and quiet voices. Grown-ups cried, which 
 
 page: 8
 scene: bedroom day close | hero think sad
-text: {hero} kept saving up things to tell {lost}, and then remembering. "{lost} will always be with you," people said. "Where?" asked {hero}, but nobody could point to the place. {aside} [So {hero} decided to go and look.]
+text: {hero} kept saving up things to tell {lost}, and then remembering. "{lost} will always be with you," people said. "Where?" asked {hero}, but nobody could point to the place. [So {hero} decided to go and look.] [{Hero.they_were} usually very good at finding things that other people had missed.] {aside}
 helper: "We can look together," said {helper}.
 
 page: 8
 scene: place day wide | hero walk sad
-text: {hero} looked {place.in}, where they had been so happy. {Hero.they} looked beside {place.spot1} and all along {place.path}. Everything was just the same, which seemed very rude of it. {aside} [But {lost} wasn't there.]
+text: {hero} looked {place.in}, where they had been so happy. {Hero.they} looked beside {place.spot1} and all along {place.path}. Everything was just the same, which seemed very rude of it. [But {lost} wasn't there.] [{hero} waited for a long time, just in case, until the shadows had moved.] {aside}
 item: {Hero.they} even {item.used}, just like before.
 pet: {pet} looked too.
 
@@ -63,6 +63,7 @@ page: 8
 scene: living_room sunset wide | hero point happy | all
 text: After that, {hero} found little bits of {lost} everywhere. They were in the family's jokes, and the way to make toast, and a certain kind of hug. {hero} still missed {lost.them}, but now {hero.they} knew where to look. {aside}
 helper: {helper} had some bits too.
+item: Once, when {hero} {item.used}, {hero.they} heard {lost}'s own laugh come out.
 
 page: 14
 scene: kitchen sunset medium | hero sit laughing | all | props cup

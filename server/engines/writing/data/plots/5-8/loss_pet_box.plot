@@ -10,7 +10,7 @@ extra: neighbour = old woman, Mrs Adeyemi, she
 
 page: 8
 scene: place day wide | hero hug laughing | lost stand happy
-text: {lost} was the best {lost.kind} in the world. {hero} had not met all the others, but some things you just know. {premise} [The two of them had spent more happy days {place.in} than anyone could count.]
+text: {lost} was the best {lost.kind} in the world. {hero} had not met all the others, but some things you just know. {premise} [The two of them had spent more happy days {place.in} than anyone could count.] [They didn't always do very much, but they always did it together.]
 
 page: 9
 scene: place day medium | lost stand happy | hero cheer laughing
@@ -18,13 +18,13 @@ text: {lost} could hear dinner being thought about from three rooms away. {Lost.
 
 page: 8
 scene: living_room day medium | hero sit sad | grownup hug sad
-text: When {lost} died, {lost.their} body stopped working, and it could not start again. Nothing hurt {lost.them} any more. It wasn't anybody's fault, and it certainly wasn't {hero}'s. {aside} [But oh, the house was quiet.]
+text: When {lost} died, {lost.their} body stopped working, and it could not start again. Nothing hurt {lost.them} any more. It wasn't anybody's fault, and it certainly wasn't {hero}'s. [But oh, the house was quiet.] [{hero} had never realised how much of the house had been {lost}.] {aside}
 helper: {helper} stayed close, and felt sad too.
 pet: {pet} seemed to be missing somebody as well.
 
 page: 8
 scene: kitchen day close | hero stand sad | props bowl
-text: Everywhere {hero} looked, there was a {lost}-shaped space. There was one in the morning, and one at teatime. Sometimes {hero} forgot, and turned to say hello, and had to remember all over again. {aside} [It was surprising how heavy a space could be.]
+text: Everywhere {hero} looked, there was a {lost}-shaped space. There was one in the morning, and one at teatime. Sometimes {hero} forgot, and turned to say hello, and had to remember all over again. [It was surprising how heavy a space could be.] {aside}
 item: {Hero.they} {item.used}, but it wasn't the same.
 
 page: 11
@@ -33,7 +33,7 @@ text: Some days {hero} cried, and some days {hero.they} felt cross with everythi
 
 page: 8
 scene: place day wide | hero walk sad
-text: {hero} made a plan, which was never to think about {lost} again. {Hero.they} stayed away from {place.spot1}, where they used to play, and hummed loudly whenever a memory came near. {aside} [It was very tiring, and it didn't work.]
+text: {hero} made a plan, which was never to think about {lost} again. {Hero.they} stayed away from {place.spot1}, where they used to play, and hummed loudly whenever a memory came near. [It was very tiring, and it didn't work.] {aside}
 helper: {helper} understood, and didn't hurry {hero.them}.
 
 page: 10
@@ -50,13 +50,13 @@ text: So {hero} made a different plan. {Hero.they} found a box, wrote {lost} on 
 
 page: 8
 scene: place day wide | lost cheer laughing | hero cheer laughing
-text: There was the day they first met. There was that look {lost} had, when {lost.they} had done something dreadful and wasn't sorry. {hero} laughed and cried at once, which makes a very odd noise. {aside}
+text: There was the day they first met. There was that look {lost} had, when {lost.they} had done something dreadful and wasn't sorry. {hero} laughed and cried at once, which makes a very odd noise. [But it felt much better than humming, so {hero.they} carried on.] {aside}
 item: There was the time {hero} {item.used}, while {lost} watched.
 helper: {helper} remembered one that {hero} had forgotten.
 
 page: 12
 scene: living_room sunset medium | hero hold happy +box | neighbour stand happy | all
-text: Other people had memories too, and {hero} collected those as well. Everybody's began, "Do you remember when," and nearly everybody's ended with {lost} getting away with it. {aside} [Soon the lid would hardly shut.]
+text: Other people had memories too, and {hero} collected those as well. Everybody's began, "Do you remember when," and nearly everybody's ended with {lost} getting away with it. [Soon the lid would hardly shut.] {aside}
 pet: {pet} could not draw, but kept {hero} company.
 
 page: 14
@@ -65,7 +65,7 @@ text: "Do you think {lost} knew?" asked {hero}. "How much I loved {lost.them}?" 
 
 page: 8
 scene: place sunset wide | hero hold content +seedling | all | props flower
-text: In {lost}'s favourite spot, {hero} planted a flower. "Thank you for being my {lost.kind}," {hero.they} said. "You were very good at it." The space was still there, but now it was full of stories. {aside}
+text: In {lost}'s favourite spot, {hero} planted a flower. "Thank you for being my {lost.kind}," {hero.they} said. "You were very good at it." The space was still there, but now it was full of stories. [It was still {lost}-shaped, and {hero} discovered that {hero.they} wanted it to be.] {aside}
 pet: {pet} kept very still.
 
 page: 15

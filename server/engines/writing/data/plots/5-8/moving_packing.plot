@@ -15,18 +15,18 @@ text: {hero}'s family was moving house. {premise} Everything was going into boxe
 
 page: 9
 scene: living_room day medium | hero hold curious +box
-text: {hero} tried unpacking at night, to slow things down. Then {hero.they} changed all the labels, so that the box of saucepans said <LIVE BEES|ANGRY GEESE|NOT OURS>. {aside} [But the moving day kept on coming, all the same.]
+text: {hero} tried unpacking at night, to slow things down. Then {hero.they} changed all the labels, so that the box of saucepans said <LIVE BEES|ANGRY GEESE|NOT OURS>. [But the moving day kept on coming, all the same.] {aside}
 pet: {pet} got packed twice by mistake.
 helper: {helper} carried that one very carefully.
 
 page: 8
 scene: bedroom day medium | mover hold happy +box | hero stand curious
-text: {mover}, the removal man, gave {hero} one empty box. "That's for your most important things," he said. "I can shift anything. I once moved a piano with the man still playing it." {aside} ["Anything?" said {hero}.]
+text: {mover}, the removal man, gave {hero} one empty box. "That's for your most important things," he said. "I can shift anything. I once moved a piano with the man still playing it." ["Anything?" said {hero}.] [An idea was beginning to arrive, and it was quite a large one.] {aside}
 helper: {helper} had already filled eleven.
 
 page: 8
 scene: place day wide | hero point worried | mover think curious
-text: "Then I'll take the creaky stair," said {hero}, "and the sunny patch on my floor, and the whole of {place}." {mover} got out his tape measure, and sadly shook his head. {aside} ["They don't travel," he said.]
+text: "Then I'll take the creaky stair," said {hero}, "and the sunny patch on my floor, and the whole of {place}." {mover} got out his tape measure, and sadly shook his head. ["They don't travel," he said. "People are always asking, but the best bits are fixed to the floor."] {aside}
 item: So, one last time, {hero} {item.used} there.
 pet: {pet} said goodbye to every corner.
 
@@ -44,12 +44,12 @@ text: On the last morning, the house was bare and echoey. {hero} went into every
 
 page: 13
 scene: town day wide | hero sit sad | all | in car
-text: They followed the van for miles. {hero} held the box all the way, and it was still empty, because nothing important would go in. {aside} [It was the lightest box of all, and it felt like the heaviest.]
+text: They followed the van for miles. {hero} held the box all the way, and it was still empty, because nothing important would go in. [It was the lightest box of all, and it felt like the heaviest.] {aside}
 helper: {helper} started a song, and let it fizzle out.
 
 page: 8
 scene: bedroom sunset wide | hero sit sad | props box
-text: The new house smelled of other people's toast. The light switches were in the wrong places, and none of the stairs had anything to say. {hero} got into the empty box and pulled the flaps shut. {aside}
+text: The new house smelled of other people's toast. The light switches were in the wrong places, and none of the stairs had anything to say. {hero} got into the empty box and pulled the flaps shut. [It was the only place in the entire house that smelled of the old one.] {aside}
 helper: "We feel a bit odd, too," said {helper}, from outside.
 pet: {pet} waited beside it.
 
@@ -59,12 +59,12 @@ text: In the dark, {hero} thought about the creaky stair, and could hear it perf
 
 page: 12
 scene: living_room sunset medium | hero point curious | all
-text: {hero} explored the whole house, testing everything. The bathroom had a splendid echo. There was a cupboard that was just right for a den. And the kitchen door, when you opened it slowly, said "<Moo|Eric|Oh dear>." {aside} [It wasn't a stair, but it showed promise.]
+text: {hero} explored the whole house, testing everything. The bathroom had a splendid echo. There was a cupboard that was just right for a den. And the kitchen door, when you opened it slowly, said "<Moo|Eric|Oh dear>." [It wasn't a stair, but it showed promise.] {aside}
 item: There was even room to {item.use}.
 
 page: 8
 scene: garden sunset wide | hero wave happy | newkid wave curious | props box
-text: A boy was peering over the fence. {hero} took a deep breath. "I've got forty empty boxes," {hero.they} said. "Do you want to build a castle?" {newkid} was round in nine seconds. {aside}
+text: A boy was peering over the fence. {hero} took a deep breath. "I've got forty empty boxes," {hero.they} said. "Do you want to build a castle?" {newkid} was round in nine seconds. [He brought his own sticky tape, which is always a promising sign.] {aside}
 item: When it was finished, they {item.used}.
 helper: {helper} guarded the drawbridge.
 

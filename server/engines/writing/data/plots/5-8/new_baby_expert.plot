@@ -10,7 +10,7 @@ extra: baby = baby, the baby
 
 page: 8
 scene: place day wide | hero think curious
-text: There was big news in {hero}'s family: a new {topic}. {premise} {hero} had not ordered one. {Hero.they} had asked for a <trampoline|tortoise|telescope>, quite clearly, several times. [But apparently it was too late to swap.]
+text: There was big news in {hero}'s family: a new {topic}. {premise} {hero} had not ordered one. {Hero.they} had asked for a <trampoline|tortoise|telescope>, quite clearly, several times. [But apparently it was too late to swap.] [Everybody kept saying how exciting it was, and then looking at {hero} sideways.]
 
 page: 9
 scene: bedroom day medium | hero think surprised | props box blanket
@@ -19,22 +19,22 @@ pet: {pet} tried out the cot, and was asked to leave.
 
 page: 8
 scene: place day medium | hero stand surprised | baby sleep sleepy | all
-text: Then one day, there {place.in}, was the baby. {hero} had been promised somebody to play with. This looked more like a cross <beetroot|tomato|potato> in a blanket. {aside} ["Is it finished?" asked {hero}.]
+text: Then one day, the baby arrived, right there {place.in}. {hero} had been promised somebody to play with. This looked more like a cross <beetroot|tomato|potato> in a blanket. ["Is it finished?" asked {hero}.] [Everybody laughed, although it had been a perfectly serious question.] {aside}
 helper: {helper} said, "Aaah," for about an hour.
 pet: {pet} kept a safe distance.
 
 page: 8
 scene: place day close | hero hold curious +book | baby stand content
-text: {hero} decided to write a report. "Teeth: none. Hair: not really. Jokes: none. Hobbies: <milk|milk and yelling>." When the baby burped, everybody said, "Well done!" {hero} did a much better one, and got no thanks at all. {aside}
+text: {hero} decided to write a report. "Teeth: none. Hair: not really. Jokes: none. Hobbies: <milk|milk and yelling>." When the baby burped, everybody said, "Well done!" {hero} did a much better one, and got no thanks at all. [It seemed that there was one rule for babies, and another for everybody else.] {aside}
 item: "Want to {item.use}?" {hero} asked. The baby dribbled.
 
 page: 11
 scene: place day wide | hero stand sad | baby stand happy | props gift balloon
-text: Visitors came with presents, and every present was the wrong size. "And how do you like being the big one?" they asked, without waiting to find out. {hero} tried being the small one again, but got stuck in the baby bath. [That went in the report, too.]
+text: Visitors came with presents, and every present was the wrong size. "And how do you like being the big one?" they asked, without waiting to find out. {hero} tried being the small one again, but the little hat wouldn't go past {hero.their} ears. [That went in the report, too.]
 
 page: 8
 scene: place sunset medium | hero sit sad | props blocks
-text: The worst part was "in a minute". Everything was in a minute now. {hero} built the tallest tower of {hero.their} life, and by the time the minute came, it had fallen down. {aside} [{hero} wrote, "Not recommended."]
+text: The worst part was "in a minute". Everything was in a minute now. {hero} built the tallest tower of {hero.their} life, and by the time the minute came, it had fallen down. [{hero} wrote, "Not recommended."] [Then {hero.they} underlined it, and went to sit behind the curtain.] {aside}
 helper: {helper} had fallen asleep halfway through a sentence.
 
 page: 10
@@ -44,7 +44,7 @@ text: {hero} asked the big question at last. "Do I only get half the love now?" 
 
 page: 8
 scene: place night wide | baby stand sad | hero think worried | all
-text: One evening, the baby would not stop crying. The grown-ups tried milk. They tried jiggling, and a song about a <duck|sheep|bus>. "WAAAH!" said the baby. {aside} [The windows rattled.]
+text: One evening, the baby would not stop crying. The grown-ups tried milk. They tried jiggling, and a song about a <duck|sheep|bus>. "WAAAH!" said the baby. [The windows rattled.] [It was astonishing that so much noise could come out of something so small.] {aside}
 helper: {helper} tried a funny face, which made it worse.
 item: Somebody even {item.used}.
 pet: {pet} hid.
@@ -68,7 +68,7 @@ text: Five tiny fingers closed round one of {hero}'s, and held on tight. Then th
 
 page: 14
 scene: place day medium | hero cheer laughing | baby cheer laughing
-text: After that, {hero} was the family expert. Only {hero} knew that the baby liked <sneezes|the word "pickle"|being hummed at>, and couldn't stand hats. Of course, there was still a lot of yelling, and some truly astonishing smells. {aside} [Experts are allowed to leave the room for those.]
+text: After that, {hero} was the family expert. Only {hero} knew that the baby liked <sneezes|the word "pickle"|being hummed at>, and couldn't stand hats. Of course, there was still a lot of yelling, and some truly astonishing smells. [Experts are allowed to leave the room for those.] {aside}
 item: One day, they would {item.use} together.
 
 page: 15

@@ -14,8 +14,8 @@ text: {hero} had spent a wonderful day {place.in}. {premise} In fact, it was suc
 
 page: 8
 scene: place day medium | hero cheer laughing | all | props clock
-text: Seven o'clock came, and it stayed light. Eight o'clock came, and so did nine. "No bedtime!" cheered {hero}, and had a second supper, followed by an extra lunch. {aside} [It was the best thing that had ever happened.]
-item: With all that spare time, they {item.used} eleven times.
+text: Seven o'clock came, and it stayed light. Eight o'clock came, and so did nine. "No bedtime!" cheered {hero}, and had a second supper, followed by an extra lunch. [It was the best thing that had ever happened.] [{hero} couldn't imagine why nobody had thought of it before.] {aside}
+item: With all that spare time, {hero} {item.used} eleven times.
 helper: {helper} gave the clock a good telling-off.
 
 page: 9
@@ -24,7 +24,7 @@ text: {hero} played every game there was. {Hero.they} collected four hundred {pl
 
 page: 8
 scene: place day close | little stand sleepy | hero stand sleepy
-text: By fourteen o'clock in the evening, things were going wrong. The {place.locals} were bumping into each other. "I'm not tired," wailed a little {little.kind}, and burst into tears because {little.their} shadow was the wrong shape. {aside}
+text: By fourteen o'clock in the evening, things were going wrong. The {place.locals} were bumping into each other. "I'm not tired," wailed a little {little.kind}, and burst into tears because {little.their} shadow was the wrong shape. [Even {hero}'s eyes felt as if somebody had been keeping biscuits in them.] {aside}
 pet: {pet} had nodded off in the middle of a yawn.
 helper: {helper} said good morning to a bucket.
 
@@ -38,9 +38,9 @@ text: Worst of all, the dreams had nowhere to go. They hung about in broad dayli
 
 page: 8
 scene: place day wide | hero point curious | props rope
-text: Then {hero} noticed a ladder behind {place.high}, with a sign on it. NIGHT OFFICE, it said. CLOSED UNTIL FURTHER NOTICE. There was a basket on a rope, so {hero} got in and went up, up, up. {aside}
+text: Then {hero} noticed a ladder behind {place.high}, with a sign on it. NIGHT OFFICE, it said. CLOSED UNTIL FURTHER NOTICE. There was a basket on a rope, so {hero} got in and went up, up, up. [Below {hero.them}, {place} grew smaller and smaller, until it looked like a postage stamp.] {aside}
 helper: {helper} kept the rope steady.
-item: They had {item.used} one last time, for courage.
+item: There was no time now to {item.use}.
 
 page: 10
 scene: space day wide | hero stand surprised | props box lantern
@@ -65,7 +65,7 @@ text: {keeper} was silent for a moment. "So when people snore..." "That's cheeri
 
 page: 8
 scene: place night wide | hero cheer happy | keeper cheer happy | all | props lantern
-text: Together they shook out the dark and let it float down over {place}. {hero} hung up the last star, slightly crooked. "Oooh," said everybody, looking up. Then they all fell asleep, and {keeper} took a bow. {aside}
+text: Together they shook out the dark and let it float down over {place}. {hero} hung up the last star, slightly crooked. "Oooh," said everybody, looking up. Then they all fell asleep, and {keeper} took a bow. [It was the biggest round of applause that he had ever had.] {aside}
 helper: {helper} stayed awake just long enough to wave.
 
 page: 15

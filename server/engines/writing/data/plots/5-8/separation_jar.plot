@@ -10,13 +10,13 @@ extra: pigeon = bird, Captain Coo, she
 
 page: 8
 scene: living_room day wide | hero wave sad
-text: {Topic} had to go away for a while. {premise} "Back before you know it!" everybody said. But {hero} knew it already, and had known it ever since the door shut. [The goodbye hug was still warm.]
+text: {Topic} had to go away for a while. {premise} "Back before you know it!" everybody said. But {hero} knew it already, and had known it ever since the door shut. [The goodbye hug was still warm.] [{hero} kept very still, so that it would last as long as possible.]
 
 page: 8
 scene: living_room day medium | hero sit sad | props clock
-text: {hero} decided to wait by the window, and not to do anything at all until {topic} came back. {Hero.they} waited for hours and hours. Then {hero.they} looked at the clock, and it had been four minutes. {aside}
+text: {hero} decided to wait by the window, and not to do anything at all until {topic} came back. {Hero.they} waited for hours and hours. Then {hero.they} looked at the clock, and it had been four minutes. [Obviously the clock was broken, but all the other clocks were broken in the same way.] {aside}
 pet: {pet} waited too, in a professional way.
-helper: {helper} sent over a kiss.
+helper: There was a kiss from {helper} to be going on with.
 
 page: 9
 scene: living_room day close | hero hold curious +clock
@@ -33,7 +33,7 @@ text: "What if it snaps?" asked {hero}. "Can't," said {pigeon}. "What if I'm nau
 
 page: 8
 scene: living_room day wide | hero think worried | pigeon point curious
-text: "Now, what will you have to tell {topic}?" asked the pigeon. {hero} thought. So far, there was the window. "But if I have fun, it might look as if I don't care." {aside} ["Nonsense. You can miss and play at once."]
+text: "Now, what will you have to tell {topic}?" asked the pigeon. {hero} thought. So far, there was the window. "But if I have fun, it might look as if I don't care." ["Nonsense. You can miss and play at once."] {aside}
 helper: That was just what {helper} always said.
 
 page: 8
@@ -42,7 +42,7 @@ text: So {hero} got down from the window, and found an empty jam jar. "I'm going
 
 page: 8
 scene: place day wide | hero cheer laughing +cup | pigeon cheer laughing
-text: {Place.in}, {hero} collected three {place.finds}, a new joke and the smell of {place.smell}. {Hero.they} laughed into the jar, and got the lid on quickly. {aside}
+text: {Place.in}, {hero} collected three {place.finds}, a new joke and the smell of {place.smell}. {Hero.they} laughed into the jar, and got the lid on quickly. [It is amazing what will fit into a jam jar, if you fold it carefully, and there was still room at the top.] {aside}
 item: {Hero.they} {item.used}, and put that in too.
 pet: {pet} contributed something, but nobody was sure what.
 
@@ -60,13 +60,14 @@ text: Just then, {hero} felt a tiny, warm tug under the ribs. "There!" said {pig
 
 page: 14
 scene: place sunset wide | hero walk happy +cup
-text: {hero} got so busy collecting that the jar filled up, and {hero.they} had to start on {hero.their} pockets. Meanwhile, with nobody watching it, the clock got up, stretched, and trotted along quite briskly. {aside} [Clocks are funny like that.]
+text: {hero} got so busy collecting that the jar filled up, and {hero.they} had to start on {hero.their} pockets. Meanwhile, with nobody watching it, the clock got up, stretched, and trotted along quite briskly. [Clocks are funny like that.] {aside}
 item: There was just time to {item.use} again.
 
 page: 8
 scene: living_room sunset wide | hero cheer laughing +cup | all
 text: And then, when it was time, there was a sound at the door. {Topic} {topic.was} back! The hug was so big that it needed a rest in the middle. Then {hero} unscrewed the jar, and out it all tumbled. {aside}
 helper: {helper} wanted to hear everything twice.
+item: Out came the time that {hero} {item.used}, as good as new.
 
 page: 15
 scene: living_room night medium | hero sit happy | all

@@ -12,22 +12,22 @@ define: ruling = <Perfectly fair|Fair is fair|Case closed>
 
 page: 8
 scene: place day wide | hero stand happy | props thing
-text: The best thing {place.in} was {thing}, and {hero} knew it. {premise} The trouble was that other people knew it too. [There were plenty of other things to play with, but they were all <rubbish|the wrong shape|boring>.]
+text: The best thing {place.in} was {thing}, and {hero} knew it. {premise} The trouble was that other people knew it too. [There were plenty of other things to play with, but they were all <rubbish|the wrong shape|boring>.] [Nobody had even looked at them since the beginning of the afternoon.]
 
 page: 8
 scene: place day medium | hero point worried | other point worried | props thing
-text: "I was here first!" said {hero}. "I thought of it first!" said {other}. "I thought of it yesterday!" "I thought of it before I was BORN!" {aside} [They both held on, and they both went red.]
+text: "I was here first!" said {hero}. "I thought of it first!" said {other}. "I thought of it yesterday!" "I thought of it before I was BORN!" [They both held on, and they both went red.] [It was the least fun that anybody had ever had with {thing.a}.] {aside}
 helper: {helper} wanted a turn too, but couldn't get a word in.
 pet: {pet} looked from one to the other.
 
 page: 9
 scene: place day close | hero think worried | other think worried
-text: Somebody suggested doing something else for a bit. So they {thing.used} in their heads, while glaring at each other, and even then {hero} felt that {other} was taking too long. {aside} [It was going to be a long afternoon.]
+text: Somebody suggested doing something else for a bit. So they {thing.used} in their heads, while glaring at each other, and even then {hero} felt that {other} was taking too long. [It was going to be a long afternoon.] {aside}
 item: They {item.used} instead, but their hearts weren't in it.
 
 page: 8
 scene: place day wide | judge stand content | hero stand surprised | other stand surprised
-text: Down flapped an owl in a curly wig. "I am {judge}, and I make things fair," he said. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Nobody even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.]
+text: Down flapped an owl in a curly wig. "I am {judge}, and I make things fair," he said. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Nobody even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.] ["Another satisfactory result," he added, and polished his beak on his sleeve.]
 
 page: 11
 scene: place day medium | judge point happy | hero think worried | other think surprised
@@ -35,7 +35,7 @@ text: "Longer turns, please," they said. "Very well," said {judge}. "{other} may
 
 page: 8
 scene: place day medium | judge point content | hero stand surprised | other stand worried | props thing
-text: When they complained, the judge got out a tape measure. "Then we shall have two halves. Who wants the left, and who wants the right?" "NO!" shouted {hero} and {other}. {aside} [It was the first thing they had agreed on all day.]
+text: When they complained, the judge got out a tape measure. "Then we shall have two halves. Who wants the left, and who wants the right?" "NO!" shouted {hero} and {other}. [It was the first thing they had agreed on all day.] {aside}
 helper: {helper} quickly hid the judge's scissors.
 
 page: 13
@@ -44,7 +44,7 @@ text: "One of you could have {thing}," said the judge, "and the other could have
 
 page: 8
 scene: place day wide | hero sit sad | other sit sad | judge stand content | props thing rope
-text: "In that case, nobody shall have a turn," said the judge, and put a rope round {thing}. "Now you are both equally miserable. {ruling}!" {aside} [And the awful thing was that he was right.]
+text: "In that case, nobody shall have a turn," said the judge, and put a rope round {thing}. "Now you are both equally miserable. {ruling}!" [And the awful thing was that he was right.] [It was absolutely, completely and perfectly fair, and it was no good to anybody.] {aside}
 item: They {item.used}, in a gloomy sort of way.
 pet: Even {pet} sighed.
 
@@ -58,7 +58,7 @@ text: {hero} had four words ready, but they were heavy ones, and hard to get out
 
 page: 8
 scene: place sunset close | hero point content | other stand surprised | judge stand surprised
-text: "You can go first," said {hero}. "I'll sing <a song|the alphabet> twice, and then we'll swap." "Objection!" spluttered the judge. "That isn't fair on you!" "I know," said {hero}, undoing the rope. "I'm doing it anyway." [The judge's wig slid off.]
+text: "You can go first," said {hero}. "I'll sing <a song|the alphabet> twice, and then we'll swap." "Objection!" spluttered the judge. "That isn't fair on you!" "I know," said {hero}, undoing the rope. "I'm doing it anyway." [The judge's wig slid off.] [In all his years as a judge, nobody had ever volunteered to go second.]
 
 page: 12
 scene: place sunset medium | other cheer laughing | hero cheer happy | props thing
@@ -66,7 +66,7 @@ text: {other} {thing.used}, and {hero} sang. Waiting was itchy at first. But {he
 
 page: 8
 scene: place sunset wide | hero cheer laughing | other cheer laughing | all | props thing
-text: {other} really did swap. Then {hero} {thing.used}, and it was even better with somebody shouting, "Go on!" Back and forth they went, until they lost count of whose turn it was. {aside}
+text: {other} really did swap. Then {hero} {thing.used}, and it was even better with somebody shouting, "Go on!" Back and forth they went, until they lost count of whose turn it was. [The judge tried to keep a record, but eventually he ran out of paper.] {aside}
 helper: {helper} got a turn as well.
 item: Whoever was waiting {item.used}.
 

@@ -13,11 +13,11 @@ define: nothing = <Nothing is happening|There is nothing going on|It's a perfect
 
 page: 8
 scene: place day wide | friend stand happy | hero wave happy
-text: {Place.in} there lived {friend.intro}. {premise} In all {friend.their} life, {friend} had never once had a party, and {hero} had decided that today was the day. [It was going to be the most surprising surprise ever.]
+text: {Place.in} there lived {friend.intro}. {premise} In all {friend.their} life, {friend} had never once had a party, and {hero} had decided that today was the day. [It was going to be the most surprising surprise ever.] [Everybody had been whispering about it since the beginning of the week.]
 
 page: 8
 scene: place day medium | planner point content | hero stand happy | props thing balloon
-text: {planner} took charge of the list. There would be balloons, and dancing, and best of all, {thing.a}. "Your job," she told {hero}, "is to keep {friend} away. Don't say a word!" {aside} ["Easy," said {hero}.]
+text: {planner} took charge of the list. There would be balloons, and dancing, and best of all, {thing.a}. "Your job," she told {hero}, "is to keep {friend} away. Don't say a word!" ["Easy," said {hero}.] [After all, how difficult could it be to say nothing for one afternoon?] {aside}
 helper: {helper} got the job of hanging up the bunting.
 item: They {item.used} first, to check that it would be fun enough.
 
@@ -31,13 +31,13 @@ text: Ten minutes later, {friend} was back, just as a red balloon drifted by. "W
 
 page: 8
 scene: place day medium | friend think curious | hero stand worried | props thing blanket
-text: Next, {friend} noticed a large lump under a blanket. It was exactly the shape of {thing.a}. "That's my uncle," said {hero}. "He's having a nap, and he doesn't like visitors." {aside} ["He's a funny shape," said {friend}.]
+text: Next, {friend} noticed a large lump under a blanket. It was exactly the shape of {thing.a}. "That's my uncle," said {hero}. "He's having a nap, and he doesn't like visitors." ["He's a funny shape," said {friend}.] {aside}
 helper: {helper} made helpful snoring noises.
 pet: {pet} kept guard, looking as innocent as possible.
 
 page: 11
 scene: place day wide | friend stand curious | hero wave worried | props drum
-text: Then the band began to practise behind {place.spot1}. Oom-pah, oom-pah, CRASH! "That was my tummy," said {hero}. "Your tummy has cymbals?" "It was a big breakfast." {aside} [{friend} gave {hero} a long, puzzled look.]
+text: Then the band began to practise behind {place.spot1}. Oom-pah, oom-pah, CRASH! "That was my tummy," said {hero}. "Your tummy has cymbals?" "It was a big breakfast." [{friend} gave {hero} a long, puzzled look.] {aside}
 helper: "Very big," agreed {helper}.
 
 page: 13
@@ -50,7 +50,7 @@ text: "We could play together," said {friend}. "I could {friend.skill}. You alwa
 
 page: 8
 scene: place sunset wide | planner stand curious | hero think worried | all | props thing balloon gift
-text: At last it was ready, and everybody hid. They waited, and they waited, but {friend} didn't come. Then {hero} found a note. "Gone away," it said. "I think everyone is tired of me. Love to your uncle." {aside}
+text: At last it was ready, and everybody hid. They waited, and they waited, but {friend} didn't come. Then {hero} found a note. "Gone away," it said. "I think everyone is tired of me. Love to your uncle." [Suddenly the balloons and the bunting didn't look nearly so cheerful.] {aside}
 pet: {pet} drooped.
 
 page: 14
@@ -59,7 +59,7 @@ text: "Tell {friend} that there's an emergency," said {planner}. "Say that the m
 
 page: 12
 scene: place sunset wide | hero walk worried | friend stand sad | props backpack
-text: {hero} hurried along {place.path}, past {place.spot2} and past {place.spot3}, trailing glitter all the way. At the very edge of {place} was a small, sad shape with a packed bag. {aside} [It was going as slowly as it could, in case anybody came.]
+text: {hero} hurried along {place.path}, past {place.spot2} and past {place.spot3}, trailing glitter all the way. At the very edge of {place} was a small, sad shape with a packed bag. [It was going as slowly as it could, in case anybody came.] {aside}
 helper: {helper} searched the other way, just in case.
 
 page: 8
@@ -72,7 +72,7 @@ text: On the way back, {friend} practised being surprised. The first try looked 
 
 page: 8
 scene: place night wide | friend cheer laughing | hero cheer laughing | planner cheer happy | all | props thing balloon
-text: "SURPRISE!" everybody shouted. "{friend.sound}!" cried {friend}, who had enjoyed looking forward to it for five whole minutes. They {thing.used}, and they danced until the balloons went wrinkly. {aside} [It was even better than a secret.]
+text: "SURPRISE!" everybody shouted. "{friend.sound}!" cried {friend}, who had enjoyed looking forward to it for five whole minutes. They {thing.used}, and they danced until the balloons went wrinkly. [It was even better than a secret.] [Everybody agreed that it was the best spoiled surprise they had ever been to.] {aside}
 item: Then they {item.used}, twice.
 helper: {helper} sang the loudest.
 

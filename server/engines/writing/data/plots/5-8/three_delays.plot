@@ -15,7 +15,7 @@ define: hurry = <No time, no time, no time to stop|Quick, quick, quick, or we'll
 
 page: 8
 scene: place day wide | hero walk happy | friend walk happy
-text: {hero} was off on a journey with {friend.intro}. {premise} Today was {friend}'s big chance to {goal}, but first they had to cross {place} before dark. ["We'll be fine," said {friend}, "so long as we don't stop."]
+text: {hero} was off on a journey with {friend.intro}. {premise} Today was {friend}'s big chance to {goal}, but first they had to cross {place} before dark. ["We'll be fine," said {friend}, "so long as we don't stop."] [{Friend.they} had been looking forward to it for three hundred and sixty-four days.]
 
 page: 9
 scene: place day medium | friend point happy | hero hold curious +map
@@ -25,13 +25,13 @@ item: It also allowed nine seconds to {item.use}, so they did that very fast.
 
 page: 8
 scene: place day close | knitter stand worried | hero hold content +scarf | friend stand worried
-text: Beside {place.spot1}, they met a sheep who had accidentally knitted herself into her own scarf. "{hurry}!" cried {friend}. "Just one minute," said {hero}. It took twenty. {aside} ["Keep the wool," said {knitter}.]
+text: Beside {place.spot1}, they met a sheep who had accidentally knitted herself into her own scarf. "{hurry}!" cried {friend}. "Just one minute," said {hero}. It took twenty. ["Keep the wool," said {knitter}.] [{friend} spent the entire time going round and round in small, impatient circles.] {aside}
 helper: {helper} found the loose end.
 pet: {pet} got wound up in it twice.
 
 page: 8
 scene: place day medium | singer sit sad | hero think curious | friend stand worried
-text: Further on sat {singer}, a frog who had lost his voice. "{hurry}!" cried {friend}. "Just one minute," said {hero}, and helped him look. It was under his hat. "THANK YOU," said {singer}. {aside} [Several {place.finds} fell over.]
+text: Further on sat {singer}, a frog who had lost his voice. "{hurry}!" cried {friend}. "Just one minute," said {hero}, and helped him look. It was under his hat. "THANK YOU," said {singer}. [Several {place.finds} fell over.] [It was easy to see why he had wanted somewhere quiet to keep it.] {aside}
 item: To test the voice, he sang while they {item.used}.
 
 page: 11
@@ -40,7 +40,7 @@ text: "We've missed lunch," said {friend}, "and we'll have to admire the view wi
 
 page: 8
 scene: place day close | snail stand sad | hero hold content | friend stand surprised
-text: Then they met {snail}, a snail on his way home. "I only popped out for milk," he said. "That was in March." "Oh, please, no," groaned {friend}. But {hero} had already picked him up. {aside}
+text: Then they met {snail}, a snail on his way home. "I only popped out for milk," he said. "That was in March." "Oh, please, no," groaned {friend}. But {hero} had already picked him up. [At that speed, he would not have been home until Christmas.] {aside}
 helper: {helper} carried the milk, which was now cheese.
 
 page: 10
@@ -53,7 +53,7 @@ text: {friend} had gone very quiet. "It matters to me, you know," {friend.they} 
 
 page: 8
 scene: place night wide | friend stand sad | hero think worried | snail stand curious
-text: And then down came the fog, as thick as porridge. They couldn't see the way, and they could barely see each other. "That's that," said {friend}. "If only we hadn't stopped." {aside} [{hero} felt dreadful, but went on thinking.]
+text: And then down came the fog, as thick as porridge. They couldn't see the way, and they could barely see each other. "That's that," said {friend}. "If only we hadn't stopped." [{hero} felt dreadful, but went on thinking.] {aside}
 pet: {pet} was just a smudge with eyes.
 helper: "We're over here," called {helper}, from somewhere else entirely.
 
@@ -67,12 +67,12 @@ text: "It's lucky we did stop," said {hero}. {Hero.they} tied everyone together 
 
 page: 12
 scene: place night wide | hero walk happy +rope | friend walk happy | snail point happy
-text: "Left at the lump," said {snail}. "Right at the other lump. Now mind the dip where I spent my birthday." On they went, in one long woolly line, until the fog grew thin and silvery. {aside} [Then, all at once, they were out.]
+text: "Left at the lump," said {snail}. "Right at the other lump. Now mind the dip where I spent my birthday." On they went, in one long woolly line, until the fog grew thin and silvery. [Then, all at once, they were out.] {aside}
 helper: {helper} brought up the rear.
 
 page: 8
 scene: place night wide | friend cheer laughing | hero cheer laughing | singer cheer happy | knitter wave happy | snail stand happy
-text: They arrived with exactly one minute to spare. And so, with three new friends watching, {friend} {goal.did}. It was even better than {friend.they} had imagined. {aside} ["HOORAY," said {singer}, as quietly as he could.]
+text: They arrived with exactly one minute to spare. And so, with three new friends watching, {friend} {goal.did}. It was even better than {friend.they} had imagined. ["HOORAY," said {singer}, as quietly as he could.] [Somehow it was nicer with a crowd, even a rather peculiar one.] {aside}
 item: Afterwards they {item.used}, and nobody hurried.
 
 page: 15

@@ -11,11 +11,11 @@ define: flop = <Whoops, wobble, FLUMP|Oops, whoops, SPLAT|Wibble, wobble, BONK>
 
 page: 8
 scene: place day wide | hero cheer happy +activity
-text: {hero} had decided to be brilliant at {activity}. {premise} {Hero.they} had allowed the whole of <Saturday|Sunday> morning for it, which seemed like plenty. [The afternoon was for signing autographs.]
+text: {hero} had decided to be brilliant at {activity}. {premise} {Hero.they} had allowed the whole of <Saturday|Sunday> morning for it, which seemed like plenty. [The afternoon was for signing autographs.] [After all, it looked perfectly easy when other people did it.]
 
 page: 8
 scene: place day medium | hero sit surprised +activity
-text: {Place.in}, {hero} got ready to {activity.trick}. {flop}! {Hero.they} tried again. {flop}! The third try was so bad that some {place.locals} came over specially to watch. {aside}
+text: {Place.in}, {hero} got ready to {activity.trick}. {flop}! {Hero.they} tried again. {flop}! The third try was so bad that some {place.locals} came over specially to watch. [One of them had brought sandwiches, and another went back to fetch his grandmother.] {aside}
 helper: "Nearly!" called {helper}, which was kind, but not true.
 pet: {pet} politely looked the other way.
 
@@ -25,12 +25,12 @@ text: {hero} blamed the weather. Then {hero.they} blamed {activity.gear}, and {p
 
 page: 8
 scene: place day close | hero sit sad
-text: "I can't do it," said {hero}, "and I'm never trying again." {Hero.they} went behind {place.spot1} to be a failure in private. But there was a little door there, marked MUSEUM OF FLOPS. {aside}
-item: {Hero.they} had meant to {item.use} instead, but this looked interesting.
+text: "I can't do it," said {hero}, "and I'm never trying again." {Hero.they} went behind {place.spot1} to be a failure in private. But there was a little door there, marked MUSEUM OF FLOPS. [It was rather crooked, and somebody had put the handle on upside down.] {aside}
+item: {hero} had meant to {item.use} instead, but this looked interesting.
 
 page: 8
 scene: castle day wide | guide wave happy | hero stand curious | props box
-text: "Welcome!" said {guide}, the beaver in charge. "We keep everybody's first tries. Here is the first wheel." It was square. "And here is my first dam." It was one stick. {aside} ["It let a certain amount of water through," she admitted.]
+text: "Welcome!" said {guide}, the beaver in charge. "We keep everybody's first tries. Here is the first wheel." It was square. "And here is my first dam." It was one stick. ["It let a certain amount of water through," she admitted.] {aside}
 helper: {helper} recognised one or two things, and hurried past.
 
 page: 11
@@ -51,8 +51,8 @@ text: "But it feels horrible when I get it wrong," said {hero}. "It does," said 
 
 page: 8
 scene: place day wide | hero cheer happy +activity | guide hold happy +basket
-text: {hero} looked at the empty shelf, and went back outside. "I'm going to get you twenty flops," {hero.they} said. "Good ones." {flop}! "Lovely!" called {guide}. {aside} [Each one went wrong a little bit later than the last.]
-item: After ten, they {item.used} for a rest.
+text: {hero} looked at the empty shelf, and went back outside. "I'm going to get you twenty flops," {hero.they} said. "Good ones." {flop}! "Lovely!" called {guide}. [Each one went wrong a little bit later than the last.] {aside}
+item: After ten, {hero} {item.used} for a rest.
 helper: {helper} kept count.
 
 page: 12
@@ -61,7 +61,7 @@ text: Number twelve taught {hero} to slow down. Number fifteen taught {hero.them
 
 page: 8
 scene: place sunset wide | hero cheer laughing +activity | guide stand surprised | all
-text: On the twentieth try, {hero} {activity.tricked}. It was wobbly, but it was real! "I'm sorry," said {guide}, "but I can't accept that one. You'll have to keep it." {aside}
+text: On the twentieth try, {hero} {activity.tricked}. It was wobbly, but it was real! "I'm sorry," said {guide}, "but I can't accept that one. You'll have to keep it." [{hero} had never been so delighted to have something turned down. {Hero.they} felt about three metres tall.] {aside}
 pet: {pet} had been watching after all.
 helper: {helper} went wild.
 
@@ -75,7 +75,7 @@ text: On the way home, {hero} passed somebody small and furious, who had just fl
 
 page: 16
 scene: living_room night medium | hero hold happy +letter | all
-text: That evening, a card came through the door. "Thank you for your generous gift," it said. "You are now a Friend of the Museum. We look forward to many more years of your mistakes." {aside} [{hero} put it up on the fridge.]
+text: That evening, a card came through the door. "Thank you for your generous gift," it said. "You are now a Friend of the Museum. We look forward to many more years of your mistakes." [{hero} put it up on the fridge.] {aside}
 item: Tomorrow, {hero.they} might try to {item.use} as well.
 
 page: 8

@@ -10,27 +10,28 @@ define: tooth = <Gordon|Mildred|Clive>
 
 page: 8
 scene: kitchen day medium | hero stand surprised +apple
-text: {hero} was halfway through <an apple|a piece of toast> when something moved that had never moved before. It was a tooth. {premise} [{hero} had always thought that they were a permanent arrangement.]
+text: {hero} was halfway through <an apple|a piece of toast> when something moved that had never moved before. It was a tooth. {premise} [{hero} had always thought that they were a permanent arrangement.] [It was like discovering that one of the stairs had decided to leave.]
 
 page: 8
 scene: place day wide | hero think worried
-text: "How exciting!" said everybody {place.in}. {hero} did not think so. It was a good tooth, and they had been through a lot of biscuits together. {Hero.they} named it {tooth}, and told it to stay put. {aside}
+text: "How exciting!" said everybody {place.in}. {hero} did not think so. It was a good tooth, and they had been through a lot of biscuits together. {Hero.they} named it {tooth}, and told it to stay put. [Nobody had asked {hero} whether {hero.they} had finished with it.] {aside}
 helper: {helper} asked to see it wiggle.
 pet: {pet} was not allowed to look.
 
 page: 9
 scene: place day medium | hero stand worried
 text: Everybody had advice. One person knew a trick with a piece of string, and another knew one with a toffee. Somebody's cousin had sneezed his tooth right across a swimming pool. {hero} thanked them all, and kept {hero.their} mouth firmly shut. {aside}
-item: "Let's {item.use}," they said. "Mm-mm," said {hero}.
+item: "Let's {item.use}," somebody said. "Mm-mm," said {hero}.
 
 page: 8
 scene: kitchen day close | hero sit worried +bowl
-text: {hero} took no chances. {Hero.they} ate nothing but <soup and custard|yoghurt and mash>, and stopped saying words with T in them. "Hank you," {hero.they} said. "I'll have some hoast homorrow." {aside} [Wibble, went {tooth}.]
+text: {hero} took no chances. {Hero.they} ate nothing but <soup and custard|yoghurt and mash>, and stopped saying words with T in them. "Hank you," {hero.they} said. "I'll have some hoast homorrow." [Wibble, went {tooth}.] [It made conversation difficult, especially on Huesdays and Hursdays.] {aside}
 helper: {helper} needed everything repeated.
+item: {Hero.they} wouldn't even {item.use}, in case of bumps.
 
 page: 11
 scene: place day wide | hero walk worried +scarf
-text: {hero} tied a scarf under {hero.their} chin, and went everywhere as smoothly as a swan on wheels. There was no bouncing and no giggling. {aside} [The only one who wouldn't leave {tooth} alone was {hero}'s own tongue.]
+text: {hero} tied a scarf under {hero.their} chin, and went everywhere as smoothly as a swan on wheels. There was no bouncing and no giggling. [The only one who wouldn't leave {tooth} alone was {hero}'s own tongue.] {aside}
 item: {Hero.they} {item.used} in slow motion.
 
 page: 8
@@ -51,18 +52,18 @@ text: "What do you do with them all?" asked {hero}. "They retire," said the Toot
 
 page: 8
 scene: place day wide | hero cheer happy
-text: In the morning, {hero} made up {hero.their} mind. "Thank you, {tooth}," {hero.they} said. "You can go whenever you like." And {hero} went {place.to} and had a proper, noisy, bouncy day. {aside}
+text: In the morning, {hero} made up {hero.their} mind. "Thank you, {tooth}," {hero.they} said. "You can go whenever you like." And {hero} went {place.to} and had a proper, noisy, bouncy day. [It was wonderful to be able to open {hero.their} mouth again, and {hero.they} had a lot of shouting saved up.] {aside}
 item: {Hero.they} {item.used} at top speed.
 pet: {pet} was glad to have the old {hero} back.
 
 page: 12
 scene: place day medium | hero cheer laughing
-text: {hero} said "tomato" and "trumpet" and "twenty-two tiny tortoises". {Hero.they} crunched a carrot. {tooth} swung to and fro like a cat flap, having a marvellous time. {aside} [By lunch, {hero} had forgotten to worry at all.]
+text: {hero} said "tomato" and "trumpet" and "twenty-two tiny tortoises". {Hero.they} crunched a carrot. {tooth} swung to and fro like a cat flap, having a marvellous time. [By lunch, {hero} had forgotten to worry at all.] {aside}
 helper: {helper} could hardly bear to watch.
 
 page: 8
 scene: place sunset close | hero hold surprised +tooth | all
-text: It happened in the middle of a laugh. Plip! There in {hero}'s hand was {tooth}, no bigger than a grain of rice. "Is that all?" said {hero}. "That wath eathy!" {aside}
+text: It happened in the middle of a laugh. Plip! There in {hero}'s hand was {tooth}, no bigger than a grain of rice. "Is that all?" said {hero}. "That wath eathy!" [All that worrying, and {hero.they} had very nearly missed the whole thing.] {aside}
 helper: {helper} admired the gap.
 
 page: 14

@@ -10,11 +10,11 @@ extra: lady = old woman, Mrs Quill, she
 
 page: 8
 scene: bedroom day medium | hero think worried | whatif stand worried
-text: {hero} had something on {hero.their} mind. {premise} And on <Monday|Tuesday> morning, there was something on {hero.their} pillow, too. It was small and fluffy, with anxious eyebrows. "What if it all goes wrong?" it said. [It was a What-If.]
+text: {hero} had something on {hero.their} mind. {premise} And on <Monday|Tuesday> morning, there was something on {hero.their} pillow, too. It was small and fluffy, with anxious eyebrows, and it was a What-If. "What if it all goes wrong?" it said.
 
 page: 8
 scene: kitchen day medium | hero hold worried +backpack | whatif stand worried
-text: {hero} hid it in {hero.their} bag. But What-Ifs love the dark, and by breakfast there were six. "What if everybody looks?" they squeaked. "What if nobody does?" {aside} ["I'm fine," said {hero}, over the noise.]
+text: {hero} hid it in {hero.their} bag. But What-Ifs love the dark, and by breakfast there were six. "What if everybody looks?" they squeaked. "What if nobody does?" ["I'm fine," said {hero}, over the noise.] [It is extremely difficult to eat cereal while your luggage is panicking.] {aside}
 helper: "You're very quiet," said {helper}.
 pet: {pet} gave the bag a suspicious look.
 
@@ -24,7 +24,7 @@ text: By the time {hero} got {place.to}, there were thirty. "What if you trip? W
 
 page: 8
 scene: place day wide | hero sit sad +backpack | whatif stand worried
-text: Everyone else {place.in} was having fun. {hero} wanted to join in, but the bag was too heavy now. So {hero.they} stayed beside {place.spot1} and watched. {aside} ["That's better," said the What-Ifs. "Nice and safe."]
+text: Everyone else {place.in} was having fun. {hero} wanted to join in, but the bag was too heavy now. So {hero.they} stayed beside {place.spot1} and watched. ["That's better," said the What-Ifs. "Nice and safe."] [It was certainly safe, but {hero} couldn't help noticing that it wasn't very nice.] {aside}
 item: The others {item.used}, and it looked wonderful.
 
 page: 11
@@ -33,12 +33,12 @@ text: {hero} tried arguing, but they had an answer for everything. {Hero.they} t
 
 page: 8
 scene: place day close | lady sit content | hero sit worried +backpack
-text: "That looks heavy," said {lady}, who was knitting nearby. {hero} nearly said, "I'm fine." It was right on the tip of {hero.their} tongue. But instead, {hero.they} undid the zip a little way, and said, "I'm worried." {aside}
+text: "That looks heavy," said {lady}, who was knitting nearby. {hero} nearly said, "I'm fine." It was right on the tip of {hero.their} tongue. But instead, {hero.they} undid the zip a little way, and said, "I'm worried." [They were only two little words, but the bag felt lighter immediately.] {aside}
 helper: {helper} came closer to listen.
 
 page: 8
 scene: place day medium | hero hold curious | whatif stand surprised | lady sit happy
-text: {hero} took the What-Ifs out one at a time, and said each of them aloud. They didn't like the fresh air at all. The one about <quacking|being eaten by the carpet|turning into a pickle> got the giggles, and went pop. {aside} [So did most of the others.]
+text: {hero} took the What-Ifs out one at a time, and said each of them aloud. They didn't like the fresh air at all. The one about <quacking|being eaten by the carpet|turning into a pickle> got the giggles, and went pop. [So did most of the others.] {aside}
 pet: {pet} watched them float away.
 
 page: 10
@@ -59,7 +59,7 @@ text: {hero} didn't wait to stop feeling nervous, because that might have taken 
 
 page: 8
 scene: place sunset wide | hero cheer laughing | whatif cheer happy | all
-text: With the What-If in one pocket, {hero} went and had a go. The first minute was wobbly, and the second was better. By the third, {hero} had forgotten to count. {aside}
+text: With the What-If in one pocket, {hero} went and had a go. The first minute was wobbly, and the second was better. By the third, {hero} had forgotten to count. [The What-If peeped out, and for once it couldn't think of anything to say.] {aside}
 item: {Hero.they} even {item.used}.
 helper: {helper} could not have been prouder.
 

@@ -14,7 +14,7 @@ text: People said that {hero} had a short fuse, but as far as {hero} could tell,
 
 page: 12
 scene: place day medium | hero stand sad | pal stand sad | props blocks
-text: When the gap was over, the bridge was on the floor in a great many pieces, and {hero} had said something about {pal} that {hero.they} only knew because he had trusted {hero.them} with it. They had been building that bridge for three weeks. He didn't shout back. He just began picking up the bits, with the tips of his ears very red, and {hero} saw that he was being careful not to make any sudden movements.
+text: When the gap was over, the bridge was on the floor in a great many pieces, and {hero} had said something about {pal} that {hero.they} only knew because he had trusted {hero.them} with it. They had been building that bridge for three weeks. Instead of shouting back, he just began picking up the bits, with the tips of his ears very red, and {hero} saw that he was being careful not to make any sudden movements.
 helper: {helper} heard about it later, and was more sad than cross, which was worse.
 pet: Even {pet} seemed to be keeping an eye on the exits.
 
@@ -32,7 +32,7 @@ text: She was extremely thorough. She wanted to know what time {hero} had gone t
 
 page: 12
 scene: garden day wide | aunt point content | hero think surprised | props book
-text: They laid the day out on the lawn, in order. {hero} had slept badly, and missed breakfast. At ten, {hero.they} had got a test back, with a mark that {hero.they} had told nobody about. At eleven, somebody had laughed, possibly at something else. At lunch, {hero.they} had said "I'm fine" twice. "So by two o'clock, you were flying on one engine, with ice on the wings," said {aunt}, "and then a sparrow hit you. And everybody blames the sparrow."
+text: They laid the day out on the lawn, in order. {hero} had slept badly and missed breakfast, and at ten {hero.they} had got a test back, with a mark that {hero.they} had told nobody about. At eleven, somebody had laughed, possibly at something else. At lunch, {hero.they} had said "I'm fine" twice. "So by two o'clock, you were flying on one engine, with ice on the wings," said {aunt}, "and then a sparrow hit you. And everybody blames the sparrow."
 item: {hero} had also been hoping to {item.use} that day, and it had been cancelled.
 
 page: 17
@@ -41,7 +41,7 @@ text: "Now, the instruments," she said. "There are always warning lights. What d
 
 page: 12
 scene: garden sunset close | hero think sad | aunt sit content
-text: "Last of all, the black box," she said. "What did you hear, just before? Not what he said. What you heard." {hero} shut {hero.their} eyes, and played it back, and there it was, very small and quick, underneath the roar. He had said, "You're holding it upside down," and {hero} had heard, "You're stupid, and now everybody knows." It had not been anger at all, to begin with. It had been fright, and the anger had come charging out in front of it.
+text: "Last of all, the black box," she said. "What did you hear, just before? Not what he said. What you heard." {hero} shut {hero.their} eyes, and played it back, and there it was, very small and quick, underneath the roar. He had said, "You're holding it upside down," and {hero} had heard, "You're stupid, and now everybody knows." It had not been anger at all, to begin with, but fright, and the anger had come charging out in front of it.
 
 page: 15
 scene: garden sunset medium | aunt stand content | hero stand worried
@@ -54,7 +54,7 @@ helper: {helper} had helped to rehearse this, and had taken out three "buts".
 
 page: 12
 scene: place day wide | hero sit content | pal sit worried | props blocks
-text: They started the bridge again, because it had to be handed in whatever anybody felt. It was quiet work. {pal} was perfectly friendly, but he had stopped making suggestions, and when {hero} did something wrong, he waited until {hero.they} had looked away and then corrected it. {hero} noticed, and it was horrible, like finding that somebody has put all the ornaments on a high shelf because you are coming. There was nothing that {hero.they} could say to fix it. {Hero.they} would just have to be safe for long enough that he believed it.
+text: They started the bridge again, because it had to be handed in whatever anybody felt. It was quiet work, and although {pal} was perfectly friendly, he had stopped making suggestions, and when {hero} did something wrong, he waited until {hero.they} had looked away and then corrected it. {hero} noticed, and it was horrible, like finding that somebody has put all the ornaments on a high shelf because you are coming. There was nothing that {hero.they} could say to fix it. {Hero.they} would just have to be safe for long enough that he believed it.
 
 page: 12
 scene: place day close | hero think worried | pal stand curious | props blocks

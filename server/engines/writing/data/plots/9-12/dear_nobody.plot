@@ -23,7 +23,7 @@ page: 12
 scene: place day medium | hero hold laughing +letter
 text: There was an answer the next day, signed Somebody, and after that they wrote constantly. They agreed on one rule, which was no names and no spying. Somebody was funny and sharp, and noticed things, such as the way {place.finds} always look as if they have just stopped talking. {hero} found {hero.themself} saving up the best parts of each day for the tin. It was easier to be honest with a person who had no face to pull.
 helper: {helper} noticed all the pencil-sharpening, and tactfully asked no questions.
-item: Somebody dared {hero} to {item.use}, so {hero.they} did, and sent a full report.
+item: Somebody challenged {hero} to {item.use}, so {hero.they} did, and sent a full report.
 
 page: 13
 scene: bedroom night close | hero hold content +letter | in bed

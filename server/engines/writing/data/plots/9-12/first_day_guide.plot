@@ -36,7 +36,7 @@ text: {newboy} asked questions all the way, and {hero} heard {hero.themself} ans
 page: 12
 scene: place day medium | hero walk worried | newboy walk happy | cool walk content
 text: By the second staircase, they had collected three more. The last was a tall girl called {cool}, who looked so thoroughly bored that {hero} was terrified of her. They all trailed along behind, like ducklings, while {hero} turned left and right with a firm, confident air and no idea whatsoever. The corridors emptied. A bell rang, and then there was that awful hush which means that everybody else in the world is where they are supposed to be.
-item: They passed a room where some older pupils had just {item.used}, and {hero} pretended that this was the scenic route.
+item: They passed a room where some older pupils were {item.using}, and {hero} pretended that this was the scenic route.
 
 page: 12
 scene: place day wide | hero point worried | newboy walk curious | cool walk content

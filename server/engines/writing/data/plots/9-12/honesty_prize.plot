@@ -36,7 +36,7 @@ text: By the time {hero} got home, there had been a telephone call, and the poem
 
 page: 12
 scene: place day medium | hero stand worried | pal stand sad
-text: A lie, {hero} discovered, is a kind of pet. It has to be fed every day. People asked where {hero.they} had seen the heron, so there had to be a pond, and then an uncle who lived near the pond. Meanwhile the poem was entered for the county prize, in the school's only place. That place would otherwise have gone to {pal}, who had worked on hers for a month. "It's all right," she said. "Yours is just better. I might try something else instead of writing."
+text: A lie, {hero} discovered, is a kind of pet, which has to be fed every day. People asked where {hero.they} had seen the heron, so there had to be a pond, and then an uncle who lived near the pond. Meanwhile the poem was entered for the county prize, in the school's only place. That place would otherwise have gone to {pal}, who had worked on hers for a month. "It's all right," she said. "Yours is just better. I might try something else instead of writing."
 helper: {helper} could not understand why {hero} didn't want to talk about it.
 item: {hero} {item.used}, to take {hero.their} mind off it, but the heron came too.
 
@@ -46,7 +46,7 @@ text: {hero} began to see herons everywhere. There was one on a van, and one on 
 
 page: 12
 scene: place day close | teacher hold laughing +letter | hero stand surprised
-text: It won, of course. There was to be a ceremony on Friday, at which {hero} would read it out and be given a cup. That night, {hero.they} got out the magazine, meaning to put it in the recycling, and realised that {hero.they_were} perfectly safe. It was probably the last copy in the world. Nobody was ever going to find out. {Hero.they} waited to feel relieved, and instead felt the most dreadful dismay, and understood that {hero.they} had been hoping to be caught.
+text: It won, of course, and there was to be a ceremony on Friday, at which {hero} would read it out and be given a cup. That night, {hero.they} got out the magazine, meaning to put it in the recycling, and realised that {hero.they_were} perfectly safe. It was probably the last copy in the world, and nobody was ever going to find out. {Hero.they} waited to feel relieved, and instead felt the most dreadful dismay, and understood that {hero.they} had been hoping to be caught.
 pet: {pet} stayed close that evening, as if {hero} were ill.
 
 page: 15
@@ -82,7 +82,7 @@ text: She took {hero} to see the place, which was behind what is now a carpet wa
 page: 12
 scene: place day medium | hero hold content +letter | teacher stand content
 text: {hero} still owed {teacher} a poem. It took three evenings, and it was about a cherry stone, and how a thing so small can take up a whole person. Two of the lines didn't scan, and the ending was a bit sudden. He read it through with his glasses firmly on, and gave it six out of ten. "The fourth line is good," he said. {hero} carried that about all day. It was only one line, but every word of the praise got through.
-item: That afternoon {hero.they} {item.used}, and felt about a stone lighter.
+item: That afternoon {hero.they} {item.used}, and felt considerably lighter.
 
 page: 19
 scene: place day close | pal stand content | hero stand happy

@@ -11,7 +11,7 @@ extra: lady = old woman, Mrs Szabo, she
 
 page: 12
 scene: living_room day wide | hero stand sad | props box
-text: They called it a family decision, although {hero} could not remember there being a vote. {premise} There were good reasons for moving, and {hero} had had them explained several times, in the patient voice. {Hero.they} understood them perfectly. It was just that {hero.they} had spent {hero.their} whole life getting one place exactly right, with the right friends in it, and now it was all being put into boxes marked MISC by people who kept saying that it would be an adventure.
+text: They called it a family decision, although {hero} could not remember there being a vote. {premise} There were good reasons for moving, and {hero} had had them explained several times, in the patient voice. {Hero.they} understood them perfectly; it was just that {hero.they} had spent {hero.their} whole life getting one place exactly right, with the right friends in it, and now it was all being put into boxes marked MISC by people who kept saying that it would be an adventure.
 
 page: 12
 scene: town day medium | hero hug sad | pal hug sad | props box
@@ -55,12 +55,12 @@ text: The letter had a footnote, about {lady} at the corner shop, who needed som
 
 page: 12
 scene: garden day medium | next sit sad | hero think worried
-text: "Two," said the letter. "{next} next door is my best friend. He is bad at starting, so he will only say hello once. Please don't let him sit on that wall by himself." {hero} looked out of the window. He was on the wall. He had been there most days, now {hero.they} came to think of it, kicking his heels and not looking at this house. All this time, {hero} had thought that {hero.they_were} the only one who had lost somebody.
+text: "Two," said the letter. "{next} next door is my best friend. He is bad at starting, so he will only say hello once. Please don't let him sit on that wall by himself." {hero} looked out of the window, and there he was on the wall. He had been there most days, now {hero.they} came to think of it, kicking his heels and not looking at this house. All this time, {hero} had thought that {hero.they_were} the only one who had lost somebody.
 helper: {helper} had been wondering about that boy, too.
 
 page: 12
 scene: bedroom night close | hero hold worried +phone
-text: But there was the promise. {hero} worried at it until bedtime, and then rang {pal}. "I've got to tell you something," {hero.they} said. "There's a bit of it that I like. And there might be a person." There was a long, crackling silence. "Oh, good," said {pal}, and burst into tears. "I've been sitting with Maya for two weeks, and I didn't dare say. I never asked you to be miserable, you idiot. It's been like getting phone calls from a prison."
+text: But there was still the promise, and {hero} worried at it until bedtime, and then rang {pal}. "I've got to tell you something," {hero.they} said. "There's a bit of it that I like. And there might be a person." There was a long, crackling silence. "Oh, good," said {pal}, and burst into tears. "I've been sitting with Maya for two weeks, and I didn't dare say. I never asked you to be miserable, you idiot. It's been like getting phone calls from a prison."
 
 page: 18
 scene: bedroom night medium | hero sit laughing +phone | props box
@@ -69,7 +69,7 @@ text: They talked for an hour and a half, and it was the first real conversation
 page: 12
 scene: garden day wide | hero wave worried | next stand surprised
 text: In the morning, {hero} went out to the wall. "You said hello, and I was horrible," {hero.they} said. "So it's my turn. Hello." {next} regarded {hero.them} warily. "You're not instead of Philippa," he said. "No. And you're not instead of {pal}." That seemed to clear the air. They stayed there for a while, not being instead of anybody, and then he asked whether {hero} had been shown the place where you could see into the back of the bakery.
-item: By the end of the week they had {item.used}, and had had their first argument.
+item: Later that week they {item.used}, and had their first argument.
 
 page: 12
 scene: bedroom sunset medium | hero hold content +letter | props box

@@ -26,7 +26,7 @@ text: "Why not just leave {thing} on the doorstep?" asked {hero}. "It might rain
 
 page: 12
 scene: castle day wide | hero think curious | curator wave happy | props thing
-text: The next day, {hero} bought a ticket and went to study the museum. It had four rooms, one visitor and an elderly curator called {curator}, who seemed delighted to have somebody to follow about. {hero} counted the windows and memorised the locks. Then {hero.they} reached the last room, and stopped dead. The glass case should have been empty. Instead, on a velvet cushion, neatly labelled and softly lit, there {thing.was} {thing}.
+text: The next day, {hero} bought a ticket and went to study the museum. It had four rooms, one visitor and an elderly curator called {curator}, who seemed delighted to have somebody to follow about. {hero} counted the windows and memorised the locks. Then {hero.they} reached the last room, and stopped dead. The glass case should have been empty. Instead, on a velvet cushion, neatly labelled and softly lit, {thing.was} {thing}.
 
 page: 12
 scene: place sunset medium | hero point surprised | friend stand surprised | props map

@@ -25,7 +25,7 @@ text: It had not always been like this. {hero} could remember when {activity} ha
 
 page: 12
 scene: place sunset close | hero hold surprised +book
-text: On Tuesday, {hero} stayed late, and was the last to leave. That was how {hero.they} came to see a corner of something green, sticking out from behind {place.spot1}. {Hero.they} picked it up, only to keep it from getting damp. Everything that {rival} knew must be in there, every secret and every weakness, four days before the final. There was nobody in sight. {hero} watched {hero.their} own hands put it into {hero.their} bag, as if they were someone else's.
+text: On Tuesday, {hero} stayed late, and was the last to leave. That was how {hero.they} came to see a corner of something green, sticking out from behind {place.spot1}. {Hero.they} picked it up, only to keep it from getting damp. Everything that {rival} knew must be in there, every secret and every weakness, four days before the final. There was nobody in sight, and {hero} watched {hero.their} own hands put it into {hero.their} bag, as if they were someone else's.
 
 page: 14
 scene: kitchen night medium | hero sit worried | all | props backpack
@@ -34,7 +34,7 @@ helper: {helper} asked why {hero} kept looking at the corner.
 
 page: 12
 scene: bedroom night medium | hero hold surprised +book | props lantern
-text: {hero} read it under the covers, and it was not about {rival} at all. "{hero} did a new thing today," said the first page. "Tried it for three hours. Can't." It went on like that for two years. There were diagrams of {hero}, with arrows. "How does {hero} make it look like fun?" she had written, and later, "Won again, but only because I don't take risks. {hero} will pass me by summer. Felt sick all day."
+text: {hero} read it under the covers, and it was not about {rival} at all. "{hero} did a new thing today," said the first page. "Tried it for three hours. Can't." It continued like that for two years, with careful diagrams of {hero}, covered in arrows. "How does {hero} make it look like fun?" she had written, and later, "Won again, but only because I don't take risks. {hero} will pass me by summer. Felt sick all day."
 
 page: 17
 scene: bedroom night close | hero think sad | props book
@@ -42,7 +42,7 @@ text: There were other things, too, that {hero} had no business knowing. She got
 
 page: 12
 scene: bedroom night wide | hero hold worried +book | in bed
-text: The last entry was dated that afternoon. "Have worked out why {hero} can't {activity.trick}. Holds breath and looks at me, just before. Would get it every time otherwise. Ought to say. If I say, I'll lose. Don't know what to do." {hero} closed the notebook. {Hero.they} had the answer now, and need only drop the thing back where {hero.they} had found it. It was the perfect crime, and {hero.they} felt as though {hero.they} had swallowed it.
+text: The last entry was dated that afternoon. "Have worked out why {hero} can't {activity.trick}. Holds breath and looks at me, just before. Would get it every time otherwise. Ought to say. If I say, I'll lose. Don't know what to do." {hero} closed the notebook, realising that {hero.they} had the answer now, and need only drop the thing back where {hero.they} had found it. It was the perfect crime, and {hero.they} felt as though {hero.they} had swallowed it.
 pet: {pet} looked at {hero.them} steadily until {hero.they} turned off the light.
 
 page: 12
@@ -55,11 +55,11 @@ text: On Wednesday, {rival} was there before anybody, going over {place.ground} 
 
 page: 12
 scene: place day close | hero hold sad +book | rival stand surprised
-text: {hero} could have said that {hero.they} had only just found it. {Hero.they} had the sentence all ready. "This is yours," {hero.they} said instead, "and I read it, all of it. I shouldn't have." {rival} went white, and then a painful red. "So now you know," she said. "Yes. And it isn't fair unless you know too." {hero} took a breath. "I've thought about you every day for two years. I thought that you never noticed me at all."
+text: {hero} could have said that {hero.they} had only just found it, and had the sentence all ready. "This is yours," {hero.they} said instead, "and I read it, all of it. I shouldn't have." {rival} went white, and then a painful red. "So now you know," she said. "Yes. And it isn't fair unless you know too." {hero} took a breath. "I've thought about you every day for two years. I thought that you never noticed me at all."
 
 page: 12
 scene: place day medium | hero point content | rival think curious
-text: "And you rush the beginning," {hero} went on, before {hero.they} could think better of it. "When you're nervous. It's the only thing you do wrong, and I've been saving it up to use against you. If you counted two first, nobody could touch you." {rival} stared. "Why would you tell me that? Now I might win." "You might," said {hero}. "But I took one of yours." She was silent for a while, and then she said, "Show me."
+text: "And you rush the beginning," {hero} went on, before {hero.they} could think better of it. "It only happens when you're nervous. It's the only thing you do wrong, and I've been saving it up to use against you. If you counted two first, nobody could touch you." {rival} stared. "Why would you tell me that? Now I might win." "You might," said {hero}. "But I took one of yours." She was silent for a while, and then she said, "Show me."
 item: Neither of them knew what to do next, so they {item.used}, which helped.
 
 page: 18
@@ -68,7 +68,7 @@ text: They practised together for the rest of the week, and it was like finally 
 
 page: 12
 scene: place day wide | hero cheer happy +activity | rival stand curious | all
-text: On Saturday, half the county seemed to be {place.in}. {rival} went first, counted two, and was better than she had ever been in her life. Then it was {hero}'s turn. {Hero.they} felt the old tug, like a hook in the side of {hero.their} head, to look round and see what she was thinking. But {hero.they} already knew. {Hero.they} breathed out, kept {hero.their} eyes where they belonged, and {activity.tricked}, as easily as signing {hero.their} name.
+text: On Saturday, half the county seemed to be {place.in}. {rival} went first, counted two, and was better than she had ever been in her life. When it was {hero}'s turn, {hero.they} felt the old tug, like a hook in the side of {hero.their} head, to look round and see what she was thinking. But {hero.they} already knew. {Hero.they} breathed out, kept {hero.their} eyes where they belonged, and {activity.tricked}, as easily as signing {hero.their} name.
 helper: {helper} made a noise that was heard in the car park.
 
 page: 12
@@ -81,8 +81,8 @@ text: "Sorry you told her?" asked {coach}, as they were packing up. {hero} gave 
 
 page: 12
 scene: place day wide | hero cheer laughing +activity | rival cheer laughing
-text: They are still rivals. If anything, it has got worse, since they now meet three times a week to do it properly. {hero} has won twice and {rival} three times, not that anybody is counting, and each of them reports the other's faults at once, with relish. But somewhere along the way, {activity} has turned back into the best part of the week. The window is open again.
-item: On rest days they have {item.used}, and managed to make that competitive as well.
+text: They are still rivals, and if anything, it has got worse, since they now meet three times a week to do it properly. {hero} has won twice and {rival} three times, not that anybody is counting, and each of them reports the other's faults at once, with relish. But somewhere along the way, {activity} has turned back into the best part of the week. The window is open again.
+item: Last week they {item.used}, and managed to make that competitive as well.
 helper: {helper} now has to cheer for both of them.
 
 page: 19

@@ -17,7 +17,7 @@ text: Once a year, a Great Hunt was held {place.in}, and this time the prize was
 
 page: 12
 scene: place day medium | host point happy | hero think worried
-text: The reason was the final round. {host}, who ran the Hunt, explained it every year with the same relish. The winning pair would each secretly choose a card, marked either SHARE or KEEP. If both chose SHARE, they shared the prize. If one chose KEEP, that one took everything. And if both chose KEEP, nobody got anything at all. Three times, {friend} had promised faithfully to share, and three times {friend.they} had turned over the other card.
+text: The reason was the final round. {host}, who ran the Hunt, explained it every year with the same relish. The winning pair would each secretly choose a card, marked either SHARE or KEEP. If both chose SHARE, they shared the prize; if only one chose KEEP, that one took everything; and if both chose KEEP, nobody got anything at all. Three times, {friend} had promised faithfully to share, and three times {friend.they} had turned over the other card.
 helper: "You could always come second on purpose," suggested {helper}.
 pet: {pet} gave {friend} a long, unfriendly stare.
 
@@ -36,7 +36,7 @@ text: The fifth clue said, "The more of me you take, the more you leave behind."
 
 page: 12
 scene: place day close | friend stand content | hero sit curious | props basket
-text: They stopped for lunch a long way in the lead. {hero} noticed that {friend} ate {friend.their} {friend.food} very fast, hunched over it, keeping watch on both sides. "Big family?" {hero.they} asked. "No," said {friend}. There was a pause. "I did choose SHARE once, you know. My first year, before anybody remembers. It was with my best friend, and we'd sworn on everything." {Friend.they} finished the last scrap. "It isn't the prize that you mind. It's standing there, holding the wrong card."
+text: They stopped for lunch a long way in the lead. {hero} noticed that {friend} ate {friend.their} {friend.food} very fast, hunched over it, keeping watch on both sides. "Big family?" {hero.they} asked. "No," said {friend}, after an uncomfortable pause. "I did choose SHARE once, you know, in my first year, before anybody remembers. It was with my best friend, and we'd sworn on everything." {Friend.they} finished the last scrap. "It isn't the prize that you mind. It's standing there, holding the wrong card."
 
 page: 12
 scene: place day medium | hero walk curious +key | friend walk worried
@@ -48,12 +48,12 @@ text: In the afternoon it poured, and {hero} slipped, and the map went skidding 
 
 page: 12
 scene: place sunset wide | hero cheer laughing | friend cheer laughing | all
-text: They reached the final marker, at the foot of {place.high}, a full ten minutes before anybody else. For a moment they just whooped. Then {hero} saw the little table being carried out, with two chairs and four cards, and felt the whole day curdle. "I'm going to choose SHARE," said {friend}, looking {hero.them} straight in the eye. "I promise." It was beautifully done. {hero} could see that {friend} even wished it were true.
+text: They reached the final marker, at the foot of {place.high}, a full ten minutes before anybody else. For a moment they just whooped, until {hero} noticed the little table being carried out, with two chairs and four cards, and felt the whole day curdle. "I'm going to choose SHARE," said {friend}, looking {hero.them} straight in the eye. "I promise." It was beautifully done, and {hero} could see that {friend} even wished it were true.
 helper: {helper} had been cheering, and gradually stopped.
 
 page: 12
 scene: place sunset close | hero think worried
-text: They were given five minutes to think. If {hero} chose SHARE, {hero.they} would be the fourth fool in a row. If {hero.they} chose KEEP, they would both go home with nothing, and it would serve {friend} right; half the crowd was hoping for exactly that. But {hero} kept thinking about lunch. {friend} wasn't greedy. {friend} was terrified of being surprised, and the nicer you were, the more it looked like last time. So promising would never work. What would?
+text: They were given five minutes to think. If {hero} chose SHARE, {hero.they} would be the fourth fool in a row. If {hero.they} chose KEEP, they would both go home with nothing, and it would serve {friend} right; half the crowd was hoping for exactly that. But {hero} kept thinking about lunch. {friend} wasn't greedy, but simply terrified of being surprised, and the nicer you were, the more it looked like last time. So promising would never work, and {hero} would have to think of the opposite of a promise.
 pet: {pet} watched {hero.them} think, and did not interrupt.
 
 page: 15
@@ -62,7 +62,7 @@ text: "Has anybody ever shared?" {hero} asked {host}, who was straightening the 
 
 page: 12
 scene: place sunset medium | hero point content | friend stand surprised | props thing
-text: {hero} sat down at the table. "I'm going to choose KEEP," {hero.they} said. The crowd gasped. "I'm telling you now, so it can't be a trick. Afterwards, when it's all mine, I'll share it with you anyway." "You can't do that!" said {friend}. "You're supposed to promise!" "If you choose KEEP too, we both get nothing, for certain. If you choose SHARE, you might get half. Either way, you know exactly what's on my card. Nobody is going to make a fool of you."
+text: "I'm going to choose KEEP," {hero} announced, sitting down at the table, and the entire crowd gasped. "I'm telling you now, so it can't be a trick. Afterwards, when it's all mine, I'll share it with you anyway." "You can't do that!" said {friend}. "You're supposed to promise!" "If you choose KEEP too, we both get nothing, whereas if you choose SHARE, you might get half. Either way, you know exactly what's on my card, and nobody is going to make a fool of you."
 
 page: 18
 scene: place sunset close | friend think worried | hero sit content
@@ -70,11 +70,11 @@ text: {friend} argued for a quarter of an hour. {Friend.they} called {hero} unre
 
 page: 12
 scene: place sunset wide | hero hold happy +letter | friend stand surprised | host cheer surprised
-text: "Reveal your cards," said {host}. {friend} went first, with both eyes shut, like somebody getting into a cold sea. It said SHARE. A sigh went round the crowd. Then {hero} turned over {hero.their} own card, and there was a silence so complete that you could hear the {place.locals} breathing. "Go on, then, gloat," said {friend}, still not looking. "I think you had better open your eyes," said {hero}. The second card said SHARE as well.
+text: "Reveal your cards," said {host}. {friend} went first, with both eyes shut, like somebody getting into a cold sea. It said SHARE, and a sigh of astonishment went round the crowd. Then {hero} turned over {hero.their} own card, and there was a silence so complete that you could hear the {place.locals} breathing. "Go on, then, gloat," said {friend}, still not looking. "I think you had better open your eyes," said {hero}. The second card said SHARE as well.
 
 page: 12
 scene: place sunset close | friend stand surprised | hero stand content
-text: "You lied," said {friend}. "Yes. It's the only one I'm ever going to tell you." "But I might have chosen KEEP, just to spite you! You'd have been left standing there with the wrong card." "I know," said {hero}. "I thought about that, and I decided that I could bear it. I don't think it is the wrong card, even when you lose." {friend} looked at the two of them, lying side by side, and had to turn away for a moment.
+text: "You lied," said {friend}. "Yes, and it's the only one I'm ever going to tell you." "But I might have chosen KEEP, just to spite you! You'd have been left standing there with the wrong card." "I know," said {hero}. "I thought about that, and I decided that I could bear it. I don't think it is the wrong card, even when you lose." {friend} looked at the two of them, lying side by side, and had to turn away for a moment.
 
 page: 16
 scene: place night medium | friend stand worried | loser stand surprised | hero stand content
@@ -82,7 +82,7 @@ text: There was some unfinished business. That same evening, {friend} went round
 
 page: 12
 scene: place day wide | hero cheer laughing | friend cheer laughing | all | props thing
-text: They had meant to draw up a rota, with alternate weeks and a clause about holidays. But on the first morning, {friend} turned up to make sure that everything was in order, and stayed, and they {thing.used} until it got dark. The same thing happened the next day. Half a prize, it turned out, came with somebody to say "Did you see that?" to, and a whole one didn't. The rota was never finished.
+text: They had meant to draw up a rota, with alternate weeks and a clause about holidays. But on the first morning, {friend} turned up to make sure that everything was in order, and stayed, and they {thing.used} until it got dark. Exactly the same thing happened the following day. Half a prize, it turned out, came with somebody to say "Did you see that?" to, and a whole one didn't. The rota was never finished.
 item: On Sundays they {item.used}, for a change.
 helper: {helper} got a turn too, at {friend}'s own suggestion.
 
@@ -96,4 +96,4 @@ text: {host} retired that winter, saying that she had been astonished and saw no
 
 page: 12
 scene: bedroom night medium | hero sleep sleepy | in bed
-text: That night, {hero} lay going over it all, clue by clue, until the clues began to get mixed up with each other. You could never really know what was on anybody else's card. You just had to pick your own, and put it down, and then there was nothing more to do. It was a surprisingly peaceful thought. The day had been a good one, and {hero} decided to share it, and also to keep it, and fell asleep.
+text: That night, {hero} lay going over it all, clue by clue, until the clues began to get mixed up with each other. You could never really know what was on anybody else's card. You just had to pick your own, and put it down, and then there was nothing more to do, which was a surprisingly peaceful thought. The day had been a good one, and {hero} decided to share it, and also to keep it, and fell asleep.

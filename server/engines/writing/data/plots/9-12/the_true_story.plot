@@ -65,7 +65,7 @@ text: "That doesn't count," said {friend}. "I told you, I was frightened the who
 
 page: 18
 scene: bedroom night close | hero hold content +letter | props lantern
-text: The second article was much harder to write than the first. There were no jokes to hide behind, and every time {hero} reached for a grand word, such as "valiant", it turned to cardboard. In the end, {hero.they} just put down what had happened, in order, as plainly as possible. It came to four hundred and twelve words. {friend} read it twice, in silence, and asked for only one change, which was to add that {friend.they} had also been sick.
+text: The second article was much harder to write than the first. There were no jokes to hide behind, and every time {hero} reached for a grand word, such as "valiant", it turned to cardboard. In the end, {hero.they} just put down what had happened, in order, as plainly as possible. It came to four hundred and twelve words. {friend} read it twice, in silence, and asked for only one change, which was to add that {friend.they} had also had hiccups.
 
 page: 12
 scene: place day wide | friend stand worried | hero hold content +letter | all
