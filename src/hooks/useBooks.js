@@ -16,17 +16,33 @@ export const isBookUnfinished = book =>
 
 const flattenBooks = list => list?.pages.flatMap(page => page.results) ?? [];
 
+const hasUnfinishedBook = list => flattenBooks(list).some(isBookUnfinished);
+
+/**
+ * While `list` is being polled, returns its cached page for `pageUrl` if a poll can skip that page.
+ * The first page, and any page with an unfinished book, is always requested.
+ */
+const findSkippablePage = (list, pageUrl) => {
+  if (pageUrl === null || !hasUnfinishedBook(list)) {
+    return null;
+  }
+  const page = list.pages[list.pageParams.indexOf(pageUrl)];
+  return page?.results.some(isBookUnfinished) ? null : page;
+};
+
 /** `data` is the loaded books, newest first. Polls while one of them is unfinished. */
 export const useBooks = () => {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: queryKeys.books,
-    queryFn: ({ pageParam }) => api.books.listBooks(pageParam),
+    queryFn: ({ client, queryKey, pageParam }) =>
+      findSkippablePage(client.getQueryData(queryKey), pageParam) ??
+      api.books.listBooks(pageParam),
     initialPageParam: null,
     getNextPageParam: page => page.next,
     select: flattenBooks,
     refetchInterval: ({ state }) =>
-      flattenBooks(state.data).some(isBookUnfinished) && POLL_INTERVAL_MS,
+      hasUnfinishedBook(state.data) && POLL_INTERVAL_MS,
   });
 };
 
@@ -114,7 +130,8 @@ export const useDeleteBook = () => {
   return useMutation({
     mutationFn: bookId => api.books.deleteBook(bookId).catch(ignoreNotFound),
     onSuccess: async (_, bookId) => {
-      await bookDownloads.removeBook(bookId);
+      // Not awaited, since it waits for a running download. `synchronize` repeats a failed removal.
+      bookDownloads.removeBook(bookId).catch(() => {});
       await updateBookList(queryClient, results =>
         results.filter(({ id }) => id !== bookId),
       );

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../app/contexts/ServicesContext';
 import { useRefreshCredits } from './useAccount';
 import { useDownloadedBookIds } from './useBookDownloads';
@@ -18,40 +18,51 @@ export const useLibrary = () => {
     isFetching,
     isError,
     fetchNextPage,
+    refetch,
   } = query;
 
   // A string, so that a poll that returns the same books does not run the effect.
   const joinedIds = books?.map(book => book.id).join();
   useEffect(() => {
     if (joinedIds !== undefined) {
-      bookDownloads.synchronize(joinedIds.split(','));
+      // After a file system error, the next change of the list or the connection repeats it.
+      bookDownloads.synchronize(joinedIds.split(',')).catch(() => {});
     }
   }, [bookDownloads, joinedIds, isOnline]);
 
+  // State, because the list reports its end once, and may do so during a refetch.
+  const [bookCountAtEnd, setBookCountAtEnd] = useState(null);
   // Only loaded pages are available offline, so they must reach every downloaded book.
-  const canLoadMore = hasNextPage && isOnline && !isFetching;
   const listedDownloads = books?.filter(({ id }) => downloadedIds.has(id));
-  const isDownloadUnlisted = listedDownloads?.length < downloadedIds.size;
+  const isNextPageNeeded =
+    books?.length === bookCountAtEnd ||
+    listedDownloads?.length < downloadedIds.size;
+  const canLoadMore = hasNextPage && isOnline && !isFetching && !isError;
   useEffect(() => {
-    if (canLoadMore && isDownloadUnlisted && !isError) {
+    if (isNextPageNeeded && canLoadMore) {
       fetchNextPage();
     }
-  }, [canLoadMore, isDownloadUnlisted, isError, fetchNextPage]);
+  }, [isNextPageNeeded, canLoadMore, fetchNextPage]);
 
-  // A book that stops generating may have been refunded.
+  const refresh = useCallback(
+    () => Promise.all([refetch(), refreshCredits()]),
+    [refetch, refreshCredits],
+  );
+
+  // A book that stops generating may have been refunded, and its polls skipped the older pages.
   const unfinishedCount = books?.filter(isBookUnfinished).length ?? 0;
   const previousUnfinishedCount = useRef(unfinishedCount);
   useEffect(() => {
     if (unfinishedCount < previousUnfinishedCount.current) {
-      refreshCredits();
+      refresh();
     }
     previousUnfinishedCount.current = unfinishedCount;
-  }, [unfinishedCount, refreshCredits]);
+  }, [unfinishedCount, refresh]);
 
   return {
     query,
     downloadedIds,
-    loadMore: () => canLoadMore && fetchNextPage(),
-    refresh: () => Promise.all([query.refetch(), refreshCredits()]),
+    loadMore: () => setBookCountAtEnd(books?.length ?? null),
+    refresh,
   };
 };

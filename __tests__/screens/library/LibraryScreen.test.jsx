@@ -38,6 +38,13 @@ const pullToRefresh = async () => {
   await waitUntilSettled();
 };
 
+const scrollToEnd = async () => {
+  await fireEvent(screen.getByTestId('book-grid'), 'endReached');
+  await waitUntilSettled();
+};
+
+const getListedBooks = () => screen.getByTestId('book-grid').props.data;
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('states', () => {
@@ -200,15 +207,67 @@ describe('with 500 books', () => {
 
   test('loads the next page at the end of the list', async () => {
     await renderLibrary(buildBooks(500));
-    await fireEvent(screen.getByTestId('book-grid'), 'endReached');
-    await waitUntilSettled();
-    expect(screen.getByTestId('book-grid').props.data).toHaveLength(60);
+    await scrollToEnd();
+    expect(getListedBooks()).toHaveLength(60);
   });
 
   test('loads pages until a downloaded book is listed, for use offline', async () => {
     const { services } = await renderLibrary(buildBooks(500));
     await act(() => services.bookDownloads.loadBook('book-40'));
     await waitUntilSettled();
-    expect(screen.getByTestId('book-grid').props.data).toHaveLength(60);
+    expect(getListedBooks()).toHaveLength(60);
+  });
+
+  test('loads the next page when the end is reached during a refetch', async () => {
+    const { server } = await renderLibrary(buildBooks(500));
+    const firstPage = {
+      results: server.state.books.slice(0, 30),
+      next: '/books?cursor=30',
+    };
+    const removeHandler = server.setHandler(
+      'GET /books',
+      () => new Promise(resolve => setTimeout(resolve, 2000, firstPage)),
+    );
+    await pullToRefresh();
+    removeHandler();
+    await scrollToEnd();
+    await advanceTime(2000);
+    await waitUntilSettled();
+    expect(getListedBooks()).toHaveLength(60);
+  });
+});
+
+describe('with three pages loaded and an unfinished book', () => {
+  const renderThreePages = async unfinishedIndex => {
+    const books = buildBooks(500);
+    books[unfinishedIndex].status = 'generating';
+    const app = await renderLibrary(books);
+    await scrollToEnd();
+    await scrollToEnd();
+    return app;
+  };
+
+  test('a poll is one request', async () => {
+    const { server } = await renderThreePages(0);
+    const requestCount = server.getRequests('GET /books').length;
+    await advanceTime(5000);
+    expect(server.getRequests('GET /books')).toHaveLength(requestCount + 1);
+  });
+
+  test('a poll updates an unfinished book on an older page', async () => {
+    const { server } = await renderThreePages(70);
+    server.state.books[70].status = 'ready';
+    await advanceTime(5000);
+    await waitUntilSettled();
+    expect(getListedBooks()[70].status).toBe('ready');
+  });
+
+  test('the pages that polls skipped are refetched once the book is ready', async () => {
+    const { server } = await renderThreePages(0);
+    server.state.books[70].title = 'Renamed elsewhere';
+    server.state.books[0].status = 'ready';
+    await advanceTime(5000);
+    await waitUntilSettled();
+    expect(getListedBooks()[70].title).toBe('Renamed elsewhere');
   });
 });

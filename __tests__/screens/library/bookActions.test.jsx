@@ -5,6 +5,7 @@ import {
   createErrorResponse,
 } from '../../support/fakeServer';
 import {
+  advanceTime,
   fillField,
   passAdultCheck,
   pressControl,
@@ -118,6 +119,28 @@ describe('deleting', () => {
   test('succeeds for a book that is already gone', async () => {
     await requestDeletion();
     app.server.state.books = [];
+    await pressControl('Delete book');
+    expect(screen.getByText('Book deleted')).toBeOnTheScreen();
+  });
+
+  test('promises no refund for a book that finished during the adult check', async () => {
+    const [book] = app.server.state.books;
+    book.status = 'generating';
+    await app.restart();
+    await chooseMenuItem(/Delete/);
+    book.status = 'ready';
+    await advanceTime(5000);
+    await passAdultCheck();
+    expect(screen.getByText(/This can't be undone/)).toBeOnTheScreen();
+  });
+
+  test('does not wait for a download that hangs', async () => {
+    app.adapters.fileSystem.getFailureCode.mockReturnValue(
+      new Promise(() => {}),
+    );
+    await pressControl(TILE_NAME);
+    await pressControl('Close');
+    await requestDeletion();
     await pressControl('Delete book');
     expect(screen.getByText('Book deleted')).toBeOnTheScreen();
   });

@@ -62,7 +62,9 @@ const BookGrid = ({ library, emptyState, bottomInset, onBookAction }) => {
     <LibrarySkeleton />
   ) : (
     query.isFetchNextPageError &&
-    renderErrorNotice("We couldn't load more books", loadMore)
+    renderErrorNotice("We couldn't load more books", () =>
+      query.fetchNextPage(),
+    )
   );
 
   const skeleton = (

@@ -19,7 +19,8 @@ const LibraryScreen = ({ navigation }) => {
   const insets = useSafeAreaInsets();
   const confirmAdult = useAdultCheck();
   const [sheet, setSheet] = useState(null);
-  const hasBooks = library.query.data?.length > 0;
+  const books = library.query.data;
+  const hasBooks = books?.length > 0;
   const buttonOffset = insets.bottom + spacing.md;
 
   const handleBookAction = useCallback(
@@ -34,8 +35,12 @@ const LibraryScreen = ({ navigation }) => {
     [confirmAdult, navigation],
   );
 
+  // A book can finish while its sheet is open, after which deleting it refunds nothing.
+  const getSheetBook = () =>
+    books?.find(({ id }) => id === sheet.book.id) ?? sheet.book;
+
   const getSheetProps = name => ({
-    book: sheet?.name === name ? sheet.book : null,
+    book: sheet?.name === name ? getSheetBook() : null,
     onClose: () => setSheet(null),
   });
 
