@@ -253,4 +253,15 @@ describe('the screen', () => {
     await dispatch('showNextPage');
     expect(adapters.keepAwake.isActive).toBe(false);
   });
+
+  test('stays awake while a page is downloading', async () => {
+    await renderPlayback({ pages: PAGES.with(0, null) });
+    expect(adapters.keepAwake.isActive).toBe(true);
+  });
+
+  test('may sleep once a page has not arrived for 2 minutes', async () => {
+    await renderPlayback({ pages: PAGES.with(0, null) });
+    await advanceTime(120_000);
+    expect(adapters.keepAwake.isActive).toBe(false);
+  });
 });

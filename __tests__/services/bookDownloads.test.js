@@ -153,6 +153,17 @@ describe('a stored book', () => {
     );
   });
 
+  test('opens at page 1 when its position file is truncated', async () => {
+    fileSystem.files.set(`books/${BOOK.id}/position.json`, '');
+    expect(await downloads.readPageIndex(BOOK.id)).toBe(0);
+  });
+
+  test('is repaired when its manifest is truncated', async () => {
+    fileSystem.files.set(`books/${BOOK.id}/pages.json`, '[{"text":');
+    await downloads.loadBook(BOOK.id);
+    expect(getDownload().pages[2]?.text).toBe('This is page 3.');
+  });
+
   test('is removed once it was deleted on another device', async () => {
     server.state.books = [];
     await downloads.synchronize([]);

@@ -4,6 +4,9 @@ import { useServices } from '../app/contexts/ServicesContext';
 import { queryKeys } from '../config/queryKeys';
 import { useIsOnline } from './useIsOnline';
 
+const RESUME_DELAY_MS = 5000;
+const PERMANENT_ERROR_CODES = ['disk_full', 'file_missing', 'not_found'];
+
 /** The set of ids of the books that are completely stored on the device. */
 export const useDownloadedBookIds = () => {
   const { bookDownloads } = useServices();
@@ -13,7 +16,10 @@ export const useDownloadedBookIds = () => {
   );
 };
 
-/** Loads a book from the device, downloading what is missing. Resumes on reconnection. */
+/**
+ * Loads a book from the device, downloading what is missing. Resumes on reconnection, and
+ * after a transient error once the story has started, since nobody may be there to press Retry.
+ */
 export const useBookDownload = bookId => {
   const { bookDownloads } = useServices();
   const isOnline = useIsOnline();
@@ -25,6 +31,19 @@ export const useBookDownload = bookId => {
   }, [bookDownloads, bookId]);
 
   useEffect(loadBook, [loadBook, isOnline]);
+
+  const { pages, error } = download;
+  const hasStarted = pages.some(Boolean);
+  useEffect(() => {
+    if (!hasStarted || !error || PERMANENT_ERROR_CODES.includes(error.code)) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => bookDownloads.resumeBook(bookId),
+      RESUME_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [bookDownloads, bookId, error, hasStarted]);
 
   return { ...download, retry: loadBook };
 };

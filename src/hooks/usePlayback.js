@@ -9,6 +9,8 @@ import {
 const TURN_DELAYS_MS = { waiting: 1500, silent: 8000 };
 // The platforms report no error when playback stops by itself.
 const STALL_TIMEOUT_MS = 5000;
+// After waiting this long for a page to download, the screen may sleep.
+const PAGE_WAIT_TIMEOUT_MS = 120_000;
 
 const findWordIndex = (wordTimings, positionMs) =>
   wordTimings.filter(({ startMs }) => startMs <= positionMs).length - 1;
@@ -121,17 +123,21 @@ export const usePlayback = ({ pages, initialPageIndex, speed, isVisible }) => {
     return () => clearTimeout(timer);
   }, [isRunning, pageIndex, phase]);
 
-  // A page that never arrives does not keep the screen on.
-  const shouldKeepAwake = isRunning && Boolean(page);
+  // Sleeping pauses the story, so the screen also stays on while a page downloads.
+  const hasPage = Boolean(page);
   useEffect(() => {
-    if (!shouldKeepAwake) {
+    if (!isRunning) {
       return undefined;
     }
     keepAwake.activate();
+    const timer = hasPage
+      ? null
+      : setTimeout(keepAwake.deactivate, PAGE_WAIT_TIMEOUT_MS);
     return () => {
+      clearTimeout(timer);
       keepAwake.deactivate();
     };
-  }, [keepAwake, shouldKeepAwake]);
+  }, [hasPage, isRunning, keepAwake]);
 
   return { ...state, isRunning, dispatch };
 };

@@ -1,3 +1,5 @@
+import { createEmitter } from '../utils/createEmitter';
+import { ApiError } from './api/ApiError';
 import { createBookFiles, getPagePaths } from './bookFiles';
 import { createMediaDownloads } from './mediaDownloads';
 
@@ -11,7 +13,7 @@ import { createMediaDownloads } from './mediaDownloads';
  *
  * @typedef {object} Download
  * @property {(StoredPage | null)[]} pages A page is null until all of its files are stored.
- * @property {Error | null} error Why the download stopped.
+ * @property {Error | null} error Why the download last stopped, until it is complete.
  */
 
 /** @type {Download} */
@@ -21,18 +23,16 @@ const EMPTY_DOWNLOAD = { pages: [], error: null };
 export const createBookDownloads = ({ api, fileSystem }) => {
   const files = createBookFiles(fileSystem);
   const media = createMediaDownloads({ api, fileSystem });
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   const downloadsById = new Map();
   const jobsById = new Map();
   let downloadedIds = new Set();
-
-  const notifyListeners = () => listeners.forEach(listener => listener());
 
   const getDownload = bookId => downloadsById.get(bookId) ?? EMPTY_DOWNLOAD;
 
   const updateDownload = (bookId, changes) => {
     downloadsById.set(bookId, { ...getDownload(bookId), ...changes });
-    notifyListeners();
+    emit();
   };
 
   const scanFiles = async () => {
@@ -40,7 +40,7 @@ export const createBookDownloads = ({ api, fileSystem }) => {
     downloadedIds = new Set(
       books.filter(book => book.isComplete).map(book => book.bookId),
     );
-    notifyListeners();
+    emit();
     return books;
   };
 
@@ -74,7 +74,7 @@ export const createBookDownloads = ({ api, fileSystem }) => {
     }
     await files.writeManifest(bookId, manifest);
     downloadedIds = new Set(downloadedIds).add(bookId);
-    notifyListeners();
+    updateDownload(bookId, { error: null });
   };
 
   const runJob = async (bookId, job) => {
@@ -92,15 +92,20 @@ export const createBookDownloads = ({ api, fileSystem }) => {
     }
   };
 
-  /** Loads a stored book, or starts or resumes its download from the page last read. */
-  const loadBook = bookId => {
+  /** Like `loadBook`, but keeps the last error, so that a failing retry changes nothing on screen. */
+  const resumeBook = bookId => {
     if (!jobsById.has(bookId)) {
       const job = { isCancelled: false };
       jobsById.set(bookId, job);
       job.promise = runJob(bookId, job);
-      updateDownload(bookId, { error: null });
     }
     return jobsById.get(bookId).promise;
+  };
+
+  /** Loads a stored book, or starts or resumes its download from the page last read. */
+  const loadBook = bookId => {
+    updateDownload(bookId, { error: null });
+    return resumeBook(bookId);
   };
 
   const cancelJob = async bookId => {
@@ -114,6 +119,8 @@ export const createBookDownloads = ({ api, fileSystem }) => {
 
   const removeBook = async bookId => {
     await cancelJob(bookId);
+    // The Reader may be showing the book.
+    updateDownload(bookId, { error: new ApiError({ code: 'not_found' }) });
     await files.removeBook(bookId);
     await scanFiles();
   };
@@ -127,12 +134,10 @@ export const createBookDownloads = ({ api, fileSystem }) => {
   return {
     getDownload,
     getDownloadedIds: () => downloadedIds,
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     loadBook,
+    resumeBook,
     removeBook,
     loadCover: media.loadCover,
     readPageIndex: files.readPageIndex,

@@ -19,10 +19,12 @@ export const getPagePaths = (bookId, pageIndex) => ({
  * written after the last media file, so its presence means that the download is complete.
  */
 export const createBookFiles = fileSystem => {
-  const readJson = async path =>
-    (await fileSystem.hasFile(path))
-      ? JSON.parse(await fileSystem.readText(path))
-      : null;
+  // A file that a power loss has truncated counts as missing.
+  const readJson = path =>
+    fileSystem
+      .readText(path)
+      .then(JSON.parse)
+      .catch(() => null);
 
   const writeJson = (path, value) =>
     fileSystem.writeText(path, JSON.stringify(value));

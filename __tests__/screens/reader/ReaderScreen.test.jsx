@@ -207,6 +207,17 @@ describe('downloading', () => {
     expect(getPlayback().uri).toMatch(/0\.m4a$/);
   });
 
+  test('a downloaded book plays after three months offline', async () => {
+    await openBook();
+    await app.setOnline(false);
+    await advanceTime(2000);
+    await screen.unmount();
+    jest.setSystemTime(Date.now() + 90 * 24 * 60 * 60 * 1000);
+    await renderApp({ server: app.server, adapters });
+    await pressControl(TILE_NAME);
+    expect(getPlayback().uri).toMatch(/0\.m4a$/);
+  });
+
   test('another book asks for a connection', async () => {
     app = await renderApp({ server: createBookServer(), adapters });
     await app.setOnline(false);
@@ -232,5 +243,31 @@ describe('downloading', () => {
     adapters.fileSystem.getFailureCode.mockReset();
     await pressControl('Retry');
     expect(queryPageText(1)).toBeOnTheScreen();
+  });
+
+  test('the story continues by itself after one failed request', async () => {
+    failDownloads('1-portrait', () => 'interrupted');
+    await openBook();
+    await pressControl('Next page');
+    adapters.fileSystem.getFailureCode.mockReset();
+    await advanceTime(5000);
+    await waitUntilSettled();
+    expect(getPlayback()?.uri).toMatch(/1\.m4a$/);
+  });
+
+  test('a full disk is not retried automatically', async () => {
+    failDownloads('1-portrait', () => 'disk_full');
+    await openBook();
+    await advanceTime(10000);
+    expect(app.server.getRequests('GET /books/:id/pages')).toHaveLength(1);
+  });
+
+  test('a book that another device deletes while it plays says so', async () => {
+    await openBook();
+    app.server.state.books = [];
+    await app.setAppState('background');
+    await app.setAppState('active');
+    await waitUntilSettled();
+    expect(screen.getByText('This book has been deleted')).toBeOnTheScreen();
   });
 });

@@ -24,6 +24,13 @@ import BookCover from '../library/BookCover';
 const MAX_COVER_WIDTH = 280;
 
 const describeFailure = (error, isOnline) => {
+  if (error.code === 'not_found') {
+    return {
+      icon: 'trash',
+      title: 'This book has been deleted',
+      message: 'It was removed from your library on another device.',
+    };
+  }
   if (error.code === 'disk_full') {
     return {
       icon: 'file-tray-full',
@@ -59,7 +66,7 @@ const DownloadStatus = ({ book, download, onClose }) => {
 
   const footer = failure && (
     <View style={styles.footer}>
-      {isOnline ? (
+      {isOnline && download.error.code !== 'not_found' ? (
         <Button label="Retry" icon="refresh" onPress={download.retry} />
       ) : (
         <Button label="Back to library" variant="secondary" onPress={onClose} />
