@@ -44,6 +44,8 @@ export const createServices = adapters => {
       // An account request that started before the credit would overwrite the new balance.
       await queryClient.cancelQueries({ queryKey: queryKeys.account });
       queryClient.setQueryData(queryKeys.account, account);
+      // Responses to concurrent requests can arrive out of order, so `account` may be outdated.
+      queryClient.invalidateQueries({ queryKey: queryKeys.account });
       queryClient.invalidateQueries({ queryKey: queryKeys.transactions });
     },
   });

@@ -173,6 +173,17 @@ test('an uncredited purchase is submitted on reconnection', async () => {
   expectBalance(40);
 });
 
+test('a verification response that arrives late leaves no stale balance', async () => {
+  const app = await renderCredits();
+  await buyDuringOutage(app);
+  const { account } = app.server.state;
+  app.server.setHandler(VERIFY_ROUTE, { ...account, creditBalance: 40 });
+  account.creditBalance = 120;
+  await pressControl('Retry');
+
+  expectBalance(120);
+});
+
 test('Restore purchases brings back a subscription that the store holds', async () => {
   const { billing } = await renderCredits();
   billing.simulator.renewSubscription();
