@@ -19,6 +19,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
     """Streams the ids of an account's changed objects. The first message is `{"token": ...}`."""
 
     session_id: UUID | None = None
+    is_closing = False
 
     async def connect(self) -> None:
         await self.accept()
@@ -26,6 +27,15 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
 
     async def disconnect(self, code: int) -> None:
         self.timeout_task.cancel()
+
+    async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
+        self.is_closing = True
+        await super().close(code, reason)
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # Messages that were in transit still arrive, and replying after a close is an error.
+        if not self.is_closing or message["type"] == "websocket.disconnect":
+            await super().dispatch(message)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.session_id:

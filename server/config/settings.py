@@ -208,5 +208,7 @@ LOGGING: dict[str, Any] = {
         "django": {"handlers": []},
         # At WARNING this logger records each 4xx response.
         "django.request": {"level": "ERROR"},
+        # Uvicorn's own handler would log the messages of exceptions raised outside a view.
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
     },
 }

@@ -3,12 +3,14 @@ from celery.canvas import Signature
 from django.core.cache import cache
 from rest_framework.test import APIClient
 
+from config import celery_app
 from tests.support.parent import Parent
 from tests.support.worker import Worker
 
 
 @pytest.fixture
 def worker(monkeypatch):
+    celery_app.autodiscover_tasks(force=True)
     worker = Worker()
     monkeypatch.setattr(Signature, "apply_async", lambda task, **options: worker.enqueue(task))
     return worker

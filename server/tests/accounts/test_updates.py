@@ -69,3 +69,17 @@ def test_account_deletion_on_another_phone_closes_the_socket(parent):
     reply = get_reply_after(parent, lambda: second_phone.delete("/account"))
 
     assert reply == UNAUTHENTICATED_CLOSE
+
+
+@async_to_sync
+async def get_replies(*messages):
+    async with open_socket(messages[0]) as socket:
+        for message in messages[1:]:
+            await socket.send_input({"type": "websocket.receive", "text": message})
+    return [socket.output_queue.get_nowait() for _ in range(socket.output_queue.qsize())]
+
+
+def test_refused_socket_ignores_the_messages_that_were_in_transit(parent):
+    replies = get_replies("text", "text", json.dumps({"token": parent.token}))
+
+    assert replies == [UNAUTHENTICATED_CLOSE]
