@@ -11,11 +11,13 @@ from engines.writing.characters import (
     choose_name,
     choose_pronouns,
 )
+from engines.writing.grammar import capitalize_first
 from engines.writing.interface import StoryBrief
 from engines.writing.lexicon import (
     ACTIVITIES,
     CHARACTERS,
     NAME_POOLS,
+    PLACE_NAME_BY_CUE,
     PLACES,
     PROPER_NAMES,
     THINGS,
@@ -26,12 +28,14 @@ from engines.writing.lexicon import (
     ThingEntry,
 )
 from engines.writing.parsing.idea import ParsedIdea, Subject
+from engines.writing.parsing.mentions import OWNER_WORDS
 from engines.writing.parsing.subjects import get_singular
 from engines.writing.plots import Plot, Slot
 from engines.writing.templates import get_stable_hash
 
 MAX_CHARACTER_COUNT = 8
 MAX_NAME_LENGTH = 30
+RELATION_NOUNS = ("brother", "sister", "cousin", "friend", "teacher")
 DEFAULT_TABLES: dict[str, Mapping[str, Entry]] = {
     "place": PLACES,
     "friend": CHARACTERS,
@@ -108,6 +112,12 @@ def build_default_subject(slot_name: str, term: str) -> Subject:
     raise KeyError(f"the lexicon has no {slot_name} named {term!r}")
 
 
+def find_implied_place(subjects: Sequence[Subject]) -> Subject | None:
+    """Return the place where one of `subjects` belongs: a fridge implies the kitchen."""
+    names = [PLACE_NAME_BY_CUE[s.noun] for s in subjects if s.noun in PLACE_NAME_BY_CUE]
+    return build_default_subject("place", names[0]) if names else None
+
+
 class Caster:
     """Casts plots for one outline of one request. The attempt number has no effect."""
 
@@ -148,6 +158,8 @@ class Caster:
         is_habitat_optional = bool(habitats) and habitats[0].noun in {"meadow", "park", "garden"}
         if is_habitat_optional and self.brief.regeneration_count % 2:
             habitats = []
+        if implied_place := find_implied_place(self.idea.subjects):
+            habitats.insert(bool(habitats) and get_kind(habitats[0]) != "outdoor", implied_place)
         if self.idea.topic in PLACES:
             habitats = [build_default_subject("place", self.idea.topic)]
         for place in (*list_subjects(self.idea, PlaceEntry), *habitats):
@@ -165,8 +177,12 @@ class Caster:
         taken_names |= {other.key for other in self.idea.subjects} | self.idea.excluded_words
         pronouns = choose_pronouns(subject, entry, seed)
         name = choose_name(entry, pronouns, self.offset + len(characters), taken_names)
-        if (is_retold and not key.startswith("companion")) or "unique" in entry.look:
+        if subject.noun.endswith(RELATION_NOUNS) and subject.determiner in OWNER_WORDS:
+            name = f"{characters[0].name}’s {subject.noun}"
+        elif (is_retold and not key.startswith("companion")) or "unique" in entry.look:
             name = f"the {subject.noun}"
+        if len(name) > MAX_NAME_LENGTH:
+            name = capitalize_first(subject.noun)
         return build_invented_character(
             key, (subject.name or name)[:MAX_NAME_LENGTH], subject, seed
         )

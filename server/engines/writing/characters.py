@@ -7,9 +7,11 @@ from typing import get_args
 
 from engines.appearance import (
     COAT_COLORS,
+    COSTUMES,
     HAIR_COLORS,
     HUMAN_SPECIES,
     OUTFIT_COLORS,
+    OUTFITS,
     SKIN_TONES,
     AgeGroup,
     Appearance,
@@ -80,7 +82,7 @@ class Character:
 def shorten_name(name: str) -> str:
     """Return the first word of a long `name`, or its first two if it starts with a title."""
     words = name.split()
-    if len(words) <= MAX_UNABRIDGED_NAME_WORD_COUNT:
+    if len(words) <= MAX_UNABRIDGED_NAME_WORD_COUNT or "’s " in name:
         return name
     has_title = words[0].lower().rstrip(".") in WORD_CLASSES["title"]
     return " ".join(words[: 1 + has_title])
@@ -107,10 +109,12 @@ def build_appearance(
         skin_tone=generator.choice(list(SKIN_TONES)),
         hair_style=generator.choice(HAIR_STYLES_BY_PRONOUNS[pronouns]),
         hair_color=[*hair_colors, "grey" if age_group == "elder" else natural_hair_color][0],
-        outfit="dress" if "crown" in cues and pronouns == "she" else "jumper",
+        outfit=next(
+            (word for word in entry.look.split() if word in (*COSTUMES, *OUTFITS)), "jumper"
+        ),
         outfit_color=[*outfit_colors, generator.choice(list(OUTFIT_COLORS))][0],
         has_glasses="glasses" in cues,
-        has_beard="beard" in cues or (age_group == "elder" and "wand" in cues),
+        has_beard="beard" in cues or (age_group == "elder" and "wizard" in cues),
         has_freckles="freckles" in cues,
         has_wheelchair="wheelchair" in cues,
     )

@@ -35,7 +35,7 @@ class Draft:
         self.variant_number = script.variant_number
         self.roles = get_roles(self.source.casting, script.extras)
         self.fields = build_fields(self.source.casting, script.extras)
-        self.fields |= {"event": self.source.event, "premise": "", "aside": ""}
+        self.fields |= {**self.source.fields, "premise": "", "aside": ""}
         self.figures = list(self.source.figures)
         self.things: list[Subject] = list(self.source.things)
         self.kept_indexes: set[int] = set()

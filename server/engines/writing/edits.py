@@ -51,6 +51,11 @@ def edit_characters(
             character = replace(character, notes=notes)
         elif original:
             character = replace(character, modifiers=original.modifiers)
+        if character.name.startswith(f"{casting.hero.name}’s "):
+            hero_name = characters[casting.hero.key].name
+            character = replace(
+                character, name=character.name.replace(casting.hero.name, hero_name, 1)
+            )
         if character.name:
             characters[character.key] = character
     return replace(

@@ -33,6 +33,8 @@ def render_reference(
         return character.name
     if character.name.lower().removeprefix("the ") in reference.text.lower():
         return reference.text
+    if "’s " in character.name and character.noun in reference.text:
+        return reference.text
     is_first_mention = reference.text.startswith(("a ", "an "))
     return character.introduction if is_first_mention else character.name
 

@@ -10,7 +10,7 @@ TEMPLATE_PREFIX = "~"
 
 @dataclass(frozen=True)
 class CharacterEntry:
-    """`look` holds any of an age group, pronouns, a cast role, a held prop and a colour."""
+    """`look` holds any of an age group, pronouns, a role, an outfit, a prop and a colour."""
 
     kind: str
     artwork: str
@@ -91,6 +91,11 @@ PROPER_NAMES = {
 }
 ACTIVITY_NAME_BY_VERB = {
     verb: name for name, entry in reversed(ACTIVITIES.items()) for verb in split_list(entry.verbs)
+}
+PLACE_NAME_BY_CUE = {
+    cue: place
+    for place, cues in read_word_lists(LEXICON_DIRECTORY / "place_cues.txt").items()
+    for cue in cues
 }
 NAME_POOLS = read_word_lists(LEXICON_DIRECTORY / "names.txt")
 NOUN_CATEGORIES = invert_word_lists("noun_categories.txt")

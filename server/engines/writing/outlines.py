@@ -12,6 +12,7 @@ from engines.writing.grammar import add_article, capitalize_first
 from engines.writing.interface import OutlineCharacter
 from engines.writing.lexicon import ActivityEntry, CharacterEntry, PlaceEntry, ThingEntry
 from engines.writing.parsing.idea import ParsedIdea, Subject
+from engines.writing.parsing.subjects import FAMILY_ROLES
 from engines.writing.plots import Plot
 from engines.writing.templates import can_fill, fill_template, resolve_variants
 
@@ -55,7 +56,9 @@ def format_title(text: str, names: Collection[str]) -> str:
 def rank_title_subject(subject: Subject) -> int:
     """Return a sort key that puts characters first and cast members last."""
     ranks: dict[type, int] = {CharacterEntry: 0, ThingEntry: 1, PlaceEntry: 2, ActivityEntry: 2}
-    is_family = subject.cast_id is not None or (subject.name or "").lower() == subject.noun
+    is_family = subject.cast_id is not None or bool(
+        FAMILY_ROLES.intersection(getattr(subject.entry, "look", "").split())
+    )
     is_family = is_family or (subject.noun == "friend" and not subject.name)
     return 4 if is_family and not subject.is_pet else ranks.get(type(subject.entry), 3)
 

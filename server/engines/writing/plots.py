@@ -2,7 +2,9 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from functools import cached_property
 from pathlib import Path
+from statistics import mean
 
 from engines.writing.bands import AgeBand
 from engines.writing.data_files import DATA_DIRECTORY, Block, DataFileError, read_blocks, split_list
@@ -57,6 +59,14 @@ class Plot:
     extras: tuple[Extra, ...]
     definitions: Mapping[str, str]
     pages: tuple[PlotPage, ...]
+
+    @cached_property
+    def usage_by_slot(self) -> dict[str, float]:
+        """The fraction of pages whose text names each slot."""
+        return {
+            name: mean(f"{{{name}" in page.texts[0].lower() for page in self.pages)
+            for name in self.slots
+        }
 
 
 def get_templates(block: Block, key: str) -> tuple[str, ...]:

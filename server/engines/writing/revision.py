@@ -10,8 +10,9 @@ from engines.writing.edits import edit_characters
 from engines.writing.event_text import drop_removed_events
 from engines.writing.fields import build_fields
 from engines.writing.interface import Outline, StoryBrief
+from engines.writing.lexicon import PLACE_NAME_BY_CUE
 from engines.writing.outlines import fill_all, write_setting
-from engines.writing.parsing.idea import ParsedIdea
+from engines.writing.parsing.idea import ParsedIdea, Subject
 from engines.writing.plots import Plot
 from engines.writing.selection import list_general_plots, rank_plots, select_plot, split_plot_id
 from engines.writing.setting_edits import read_setting
@@ -43,6 +44,7 @@ def remove_characters(idea: ParsedIdea, proposed: Casting, edited: Casting) -> P
         idea,
         subjects=tuple(subject for subject in idea.subjects if subject.key not in removed_keys),
         events=tuple(drop_removed_events(idea.events, removed_keys)),
+        steps=tuple(drop_removed_events(idea.steps, removed_keys)),
         excluded_words=idea.excluded_words | {c.noun for c in removed if not c.cast_id},
         goal=idea.goal if edited.friend else None,
     )
@@ -84,21 +86,27 @@ def replace_plot(brief: StoryBrief, revision: Revision, catalogue: Catalogue) ->
     return replace(revision, plot=plot, casting=casting)
 
 
+def remove_place(idea: ParsedIdea, noun: str) -> ParsedIdea:
+    """Stop the place `noun`, or a thing that implies it, from setting any scene."""
+
+    def filter_subjects(subjects: tuple[Subject, ...]) -> tuple[Subject, ...]:
+        return tuple(s for s in subjects if noun not in (s.noun, PLACE_NAME_BY_CUE.get(s.noun)))
+
+    return replace(
+        idea,
+        subjects=tuple(subject for subject in idea.subjects if subject.noun != noun),
+        events=tuple(replace(e, subjects=filter_subjects(e.subjects)) for e in idea.events),
+        steps=tuple(replace(e, subjects=filter_subjects(e.subjects)) for e in idea.steps),
+    )
+
+
 def edit_setting(
     revision: Revision, text: str, proposed_text: str, catalogue: Catalogue
 ) -> Revision:
     setting = read_setting(text, proposed_text, catalogue.band.max_note_word_count - 4)
     idea, casting = revision.idea, apply_conditions(revision.casting, text)
     if setting.place and setting.place.noun != casting.place.noun:
-        old_place = casting.place.noun
-        idea = replace(
-            idea,
-            subjects=tuple(subject for subject in idea.subjects if subject.noun != old_place),
-            events=tuple(
-                replace(event, subjects=tuple(s for s in event.subjects if s.noun != old_place))
-                for event in idea.events
-            ),
-        )
+        idea = remove_place(idea, casting.place.noun)
     casting = replace(casting, place=setting.place or casting.place)
     fields = build_fields(casting, {}) | {"detail": setting.detail}
     notes = fill_all(catalogue.spare_lines[setting.detail_kind], fields, 0)[: bool(setting.detail)]

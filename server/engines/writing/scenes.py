@@ -1,10 +1,11 @@
 """The picture for each finished page, and the cover."""
 
+import re
 from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from engines.appearance import Appearance
-from engines.scene import MAX_SCENE_CHARACTER_COUNT, Scene, SceneCharacter, Shot
+from engines.scene import MAX_SCENE_CHARACTER_COUNT, Scene, SceneCharacter, Shot, TimeOfDay
 from engines.writing.casting import Casting
 from engines.writing.characters import Character
 from engines.writing.drafts import Draft
@@ -14,8 +15,10 @@ from engines.writing.scene_specs import FigureSpec
 
 MAX_PROP_COUNT = 3
 MAX_CLOSE_SHOT_CHARACTER_COUNT = 3
-MAX_COVER_CHARACTER_COUNT = 4
+MAX_COVER_CHARACTER_COUNT = 3
+COVER_TIMES: tuple[TimeOfDay, ...] = ("day", "day", "sunset")
 ALTERNATIVE_SHOTS: dict[Shot, Shot] = {"wide": "medium", "medium": "wide", "close": "medium"}
+RIDING_WORDS = "in|on|into|aboard|rode|sailed|steered|drove|flew"
 SHARED_POSES = frozenset({"walk", "sit", "cheer", "wave"})
 
 
@@ -69,6 +72,11 @@ def list_page_characters(
     return characters
 
 
+def is_ridden(thing: Subject, text: str) -> bool:
+    pattern = rf"\b(?:{RIDING_WORDS}) (?:\w+ ){{1,3}}{re.escape(thing.text)}"
+    return bool(get_artwork(thing, "vehicle") and re.search(pattern, text))
+
+
 def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec]]) -> Scene:
     spec, casting = draft.source.page.scene, draft.source.casting
     figures = [build_figure(character, figure, casting) for character, figure in characters]
@@ -77,10 +85,11 @@ def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec
     drawn = [*filter(None, figures), *list_thing_figures(things)][:MAX_SCENE_CHARACTER_COUNT]
     props = [character.prop for character, _ in characters if character.appearance is None]
     props += [resolve_prop(prop, casting) for prop in spec.props]
-    props += [get_artwork(thing, "prop") for thing in things]
-    held_props = {figure.held_prop for figure in drawn}
+    props += [get_artwork(thing, "prop") or get_artwork(thing, "vehicle") for thing in things]
     vehicle = get_artwork(casting.thing, "vehicle") if spec.vehicle == "thing" else spec.vehicle
-    vehicles = [vehicle, *(get_artwork(thing, "vehicle") for thing in draft.things)]
+    ridden_things = [thing for thing in draft.things if is_ridden(thing, draft.render_text())]
+    vehicle = vehicle or next((get_artwork(thing, "vehicle") for thing in ridden_things), None)
+    used_props = {vehicle, *(figure.held_prop for figure in drawn)}
     is_crowded = spec.shot == "close" and len(drawn) > MAX_CLOSE_SHOT_CHARACTER_COUNT
     is_at_place = spec.location == "place"
     is_time_free = spec.time_of_day == "day" or casting.time_of_day == "night"
@@ -92,9 +101,9 @@ def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec
         time_of_day=time_of_day if is_at_place else spec.time_of_day,
         shot="medium" if is_crowded else spec.shot,
         characters=tuple(drawn),
-        props=tuple(p for p in dict.fromkeys(props) if p and p not in held_props)[:MAX_PROP_COUNT],
+        props=tuple(p for p in dict.fromkeys(props) if p and p not in used_props)[:MAX_PROP_COUNT],
         weather=weather if is_at_place else spec.weather,
-        vehicle=next(filter(None, vehicles), None),
+        vehicle=vehicle,
     )
 
 
@@ -111,7 +120,7 @@ def build_scenes(drafts: Sequence[Draft]) -> list[Scene]:
     return scenes
 
 
-def build_cover(casting: Casting) -> Scene:
+def build_cover(casting: Casting, seed: int) -> Scene:
     invented = [c for c in casting.supporting_characters if not c.cast_id]
     ordered = [casting.hero, *filter(None, [casting.friend]), *invented, *casting.characters]
     characters = list({character.key: character for character in ordered}.values())
@@ -122,7 +131,7 @@ def build_cover(casting: Casting) -> Scene:
     thing_figures = list_thing_figures([casting.thing] if casting.thing else [])
     return Scene(
         location=get_artwork(casting.place, "location") or "meadow",
-        time_of_day="night" if casting.time_of_day == "night" else "sunset",
+        time_of_day=casting.time_of_day or COVER_TIMES[seed % len(COVER_TIMES)],
         weather=casting.weather or "clear",
         shot="medium",
         characters=(*filter(None, figures), *thing_figures)[:MAX_COVER_CHARACTER_COUNT],

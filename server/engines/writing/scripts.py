@@ -11,11 +11,11 @@ from engines.writing.plots import PlotPage
 
 @dataclass(frozen=True)
 class ScriptPage:
-    """`event` fills `{event}`. `figures` and `things` are what that event puts in the picture."""
+    """`fields` adds placeholders. `figures` and `things` are what an event puts in the picture."""
 
     page: PlotPage
     casting: Casting
-    event: str = ""
+    fields: Mapping[str, str] = field(default_factory=dict)
     figures: tuple[Character, ...] = ()
     things: tuple[Subject, ...] = ()
 

@@ -12,15 +12,14 @@ from engines.writing.parsing.lessons import LESSONS
 from engines.writing.plots import Plot
 from engines.writing.templates import get_stable_hash
 
-FRIEND_SCORE = 12
-GOAL_SCORE = 8
-THING_SCORE = 6
-ACTIVITY_SCORE = 7
+SLOT_SCORES = {"friend": 9, "thing": 3, "activity": 6, "place": 0}
+USAGE_SCORE = 8
+GOAL_SCORE = 10
 NAME_SCORE = 12
 THEME_SCORE = 4
-UNFILLED_SLOT_PENALTY = 2
-RECENT_PENALTY = 24
-MISFIT_PENALTY = 40
+UNFILLED_SLOT_PENALTY = 3
+RECENT_PENALTY = 40
+MISFIT_PENALTY = 80
 JITTER = 3
 RECENT_BOOK_COUNT = 10
 VARIANT_SEPARATOR = "#"
@@ -67,20 +66,21 @@ def mentions_any(plot: Plot, words: frozenset[str]) -> bool:
 
 
 def score_slots(plot: Plot, idea: ParsedIdea) -> float:
+    """Reward a slot that the idea fills by how much the plot uses it, and penalise a default."""
     main_character = find_main_character(idea)
-    candidates = {
-        "friend": ([main_character] if main_character else [], FRIEND_SCORE),
-        "thing": (list_subjects(idea, ThingEntry), THING_SCORE),
-        "activity": (list_subjects(idea, ActivityEntry), ACTIVITY_SCORE),
+    subjects_by_slot = {
+        "friend": [main_character] if main_character else [],
+        "thing": list_subjects(idea, ThingEntry),
+        "activity": list_subjects(idea, ActivityEntry),
+        "place": list_subjects(idea, PlaceEntry),
     }
     score = 0.0
-    for name, (subjects, bonus) in candidates.items():
+    for name, subjects in subjects_by_slot.items():
         if slot := plot.slots.get(name):
-            is_filled = any(slot.accepts_kind(get_kind(subject)) for subject in subjects)
-            is_displaced = name == "friend" and subjects and not is_filled
-            score += (
-                bonus if is_filled else -UNFILLED_SLOT_PENALTY - FRIEND_SCORE * bool(is_displaced)
-            )
+            if any(slot.accepts_kind(get_kind(subject)) for subject in subjects):
+                score += SLOT_SCORES[name] + USAGE_SCORE * plot.usage_by_slot[name]
+            elif name != "place":
+                score -= UNFILLED_SLOT_PENALTY + SLOT_SCORES[name] * bool(subjects)
     if "goal" in plot.slots:
         score += (
             GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY - GOAL_SCORE * bool(idea.events)

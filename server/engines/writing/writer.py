@@ -22,10 +22,11 @@ from engines.writing.outlines import list_outline_characters, list_titles, write
 from engines.writing.parsing.language import is_english
 from engines.writing.parsing.parser import parse_idea
 from engines.writing.plotting import build_plot_script
-from engines.writing.retelling import build_retelling_script
+from engines.writing.retelling.script import build_retelling_script
 from engines.writing.revision import revise_story
 from engines.writing.scenes import build_cover, build_scenes
 from engines.writing.selection import build_plot_id, select_plot, split_plot_id
+from engines.writing.templates import get_stable_hash
 
 
 class PlotWriter:
@@ -75,7 +76,9 @@ class PlotWriter:
             script = build_plot_script(brief, idea, plot, casting, catalogue, variant_number)
         drafts = compose_drafts(replace(script, notes=revision.notes), catalogue)
         pages = map(StoryPage, (draft.finish_text() for draft in drafts), build_scenes(drafts))
-        return Story(cover=build_cover(casting), pages=tuple(pages))
+        return Story(
+            cover=build_cover(casting, get_stable_hash(brief.request_id)), pages=tuple(pages)
+        )
 
     def get_character_appearance(
         self, brief: StoryBrief, character: OutlineCharacter

@@ -89,6 +89,38 @@ def find_clauses(tokens: Sequence[Token]) -> list[range]:
     return [clause for clause in clauses if clause]
 
 
+def starts_predicate(tokens: Sequence[Token], start: int, index: int) -> bool:
+    """Return whether the verb after the "and" at `index` is a new action of the same subject."""
+    earlier, verb = tokens[start:index], get_token(tokens, index + 1)
+    is_simple = not any(
+        token.tag in {"relative", "subordinator"} or token.is_quoted for token in earlier
+    )
+    verb_count = sum(token.is_finite for token in earlier)
+    is_substantial = len(earlier) > 1 and not earlier[-1].is_finite
+    has_complement = get_token(tokens, index + 2).tag not in {"punctuation", "conjunction"}
+    is_action = verb.is_finite and verb.tag == "verb" and has_complement
+    return is_simple and verb_count == 1 and is_substantial and is_action
+
+
+def split_steps(tokens: Sequence[Token], clause: range) -> Iterator[range]:
+    """Split `clause` at each "and" or "but" that starts a new clause or a new action."""
+    start = clause.start
+    for index in clause:
+        if tokens[index].word not in {"and", "but"} or tokens[index].is_quoted:
+            continue
+        is_complete = ends_clause(tokens[start:index]) and tokens[start].tag != "subordinator"
+        if is_complete and (
+            starts_clause(tokens, index + 1) or starts_predicate(tokens, start, index)
+        ):
+            yield trim_clause(tokens, range(start, index))
+            start = index
+    yield trim_clause(tokens, range(start, clause.stop))
+
+
+def find_steps(tokens: Sequence[Token]) -> list[range]:
+    return [step for clause in find_clauses(tokens) for step in split_steps(tokens, clause) if step]
+
+
 def find_main_verb(clause: Sequence[Token]) -> int | None:
     """Return the index of the first finite verb, or None if no subject comes before it."""
     index = next(

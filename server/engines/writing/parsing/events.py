@@ -1,12 +1,14 @@
 """Retelling of clauses in the story's voice: past tense, with "I" and "me" as the child."""
 
+import re
 from collections.abc import Sequence
 
-from engines.writing.data_files import DATA_DIRECTORY, read_word_lists
-from engines.writing.grammar import WORD_CLASSES, get_article, get_pronoun_forms, join_words
+from engines.writing.grammar import get_article, get_pronoun_forms, join_words
 from engines.writing.interface import CastProfile
 from engines.writing.lexicon import CharacterEntry, ThingEntry
+from engines.writing.parsing.beats import classify_beat, is_state
 from engines.writing.parsing.clauses import find_main_verb, find_stray_relative, is_noun_phrase
+from engines.writing.parsing.goals import find_action
 from engines.writing.parsing.idea import Event, Reference, Subject
 from engines.writing.parsing.mentions import Mention
 from engines.writing.parsing.pronouns import PRONOUNS_BY_WORD, PronounResolver
@@ -14,10 +16,8 @@ from engines.writing.parsing.tense import get_past_text, promote_gerund
 from engines.writing.parsing.tokens import Token, get_token
 from engines.writing.parsing.word_forms import get_verb_lemma
 
-BEAT_WORDS = read_word_lists(DATA_DIRECTORY / "parsing" / "beats.txt")
 ARTICLE_CONTEXT_TAGS = frozenset({"punctuation", "conjunction", "preposition", "to"})
 IMPERSONAL_VERBS = frozenset({"be", "rain", "snow", "get", "start", "turn", "seem", "take"})
-DEFAULT_BEAT = "other"
 FIRST_PERSON_FIELDS = {
     "i": "they",
     "me": "them",
@@ -34,16 +34,15 @@ def is_character(subject: Subject) -> bool:
     return subject.cast_id is not None or isinstance(subject.entry, CharacterEntry)
 
 
-def classify_beat(clause: Sequence[Token]) -> str:
-    """Ignore an adjective before its noun: "a broken compass" is not trouble."""
-    clause = [
-        token
-        for index, token in enumerate(clause)
-        if not (token.tag == "adjective" and get_token(clause, index + 1).tag == "noun")
-    ]
-    words = {get_past_text(token).lower() for token in clause} | {token.word for token in clause}
-    words |= {get_verb_lemma(token.word) or "" for token in clause if token.tag == "verb"}
-    return next((beat for beat, cues in BEAT_WORDS.items() if words & set(cues)), DEFAULT_BEAT)
+def summarize_agent(parts: Sequence[Part]) -> list[Part]:
+    """Return how a following step refers to the subject in `parts`."""
+    references = [part for part in parts if isinstance(part, Reference)]
+    if len(references) == 1 and not {"and", "’s"}.intersection(parts):
+        return [Reference(references[0].key, re.sub("^an? ", "the ", references[0].text))]
+    if pronouns := [part for part in parts if part in {"he", "she"}]:
+        return [pronouns[-1]]
+    is_plural = bool({"and", "they"}.intersection(parts)) or str(parts[-1]).endswith("s")
+    return ["they" if is_plural else "it"]
 
 
 class EventBuilder:
@@ -58,6 +57,7 @@ class EventBuilder:
         self.hero_forms = get_pronoun_forms(cast[0].pronouns)
         self.resolver = PronounResolver(cast)
         self.parts: list[Part] = []
+        self.agent_parts: list[Part] = []
 
     def retell_word(self, index: int) -> str:
         token = self.tokens[index]
@@ -106,23 +106,41 @@ class EventBuilder:
         if word in {"he", "she", "him"} and is_agent:
             subject = self.resolver.resolve_pronoun(word)
             self.resolver.add_antecedent(subject, is_agent)
+            if self.resolver.is_ambiguous(word):
+                return ["he" if word == "him" else word]
             return [Reference(subject.key, subject.name or f"the {subject.text}")]
         return [self.retell_word(index)]
 
-    def build_event(self, clause: range) -> Event | None:
-        """Return None when `clause` has no subject or no finite verb."""
+    def start_event(self, clause: range) -> int | None:
+        """Begin `parts`, and return the index of the main verb, or None for a fragment."""
         tokens = self.tokens[clause.start : clause.stop]
         promote_gerund(tokens)
         verb_offset = find_main_verb(tokens)
-        if verb_offset is None:
-            return None
-        verb_index = clause.start + verb_offset
-        self.parts, subjects = [], []
         self.resolver.agent = None
-        if is_noun_phrase(tokens):
-            self.parts += ["there", "was"]
+        self.parts = ["there", "was"] if is_noun_phrase(tokens) else []
+        if verb_offset is not None:
+            return clause.start + verb_offset
+        verb_index = clause.start + (tokens[0].word == "but")
+        is_continuation = get_token(self.tokens, verb_index - 1).word in {"and", "but"}
+        if not (
+            is_continuation and get_token(self.tokens, verb_index).is_finite and self.agent_parts
+        ):
+            return None
+        self.parts = list(self.agent_parts)
+        return verb_index
+
+    def build_event(self, clause: range) -> Event | None:
+        verb_index = self.start_event(clause)
+        if verb_index is None:
+            return None
+        tokens = self.tokens[clause.start : clause.stop]
+        subjects = []
         skipped_indexes = {clause.start + offset for offset in find_stray_relative(tokens)}
+        if find_main_verb(tokens) is None:
+            skipped_indexes.update(range(clause.start, verb_index))
         for index in clause:
+            if index == verb_index:
+                self.agent_parts = summarize_agent(self.parts)
             if index in skipped_indexes:
                 continue
             if self.tokens[index].is_quoted:
@@ -134,10 +152,16 @@ class EventBuilder:
             else:
                 self.parts += self.retell_pronoun(index, index < verb_index)
         self.resolver.update_topic(subjects)
-        verb = tokens[verb_offset].word
-        is_state = (
-            get_verb_lemma(verb) in WORD_CLASSES["stative_verb"]
-            and get_token(tokens, verb_offset + 1).tag != "verb"
-            and get_token(tokens, verb_offset - 1).word != "there"
+        predicate = self.tokens[verb_index : clause.stop]
+        has_character = any(
+            mention.start in range(verb_index, clause.stop) and is_character(mention.subject)
+            for mention in self.mentions_by_start.values()
+            if not mention.subject.is_plural
         )
-        return Event(tuple(self.parts), tuple(subjects), classify_beat(tokens), is_state)
+        return Event(
+            parts=tuple(self.parts),
+            subjects=tuple(subjects),
+            beat=classify_beat(tokens),
+            is_state=is_state(self.tokens, verb_index),
+            action=None if has_character else find_action(predicate),
+        )

@@ -1,4 +1,4 @@
-"""Extraction of what the idea's main character wants to do."""
+"""Extraction of verb phrases: what a character wants to do, and what one does."""
 
 from collections.abc import Sequence
 
@@ -57,3 +57,15 @@ def find_goal(clause: Sequence[Token]) -> tuple[str | None, bool]:
         return None, False
     is_whole_clause = index + 2 + len(words) >= len(clause)
     return join_words(words), is_whole_clause and lemma in WISH_VERBS | EFFORT_VERBS
+
+
+def find_action(predicate: Sequence[Token]) -> str | None:
+    """Return `predicate` in the base form, if it is one short verb phrase with no pronoun."""
+    words = read_verb_phrase(predicate, 0)
+    is_self_contained = not any(
+        token.tag in {"pronoun", "possessive", "subject_pronoun"} or token.is_finite
+        for token in predicate[1:]
+    )
+    is_whole = len(words) == len(predicate) and 1 < len(words) <= MAX_GOAL_WORD_COUNT
+    is_deliberate = bool(words) and words[0] not in WORD_CLASSES["involuntary_verb"]
+    return join_words(words) if is_self_contained and is_whole and is_deliberate else None

@@ -43,17 +43,21 @@ class Reference:
 
 @dataclass(frozen=True)
 class Event:
-    """One clause of the idea in the past tense. `parts` are its words and punctuation."""
+    """One clause of the idea in the past tense. `parts` are its words and punctuation.
+
+    `action` is its verb phrase in the base form, if that makes sense without the clause.
+    """
 
     parts: tuple[str | Reference, ...]
     subjects: tuple[Subject, ...]
     beat: str
     is_state: bool
+    action: str | None = None
 
 
 @dataclass(frozen=True)
 class ParsedIdea:
-    """`subjects` and `events` are in the idea's order.
+    """`subjects` and `events` are in the idea's order. `steps` are the events split at each verb.
 
     `goal` is a verb phrase in its base form, and `is_goal_stated` is True when the first event says
     no more than that. `topic` and `lost`, who has died or is away, belong to `lesson`.
@@ -61,6 +65,7 @@ class ParsedIdea:
 
     subjects: tuple[Subject, ...] = ()
     events: tuple[Event, ...] = ()
+    steps: tuple[Event, ...] = ()
     themes: frozenset[str] = field(default_factory=frozenset)
     excluded_words: frozenset[str] = field(default_factory=frozenset)
     goal: str | None = None

@@ -7,6 +7,7 @@ import regex
 from wordfreq import get_frequency_dict
 
 from engines.writing.lexicon import BRANDS, TERMS
+from engines.writing.parsing.spelling import correct_word
 
 LATIN_SCRIPT_LANGUAGES = (
     *("es", "fr", "de", "it", "pt", "nl", "pl", "sv", "da"),
@@ -30,7 +31,10 @@ def is_foreign_in(words: list[str], foreign_frequencies: dict[str, float]) -> bo
     for word in words:
         english_frequency = ENGLISH_FREQUENCIES.get(word.lower(), UNLISTED_FREQUENCY)
         foreign_frequency = foreign_frequencies.get(word.lower(), UNLISTED_FREQUENCY)
-        if word.lower() in TERMS or english_frequency > 3 * foreign_frequency:
+        is_misspelt_term = (
+            word.lower() not in foreign_frequencies and correct_word(word.lower()) in TERMS
+        )
+        if is_misspelt_term or word.lower() in TERMS or english_frequency > 3 * foreign_frequency:
             english_word_count += 1
         elif foreign_frequency > FOREIGN_FREQUENCY_RATIO * english_frequency:
             foreign_words.append((word, foreign_frequency))

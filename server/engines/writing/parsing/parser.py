@@ -14,7 +14,7 @@ from engines.writing.lexicon import (
     CharacterEntry,
     PlaceEntry,
 )
-from engines.writing.parsing.clauses import find_clauses
+from engines.writing.parsing.clauses import find_clauses, find_steps
 from engines.writing.parsing.events import EventBuilder, is_character
 from engines.writing.parsing.exclusions import extract_exclusions
 from engines.writing.parsing.goals import find_goal
@@ -85,8 +85,8 @@ def find_themes(tokens: Sequence[Token]) -> frozenset[str]:
     return frozenset(theme for theme, cues in THEME_WORDS.items() if words.intersection(cues))
 
 
-def build_events(builder: EventBuilder) -> tuple[Event, ...]:
-    return tuple(filter(None, map(builder.build_event, find_clauses(builder.tokens))))
+def build_events(builder: EventBuilder, clauses: Sequence[range]) -> tuple[Event, ...]:
+    return tuple(filter(None, map(builder.build_event, clauses)))
 
 
 def is_about_invented_character(mentions: Sequence[Mention], tokens: Sequence[Token]) -> bool:
@@ -114,7 +114,9 @@ def apply_lesson(
     return replace(
         idea,
         subjects=tuple(list_lesson_subjects(idea, lesson, text)),
-        events=build_events(EventBuilder(tokens, find_mentions(tokens, cast), cast)),
+        events=build_events(
+            EventBuilder(tokens, find_mentions(tokens, cast), cast), find_clauses(tokens)
+        ),
         goal=None,
         lesson=lesson.id,
         topic=lesson.find_topic(text),
@@ -130,19 +132,20 @@ def parse_idea(idea_text: str, cast: tuple[CastProfile, ...]) -> ParsedIdea:
     tokens = read_tokens(apply_rewrites(text, "framing"), cast)
     mentions = find_mentions(tokens, cast)
     builder = EventBuilder(tokens, mentions, cast)
-    events = build_events(builder)
+    clauses = find_clauses(tokens)
+    events = build_events(builder, clauses)
     subjects = [
         replace(
             subject, pronouns=subject.pronouns or builder.resolver.pronouns_by_key.get(subject.key)
         )
         for subject in collect_subjects(mentions, tokens)
     ]
-    clauses = find_clauses(tokens)
     goal, is_goal_stated = find_goal(tokens[clauses[0].start : clauses[0].stop] if clauses else [])
     is_fiction = is_about_invented_character(mentions, tokens)
     idea = ParsedIdea(
         subjects=tuple(subjects),
         events=events,
+        steps=build_events(EventBuilder(tokens, mentions, cast), find_steps(tokens)),
         themes=find_themes(tokens),
         excluded_words=excluded_words - {subject.noun for subject in subjects},
         goal=goal if is_fiction else None,

@@ -46,7 +46,7 @@ class PronounResolver:
         self.agent = subject if is_agent else self.agent
 
     def resolve_pronoun(self, word: str, is_object: bool = False) -> Subject:
-        """Prefer the clause's agent, then a character known to match, then any that may."""
+        """A possessive is the agent's. Else prefer a character known to match to any that may."""
         pronouns = PRONOUNS_BY_WORD[word]
         candidates = [
             subject
@@ -54,7 +54,18 @@ class PronounResolver:
             if self.pronouns_by_key.get(subject.key, pronouns) == pronouns
             and not (is_object and subject == self.agent)
         ]
-        candidates.sort(key=lambda s: (s != self.agent, s.key not in self.pronouns_by_key))
+        is_agents_own = word in {"his", "her", "himself", "herself"} and not is_object
+        candidates.sort(
+            key=lambda s: (
+                not (is_agents_own and s == self.agent),
+                s.key not in self.pronouns_by_key,
+            )
+        )
         subject = next(iter(candidates), self.hero)
         self.pronouns_by_key.setdefault(subject.key, pronouns)
         return subject
+
+    def is_ambiguous(self, word: str) -> bool:
+        """Return whether two of the characters so far are known to take the pronoun `word`."""
+        keys = {subject.key for subject in self.antecedents}
+        return sum(self.pronouns_by_key.get(key) == PRONOUNS_BY_WORD[word] for key in keys) > 1

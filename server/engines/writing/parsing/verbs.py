@@ -49,7 +49,7 @@ class Candidate:
 
 def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState) -> bool:
     is_last = candidate.next_tag in {"punctuation", "conjunction", "relative"}
-    if candidate.takes_object:
+    if candidate.takes_object or (candidate.form == "gerund" and previous.tag != "noun"):
         return True
     if state.has_finite_verb:
         is_bare = {"present": is_last, "base": previous.tag == "noun"}.get(candidate.form, False)
@@ -68,7 +68,9 @@ def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState
     if candidate.form == "base" and state.is_subject_singular:
         return candidate.word in {"go", "do"} or "NOUN" not in get_lemmas(candidate.word)
     is_plural = previous.word.endswith("s") or previous.tag != "noun"
-    is_agreeing = is_plural and (candidate.takes_complement or not candidate.next_tag)
+    is_agreeing = is_plural and (
+        candidate.takes_complement or not candidate.next_tag or state.last_verb is not None
+    )
     return (
         candidate.is_likely
         or candidate.form == "past"

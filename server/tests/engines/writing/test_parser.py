@@ -49,7 +49,7 @@ def test_cast_members_are_found_by_name_or_relation(text):
     ("text", "expected_story"),
     [
         ("A fox finds a hat. He wears it.", "A fox found a hat. The fox wore it."),
-        ("Mia can’t sleep and doesn't know why", "Mia couldn’t sleep and didn’t know why."),
+        ("Mia can’t whistle and doesn't know why", "Mia couldn’t whistle and didn’t know why."),
         ("i ride my bike and then i fall off", "Mia rode her bike. Then Mia fell off."),
         ("A wizard helps me find the key", "A wizard helped Mia find the key."),
         ("a goose who paints fences", "A goose painted fences."),
