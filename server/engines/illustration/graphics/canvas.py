@@ -5,7 +5,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import cairocffi as cairo
+import numpy as np
 from fontTools.misc.transform import Transform
+from numpy.typing import NDArray
 from PIL import Image
 
 from engines.illustration.graphics.colors import darken_color, mix_colors, screen_colors
@@ -26,6 +28,11 @@ CURVE_TOLERANCE_PX = 0.25
 MIN_CRESCENT_WIDTH_PX = 0.7
 UNIT_BOX = Box(-1, -1, 1, 1)
 UNBOUNDED_BOX = Box(-math.inf, -math.inf, math.inf, math.inf)
+
+
+def convert_to_image(pixels: NDArray[np.uint32]) -> Image.Image:
+    height, width = pixels.shape
+    return Image.frombytes("RGB", (width, height), pixels.data, "raw", "BGRX")
 
 
 class Canvas:
@@ -162,16 +169,24 @@ class Canvas:
         opacity: float = 0.6,
         aspect_ratio: float = 1,
     ) -> None:
-        with self.apply_transform(x, y, radius, scale_y=radius * aspect_ratio):
+        # A glow is symmetrical, and Cairo scales a bitmap fastest when it is not mirrored.
+        is_flipped = self._matrix.xx < 0
+        with self.apply_transform(
+            x, y, radius, is_flipped=is_flipped, scale_y=radius * aspect_ratio
+        ):
             if self._is_on_page(self._map_box(UNIT_BOX)):
                 color = self._color_filter(color) if self._color_filter else color
                 self._sync_matrix()
                 self._context.set_source(create_glow_pattern(color, opacity))
                 self._context.paint()
 
-    def export_image(self) -> Image.Image:
+    def export_pixels(self) -> NDArray[np.uint32]:
+        """Return a view of the surface's rows, with each pixel as 0x00RRGGBB."""
         self._surface.flush()
-        return Image.frombytes("RGB", self._size_px, self._surface.get_data(), "raw", "BGRX")
+        return np.frombuffer(self._surface.get_data(), np.uint32).reshape(self._size_px[::-1])
+
+    def export_image(self) -> Image.Image:
+        return convert_to_image(self.export_pixels())
 
     def _fill_outside(self, shape: Shape, offset: Point, color: str, opacity: float) -> None:
         """Fill the part of `shape`'s bounds that its copy, moved by `offset`, leaves uncovered."""

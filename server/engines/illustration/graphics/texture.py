@@ -4,9 +4,9 @@ from functools import lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image, ImageChops, ImageDraw
+from PIL import Image, ImageChops
 
-from engines.illustration.graphics.canvas import Canvas
+from engines.illustration.graphics.canvas import Canvas, convert_to_image
 
 TILE_SIZE_PX = 512
 CACHED_SIZE_COUNT = 6
@@ -19,16 +19,14 @@ def render_textured_image(canvas: Canvas) -> Image.Image:
 
 def _displace_edges(canvas: Canvas) -> Image.Image:
     """Move each pixel outside the faces by about 0.6 px, which gives a brushed edge."""
-    image = canvas.export_image()
-    pixels = np.frombuffer(image.tobytes("raw", "RGBX"), np.uint32)
-    displaced_pixels = pixels.take(_build_source_indices(*image.size))
-    displaced = Image.frombytes("RGB", image.size, displaced_pixels.data, "raw", "RGBX")
-    face_mask = Image.new("1", image.size)
+    pixels = canvas.export_pixels()
+    height, width = pixels.shape
+    displaced = pixels.take(_build_source_indices(width, height))
     for face in canvas.faces:
-        x, y, radius = (value * canvas.pixel_scale for value in face)
-        ImageDraw.Draw(face_mask).circle((x, y), radius * 1.15, fill=1)
-    displaced.paste(image, mask=face_mask)
-    return displaced
+        box = face.bounds.expand(face.radius * 0.1)
+        left, top, right, bottom = (max(0, round(edge * canvas.pixel_scale)) for edge in box)
+        displaced[top:bottom, left:right] = pixels[top:bottom, left:right]
+    return convert_to_image(displaced)
 
 
 @lru_cache

@@ -55,9 +55,11 @@ def get_footing(character: SceneCharacter, medium: Medium) -> Footing:
     return "ground"
 
 
-def build_character_figure(character: SceneCharacter, medium: Medium) -> Figure:
+def build_character_figure(
+    character: SceneCharacter, medium: Medium, *, has_armchair: bool = False
+) -> Figure:
     footing = get_footing(character, medium)
-    blocking = Blocking("none" if footing == "air" else "ground")
+    blocking = Blocking("none" if footing == "air" else "armchair" if has_armchair else "ground")
     figure = build_posed_figure(character, medium, blocking)
     if not is_person(character) and figure.bounds.width > MAX_UNCROPPED_WIDTH:
         figure = replace(figure, focus=figure.heads[0].bounds.expand(FOCUS_MARGIN))
@@ -96,7 +98,9 @@ def build_posed_figure(character: SceneCharacter, medium: Medium, blocking: Bloc
             draw_creature(canvas, character.appearance, replace(acting, gaze=gaze))
 
     figure = measure_figure(draw_body)
-    return _add_helmet(figure, medium) if has_helmet and figure.heads else figure
+    if has_helmet and figure.heads:
+        figure = _add_helmet(figure, medium)
+    return replace(figure, holds_prop=character.held_prop is not None)
 
 
 @cache

@@ -25,7 +25,8 @@ FACE_MARGIN = 12
 class Figure:
     """`silhouette` is one box per horizontal band. A prop has no `faces` or `heads`.
 
-    A close shot may crop the figure to `focus`.
+    A medium shot may crop a large figure towards `focus`. A portrait close shot crops any
+    figure to its heads, unless it `holds_prop`.
     """
 
     draw: DrawFigure
@@ -34,6 +35,7 @@ class Figure:
     faces: tuple[Circle, ...]
     heads: tuple[Circle, ...]
     focus: Box | None = None
+    holds_prop: bool = False
 
     @cached_property
     def bounds(self) -> Box:

@@ -14,7 +14,7 @@ WIDEST_SCREEN_RATIO = 16 / 9
 DRIFT_ZOOM = 1.06
 COVER_MARGIN = 24
 CAST_SCALES: dict[str, dict[Shot, float]] = {
-    "portrait": {"wide": 1.1, "medium": 1.55, "close": 2.3},
+    "portrait": {"wide": 1.1, "medium": 1.5, "close": 2.6},
     "landscape": {"wide": 0.92, "medium": 1.28, "close": 2.1},
     "cover": {"wide": 1.7, "medium": 1.8, "close": 1.9},
 }
@@ -28,7 +28,9 @@ COVER_DROP_RATIO = 0.035
 HEADROOM = 16
 SKY_ZOOM = 1.45
 GROUND_OFFSET = 40
-FLOOR_MARGIN = 24
+HAIR_CROP_RATIO = 0.08
+# The ground that shows behind the feet of the back row, in page units.
+FLOOR_MARGINS = {"portrait": 90, "landscape": 36, "cover": 50}
 AIRBORNE_DROP_RATIO = 0.07
 # A small cast, such as one mouse, is enlarged as if it were this tall.
 MIN_CAST_HEIGHT = 380
@@ -80,7 +82,7 @@ def frame_cast(
     x = area.center[0] - subject.center[0] * scale + spare_width * offset_ratio
     limits = _list_lower_limits(placements, page_format, shot)
     lowest_y = min(limit - y * scale for y, limit in limits)
-    top_margin = area.height * (0.34 if page_format.name == "portrait" else 0.07)
+    top_margin = area.height * (0.4 if page_format.name == "portrait" else 0.07)
     preferred_y = area.top + top_margin - subject.top * scale
     y = min(lowest_y, max(preferred_y, page_format.ground_y + GROUND_OFFSET))
     return View(x, y, scale)
@@ -92,7 +94,7 @@ def frame_background(
     """Zoom and pan within the location, keeping its floor line behind `back_feet_y`."""
     width, height, floor_y = page_format.width, page_format.height, page_format.floor_y
     shot = "wide" if page_format.name == "cover" else shot
-    floor_limit = back_feet_y - FLOOR_MARGIN
+    floor_limit = back_feet_y - FLOOR_MARGINS[page_format.name]
     zoom = max(BACKGROUND_ZOOMS[shot], (height - floor_limit) / (height - floor_y))
     y = min(page_format.horizon_y * (1 - zoom), floor_limit - floor_y * zoom)
     return View(width * (1 - zoom) * generator.uniform(0.15, 0.85), y, zoom)
@@ -106,9 +108,14 @@ def frame_sky(page_format: PageFormat, generator: random.Random) -> View:
 def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:
     """Return the box that must be visible. The closer the shot, the more it crops to each focus."""
     ratio = COVER_CROP_RATIO if page_format.name == "cover" else CROP_RATIOS[shot]
+    is_close_up = shot == "close" and page_format.name == "portrait"
     boxes = []
     for placement in placements:
-        boxes += placement.face_boxes + placement.head_boxes
+        boxes += placement.face_boxes
+        if is_close_up and placement.figure.heads and not placement.figure.holds_prop:
+            boxes += [box.expand(-box.width * HAIR_CROP_RATIO) for box in placement.head_boxes]
+            continue
+        boxes += placement.head_boxes
         focus = placement.map_box(placement.figure.focus or placement.figure.bounds)
         edges = zip(placement.bounds, focus, strict=True)
         boxes.append(Box(*(outer + (inner - outer) * ratio for outer, inner in edges)))

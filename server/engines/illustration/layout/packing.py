@@ -12,7 +12,10 @@ from engines.illustration.layout.framing import get_cast_scale
 from engines.scene import Shot
 
 # Ground lines of the back, middle and front rows, in cast units.
-ROW_OFFSETS = {"portrait": (-140, 0, 120), "landscape": (-56, 0, 44), "cover": (-130, 0, 90)}
+ROW_OFFSETS = {"portrait": (-95, 0, 100), "landscape": (-56, 0, 44), "cover": (-130, 0, 90)}
+# A narrow page has one more row behind a wide figure, such as a bed.
+FAR_ROW_OFFSET = -200
+WIDE_FIGURE_WIDTH = 640
 WATER_ROW_OFFSETS = (290, 400)
 GAPS = {"portrait": 8, "landscape": 64, "cover": 8}
 # How much a larger cast is worth against overlaps and the other costs of a position.
@@ -26,7 +29,7 @@ FLYING_TOP_HEIGHT = 540
 COST_JITTER = 0.09
 # The cost of standing directly in front of another figure.
 ALIGNMENT_WEIGHTS = {"portrait": 0.1, "landscape": 0.3, "cover": 0.05}
-PROTECTED_HEIGHT_RATIO = 0.5
+PROTECTED_HEIGHT_RATIO = 0.44
 MAX_STAGGER = 210
 
 
@@ -68,6 +71,8 @@ def _list_candidates(
         positions = [(0, elevation) for elevation in ELEVATIONS]
     elif figure.footing == "water" and page_format.name == "portrait":
         positions += [(y, 0) for y in WATER_ROW_OFFSETS]
+    elif placements[0].bounds.width > WIDE_FIGURE_WIDTH and page_format.name != "landscape":
+        positions.append((FAR_ROW_OFFSET, 0))
     gap = GAPS[page_format.name]
     for y, elevation in positions:
         for side in (1, -1):
@@ -110,7 +115,7 @@ def _get_cost(
 ) -> float:
     anchor, figure = placements[0], candidate.figure
     scale = get_cast_scale([*placements, candidate], page_format, shot)
-    cost = -SCALE_WEIGHTS[page_format.name] * math.log(scale)
+    cost = -SCALE_WEIGHTS[page_format.name] * (2 if shot == "close" else 1) * math.log(scale)
     cost += abs(candidate.bounds.center[0] - anchor.bounds.center[0]) / 3000
     # The second character, and a prop, belong in front of the first character's eyes.
     if candidate.x < 0 and (len(placements) == 1 or not figure.faces):

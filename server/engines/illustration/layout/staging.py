@@ -37,8 +37,17 @@ def build_figures(scene: Scene, stage: Stage) -> list[Figure]:
     elif len(characters) > 1 and (pair := arrange_pair(characters[0], characters[1], medium)):
         figures.append(merge_placements(pair))
         characters = characters[2:]
-    figures += [build_character_figure(character, medium) for character in characters]
+    figures += [
+        build_character_figure(character, medium, has_armchair=_gets_armchair(character, scene))
+        for character in characters
+    ]
     return figures + [_build_ground_prop_figure(prop, stage) for prop in scene.props]
+
+
+def _gets_armchair(character: SceneCharacter, scene: Scene) -> bool:
+    is_at_bedside = scene.vehicle == BED and character.pose == "hold"
+    is_seated = character.pose == "sit" or is_at_bedside
+    return is_seated and is_grown_person(character) and get_location_info(scene.location).is_indoors
 
 
 def _build_ground_prop_figure(prop: str, stage: Stage) -> Figure:

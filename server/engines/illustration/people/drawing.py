@@ -51,7 +51,7 @@ class _PersonRenderer:
         has_body = "body" in self.blocking.parts
         is_far_arm_in_front = self.skeleton.pose.is_far_arm_in_front
         if has_body:
-            self._draw_wheelchair("back")
+            self._draw_chair("back")
             if "cape" in self.model.outfit.parts and self.skeleton.is_upright:
                 self._draw_outfit("cape")
             with self._enter_torso(), self._enter_head():
@@ -61,7 +61,7 @@ class _PersonRenderer:
         if has_body:
             self._draw_legs()
             self._draw_torso()
-            self._draw_wheelchair("front")
+            self._draw_chair("front")
         if "near_arm" in self.blocking.parts:
             self._draw_arm(NEAR)
         if "far_arm" in self.blocking.parts and is_far_arm_in_front:
@@ -79,9 +79,9 @@ class _PersonRenderer:
             artwork = load_artwork(f"people/{file_name}.svg")
             draw_artwork(self.canvas, artwork, part_id, self.model.draw_options)
 
-    def _draw_wheelchair(self, part_id: str) -> None:
-        if self.skeleton.is_in_wheelchair:
-            self._draw_accessory("wheelchair", part_id, self.skeleton.wheelchair_scale)
+    def _draw_chair(self, part_id: str) -> None:
+        if self.skeleton.chair:
+            self._draw_accessory(self.skeleton.chair, part_id, self.skeleton.chair_scale)
 
     def _draw_arm(self, side: int) -> None:
         with self._enter_torso():

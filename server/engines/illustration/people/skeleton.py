@@ -10,11 +10,11 @@ from engines.illustration.people.limbs import Limb
 from engines.illustration.people.model import PersonModel
 from engines.illustration.people.rig import BodyPose, Stance, get_body_pose, get_stance
 
-Support = Literal["ground", "seat", "bed", "none"]
+Support = Literal["ground", "armchair", "seat", "bed", "none"]
 BodyPart = Literal["far_arm", "body", "near_arm", "head"]
 
 NEAR, FAR = -1, 1
-WHEELCHAIR_SEAT_HEIGHT = 140
+CHAIR_SEAT_HEIGHT = 140
 CARRIED_PROP_X = 22
 
 
@@ -43,16 +43,14 @@ class Skeleton:
         self._model, self._acting, self._blocking = model, acting, blocking
         self._proportions = model.proportions
         self.is_lying = acting.pose == "sleep" and blocking.support in ("ground", "bed")
-        self.is_in_wheelchair = (
-            model.appearance.has_wheelchair and blocking.support == "ground" and not self.is_lying
-        )
-        self.has_legs = blocking.support in ("ground", "none") and not self.is_lying
-        self.wheelchair_scale = 0.72 + self._proportions.leg / 520
+        self.chair = self._select_chair()
+        self.has_legs = blocking.support not in ("seat", "bed") and not self.is_lying
+        self.chair_scale = 0.72 + self._proportions.leg / 520
         self.pose = self._select_pose()
         self.stance = self._select_stance()
         self.hip_y = -self._get_hip_height()
         is_hip_high = self.hip_y < -0.8 * self._proportions.leg
-        self.is_upright = is_hip_high and not self.is_in_wheelchair
+        self.is_upright = is_hip_high and not self.chair
 
     def solve_arm(self, side: int) -> Limb:
         proportions, blocking = self._proportions, self._blocking
@@ -88,6 +86,14 @@ class Skeleton:
         knee = x + knee_x * length, y + knee_y * length
         return Limb((x, y - 4), knee, (x + ankle_x * length, y + ankle_y * length)), shoe_degrees
 
+    def _select_chair(self) -> str | None:
+        """Return the name of the chair's artwork file."""
+        if self.is_lying or self._blocking.support not in ("ground", "armchair"):
+            return None
+        if self._model.appearance.has_wheelchair:
+            return "wheelchair"
+        return "armchair" if self._blocking.support == "armchair" else None
+
     def _select_pose(self) -> BodyPose:
         if self.is_lying:
             return get_body_pose("lie", self._proportions)
@@ -104,8 +110,8 @@ class Skeleton:
         return get_body_pose("embrace", self._proportions) if self._blocking.is_embracing else pose
 
     def _select_stance(self) -> Stance:
-        if self.is_in_wheelchair:
-            name = "wheelchair"
+        if self.chair:
+            name = "chair"
         elif self._blocking.support == "none":
             name = "float"
         elif self._proportions.stance:
@@ -123,8 +129,8 @@ class Skeleton:
     def _get_hip_height(self) -> float:
         if self._blocking.support in ("seat", "bed"):
             return 0
-        if self.is_in_wheelchair:
-            return WHEELCHAIR_SEAT_HEIGHT * self.wheelchair_scale
+        if self.chair:
+            return CHAIR_SEAT_HEIGHT * self.chair_scale
         ankle_depth = max(self.stance.near[3], self.stance.far[3]) * self._proportions.leg
         sole_depth = limbs.SOLE_DEPTH * limbs.get_extremity_scale(self._model)
         return self.stance.seat_height or ankle_depth + sole_depth

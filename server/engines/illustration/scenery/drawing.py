@@ -15,6 +15,7 @@ from engines.illustration.scenery.locations import Layer, list_location_ids, loa
 from engines.illustration.scenery.pieces import load_piece, measure_piece
 from engines.illustration.scenery.terrain import draw_terrain, get_ridge_offset
 from engines.illustration.scenery.views import select_view
+from engines.illustration.vehicles.drawing import select_vehicle_colors
 
 FOREGROUND_SCALE_FACTORS = (1, 0.8, 0.6)
 FACE_MARGIN = 12
@@ -44,6 +45,8 @@ def draw_foreground(canvas: Canvas, stage: Stage) -> None:
 class _Painter:
     def __init__(self, canvas: Canvas, stage: Stage) -> None:
         self.canvas, self.stage, self.view = canvas, stage, select_view(stage)
+        # The bed in a bedroom has the same quilt as the one that the cast sleeps in.
+        self.quilt_colors = select_vehicle_colors("bed", stage.seed)
 
     def get_light(self) -> Light:
         palette, light_x = self.view.palette, self.view.composition.light_x
@@ -99,7 +102,7 @@ class _Painter:
         return any(face.intersects(bounds.expand(FACE_MARGIN)) for face in self.canvas.faces)
 
     def _draw_instance(self, instance: Instance) -> None:
-        colors = dict(self.view.palette.swatches)
+        colors = {**self.view.palette.swatches, **self.quilt_colors}
         if instance.color:
             colors["main"] = self.view.color_scheme.get(instance.color, instance.color)
         options = DrawOptions(colors=colors, flags=self.view.flags)

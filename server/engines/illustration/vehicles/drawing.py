@@ -32,14 +32,18 @@ def draw_vehicle_front(canvas: Canvas, vehicle: str, stage: Stage) -> None:
     _draw_part(canvas, vehicle, "front", stage)
 
 
+def select_vehicle_colors(vehicle: str, seed: str) -> dict[str, str]:
+    """Return the book's choice of `data-color-schemes`, each of which has one colour per token."""
+    artwork = _load_vehicle(vehicle)
+    schemes = artwork.root.attributes["data-color-schemes"].split()
+    scheme = random.Random(f"{seed}:{vehicle}").choice(schemes)
+    return dict(zip(artwork.colors, scheme.split(","), strict=True))
+
+
 def _load_vehicle(vehicle: str) -> Artwork:
     return load_artwork(f"vehicles/{vehicle}.svg")
 
 
 def _draw_part(canvas: Canvas, vehicle: str, part_id: str, stage: Stage) -> None:
-    """The main colour depends only on `stage.seed`, so it is constant within a book."""
-    artwork = _load_vehicle(vehicle)
-    main_colors = artwork.root.attributes["data-main-colors"].split()
-    main_color = random.Random(f"{stage.seed}:{vehicle}").choice(main_colors)
-    options = DrawOptions(colors={"main": main_color}, flags={stage.time_of_day})
-    draw_artwork(canvas, artwork, part_id, options)
+    options = DrawOptions(select_vehicle_colors(vehicle, stage.seed), {stage.time_of_day})
+    draw_artwork(canvas, _load_vehicle(vehicle), part_id, options)

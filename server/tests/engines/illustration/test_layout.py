@@ -165,3 +165,11 @@ def test_consecutive_pages_of_one_scene_swap_sides():
     scene = Scene("park", "day", "wide", (CHILD, DOG))
     first, second = (lay_out_scene(scene, "seed", index, [LANDSCAPE])[0] for index in (0, 1))
     assert first.is_mirrored != second.is_mirrored
+
+
+def test_a_portrait_close_shot_of_two_is_much_closer_than_a_medium_shot():
+    medium, close = (
+        lay_out_scene(Scene("park", "day", shot, (CHILD, DOG)), "seed", 0, [PORTRAIT])[0]
+        for shot in ("medium", "close")
+    )
+    assert close.cast_view.scale > medium.cast_view.scale * 1.25
