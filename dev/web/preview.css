@@ -1,9 +1,4 @@
 @font-face {
-  font-family: 'Fredoka-Medium';
-  src: url('../../node_modules/@expo-google-fonts/fredoka/500Medium/Fredoka_500Medium.ttf');
-}
-
-@font-face {
   font-family: 'Fredoka-SemiBold';
   src: url('../../node_modules/@expo-google-fonts/fredoka/600SemiBold/Fredoka_600SemiBold.ttf');
 }

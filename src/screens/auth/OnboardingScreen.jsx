@@ -8,6 +8,7 @@ import {
 } from '../../config/cast';
 import { useAccount } from '../../hooks/useAccount';
 import { useCreateCastMember, useUploadCastPhoto } from '../../hooks/useCast';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useSignOut } from '../../hooks/useSession';
 import AppText from '../../ui/components/AppText';
 import Button from '../../ui/components/Button';
@@ -24,6 +25,8 @@ import HeroPhotoButton from './HeroPhotoButton';
 
 const DEFAULT_AGE = 4;
 const MAX_PHOTO_SIZE = 144;
+// In a shorter window the subtitle would push the pronouns under the button.
+const MIN_HEIGHT_FOR_SUBTITLE = 620;
 
 const describeReadingLevel = age => {
   if (age <= 4) {
@@ -34,6 +37,7 @@ const describeReadingLevel = age => {
 
 const OnboardingScreen = ({ navigation }) => {
   const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_SUBTITLE);
   const showToast = useToast();
   const { data: account } = useAccount();
   const creation = useCreateCastMember();
@@ -111,9 +115,11 @@ const OnboardingScreen = ({ navigation }) => {
         <AppText role="heading" variant="title" isCentered>
           Who is our hero?
         </AppText>
-        <AppText color="textSecondary" isCentered>
-          Add the rest of the family later.
-        </AppText>
+        {!isWindowShort && (
+          <AppText color="textSecondary" isCentered>
+            Add the rest of the family later.
+          </AppText>
+        )}
       </View>
       <View style={styles.group}>
         <HeroPhotoButton

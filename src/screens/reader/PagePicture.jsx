@@ -12,7 +12,7 @@ const DRIFT_SCALE = 1.045;
 const DRIFT_DURATION_MS = 24000;
 const PORTRAIT_HEIGHT_RATIO = 2337 / 1080;
 // The share of a portrait picture's excess height that is cropped from the sky.
-const TOP_CROP_SHARE = 0.65;
+const TOP_CROP_SHARE = 0.55;
 
 /** A page's picture, filling the screen. It zooms in slowly while `isDrifting`. */
 const PagePicture = ({ page, isCurrent, isDrifting }) => {

@@ -6,7 +6,7 @@ import Icon from './Icon';
 const RING_WIDTH = 8;
 
 /** A screen's decorative centrepiece: an image `source` or an `icon` in a glowing ring. */
-const Medallion = ({ source, icon, size = source ? 200 : 96 }) => {
+const Medallion = ({ source, icon, size = 96 }) => {
   const innerSize = size - 2 * RING_WIDTH;
   const innerStyle = {
     width: innerSize,

@@ -21,7 +21,6 @@ const Screen = ({
   background = <Background />,
   isScrollable = true,
   contentStyle,
-  refreshControl,
   scrollRef,
 }) => {
   const insets = useSafeAreaInsets();
@@ -47,7 +46,6 @@ const Screen = ({
         {isScrollable ? (
           <FormScrollView
             ref={scrollRef}
-            refreshControl={refreshControl}
             contentContainerStyle={[
               layout.column,
               styles.content,
