@@ -16,7 +16,7 @@ export const createFakeKeyValueStore = () => {
   };
 };
 
-export const createFakeTokenStore = (initialToken = null) => {
+const createFakeTokenStore = (initialToken = null) => {
   let storedToken = initialToken;
   return {
     getToken: async () => storedToken,
@@ -30,7 +30,7 @@ export const createFakeTokenStore = (initialToken = null) => {
 };
 
 /** `setOnline(isOnline)` notifies the subscribers. */
-export const createFakeNetwork = (isInitiallyOnline = true) => {
+const createFakeNetwork = (isInitiallyOnline = true) => {
   const listeners = new Set();
   let isOnline = isInitiallyOnline;
   return {
@@ -47,7 +47,7 @@ export const createFakeNetwork = (isInitiallyOnline = true) => {
 };
 
 /** `playback` holds the `uri` and options of the audio that is playing, or null. */
-export const createFakeAudioPlayer = () => {
+const createFakeAudioPlayer = () => {
   const player = {
     playback: null,
     play: jest.fn(async (uri, options) => {
@@ -61,7 +61,7 @@ export const createFakeAudioPlayer = () => {
 };
 
 /** `recording` holds the options of the running recording, or null. */
-export const createFakeAudioRecorder = () => {
+const createFakeAudioRecorder = () => {
   const recorder = {
     recording: null,
     start: jest.fn(async options => {

@@ -6,3 +6,6 @@ export const queryControl = (name, role = 'button') =>
 
 export const getLastBody = (server, route) =>
   server.getRequests(route).at(-1).body;
+
+/** Matches the Library tile of `buildBook()`, whose name continues with its status and date. */
+export const TILE_NAME = /^Maya and the Brave Little Cloud/;

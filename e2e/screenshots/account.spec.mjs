@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/stack/commands.mjs';
+import { LONGEST_NAME } from '../support/account.mjs';
 import { getButton } from '../support/controls.mjs';
 import {
   openApp,
@@ -7,7 +8,11 @@ import {
   takeScreenshot,
 } from '../support/device.mjs';
 import { createEmail, readCode } from '../support/inbox.mjs';
-import { failRequests, holdRequests } from '../support/requests.mjs';
+import {
+  failRequests,
+  holdRequests,
+  overrideResponses,
+} from '../support/requests.mjs';
 import {
   createWrongCode,
   getCodeInput,
@@ -21,12 +26,7 @@ const MAX_WRONG_ATTEMPT_COUNT = 10;
 test('Welcome', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Send my code').waitFor();
-  await takeScreenshot(page, 'welcome', [
-    'phone',
-    'small',
-    'tablet',
-    'landscape',
-  ]);
+  await takeMainScreenshots(page, 'welcome');
 
   await requestCode(page, 'sam@example');
   await takeScreenshot(page, 'welcome-invalid-address');
@@ -81,7 +81,7 @@ test('Onboarding', async ({ page, account }) => {
   await getButton(page, 'Continue').click();
   await takeScreenshot(page, 'onboarding-invalid-name');
 
-  await page.getByLabel('First name').fill('Maximiliana-Wilhelmina Zoë Mae');
+  await page.getByLabel('First name').fill(LONGEST_NAME);
   await page.getByRole('radio', { name: 'She' }).click();
   await getButton(page, 'Add a photo').click();
   await takeScreenshot(page, 'onboarding-photo-source');
@@ -112,8 +112,18 @@ test('Launch', async ({ page, account }) => {
   await getButton(page, 'Retry').waitFor();
   await takeScreenshot(page, 'launch-error');
 
+  // The server closes the WebSocket of an ended token.
   await account.request('POST', '/auth/sign-out');
-  await page.reload();
   await page.getByText("You've been signed out").waitFor();
   await takeScreenshot(page, 'welcome-signed-out');
+});
+
+test('Recovery', async ({ page, account }) => {
+  await account.addChild();
+  // A null transaction throws while Credits renders.
+  await overrideResponses(page, '/credits/transactions', { results: [null] });
+  await openApp(page, account);
+  await getButton(page, '10 credits').click();
+  await getButton(page, 'Start again').waitFor();
+  await takeMainScreenshots(page, 'recovery');
 });

@@ -1,3 +1,4 @@
+import { LONGEST_NAME } from '../support/account.mjs';
 import {
   getBookTile,
   getButton,
@@ -33,12 +34,20 @@ test('Library without books', async ({ page, account }) => {
   await stopFailing();
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Create your first story')).toBeVisible();
-  await takeScreenshot(page, 'library-empty', [
-    'phone',
-    'small',
-    'tablet',
-    'landscape',
-  ]);
+  await takeMainScreenshots(page, 'library-empty');
+});
+
+test('Library of a child with the longest name', async ({ page, account }) => {
+  const child = await account.addChild({ name: LONGEST_NAME });
+  await openApp(page, account);
+  await expect(getButton(page, 'Create your first story')).toBeVisible();
+  await takeScreenshot(page, 'library-empty-long-name', ['small', 'landscape']);
+
+  const book = await account.createBook({ child });
+  await expect(getBookTile(page, book)).toBeVisible();
+  await takeScreenshot(page, 'library-long-name', ['small']);
+  await longPress(getBookTile(page, book));
+  await takeScreenshot(page, 'library-menu-long-name', ['small']);
 });
 
 test('Library with books', async ({ page, account }) => {
@@ -111,11 +120,6 @@ test('Library with books', async ({ page, account }) => {
   await overrideResponses(page, '/books', { results });
   await setAirplaneMode(page, false);
   await expect(page.getByText(/^Page 4 of/)).toBeVisible();
-  await takeScreenshot(page, 'library-badges', [
-    'phone',
-    'small',
-    'tablet',
-    'landscape',
-  ]);
+  await takeMainScreenshots(page, 'library-badges');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -42,6 +42,17 @@ const changeFirstPage = (page, getChanges) =>
     await route.fulfill({ response, json });
   });
 
+/** The preview stores its files in IndexedDB, whose writes fail while `isFull`. */
+const setDiskFull = (page, isFull) =>
+  page.evaluate(shouldFail => {
+    const { prototype } = window.IDBObjectStore;
+    window.originalPut ??= prototype.put;
+    const throwQuotaError = () => {
+      throw new Error('QuotaExceededError');
+    };
+    prototype.put = shouldFail ? throwQuotaError : window.originalPut;
+  }, isFull);
+
 test('Reader while a book plays', async ({ page, account }) => {
   const book = await createBook(account, {
     age: 4,
@@ -76,6 +87,7 @@ test('Reader on a 120-word page', async ({ page, account }) => {
   const book = await createBook(account, {
     age: 10,
     ideaText: 'a fox who lost her song in the forest',
+    pageCount: 16,
   });
   await changeFirstPage(page, pages => ({
     text: pages
@@ -120,8 +132,18 @@ test('Reader before a book has arrived, and on a page without audio', async ({
   await takeScreenshot(page, 'reader-download-failed', ORIENTATIONS);
 
   await changeFirstPage(page, () => ({ audioUrl: null }));
+  await setDiskFull(page, true);
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Your device is out of space')).toBeVisible();
+  await takeScreenshot(page, 'reader-disk-full', ALL_VIEWPORTS);
+
+  await setDiskFull(page, false);
   await getButton(page, 'Retry').click();
   await expect(page.getByText('No narration here')).toBeVisible();
   await pressButton(page, 'Pause');
   await takeScreenshot(page, 'reader-no-audio', ORIENTATIONS);
+
+  await account.request('DELETE', `/books/${book.id}`);
+  await expect(page.getByText('This book has been deleted')).toBeVisible();
+  await takeScreenshot(page, 'reader-deleted');
 });

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createEmail, readCode } from './inbox.mjs';
 import { API_URL } from './stack.mjs';
 
+export const LONGEST_NAME = 'Maximiliana-Wilhelmina Zoë Mae';
+
 const GENERATION_TIMEOUT_MS = 240_000;
 
 const sendRequest = async (method, path, body, token) => {

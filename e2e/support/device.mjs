@@ -65,9 +65,9 @@ export const takeScreenshot = async (page, name, viewportNames = ['phone']) => {
   await page.setViewportSize(initialViewport);
 };
 
-/** Saves a main state at phone, small phone and tablet size. */
+/** Saves a main state in every viewport. */
 export const takeMainScreenshots = (page, name) =>
-  takeScreenshot(page, name, ['phone', 'small', 'tablet']);
+  takeScreenshot(page, name, Object.keys(VIEWPORTS));
 
 /** Restarts the app, after the throttled write of its query cache. */
 export const restartApp = async page => {

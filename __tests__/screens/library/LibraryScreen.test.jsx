@@ -4,6 +4,7 @@ import { createBookServer } from '../../support/bookServer';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { createErrorResponse, NO_RESPONSE } from '../../support/fakeServer';
 import { buildBook } from '../../support/fixtures';
+import { queryControl, TILE_NAME } from '../../support/queries';
 import {
   advanceTime,
   pressControl,
@@ -11,11 +12,9 @@ import {
   waitUntilSettled,
 } from '../../support/renderApp';
 
-const TILE_NAME = /^Maya and the Brave Little Cloud/;
-
 const renderLibrary = (books = [buildBook()]) =>
   renderApp({ server: createBookServer({ books }) });
-const queryTile = (name = TILE_NAME) => screen.queryByRole('button', { name });
+const queryTile = (name = TILE_NAME) => queryControl(name);
 const getImageUris = () =>
   screen.root
     .queryAll(({ type }) => type === 'Image')

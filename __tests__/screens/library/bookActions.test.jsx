@@ -4,6 +4,7 @@ import {
   CONNECTION_FAILURE,
   createErrorResponse,
 } from '../../support/fakeServer';
+import { queryControl, TILE_NAME } from '../../support/queries';
 import {
   advanceTime,
   fillField,
@@ -13,14 +14,10 @@ import {
   waitUntilSettled,
 } from '../../support/renderApp';
 
-const TILE_NAME = /^Maya and the Brave Little Cloud/;
-
 let app;
 
-const queryButton = name => screen.queryByRole('button', { name });
-
 const fireTileEvent = async (eventName, event) => {
-  await fireEvent(queryButton(TILE_NAME), eventName, event);
+  await fireEvent(queryControl(TILE_NAME), eventName, event);
   await waitUntilSettled();
 };
 
@@ -47,7 +44,7 @@ beforeEach(async () => {
 describe('renaming', () => {
   test('shows the trimmed title in the list', async () => {
     await renameBook('  Zoë’s Cloud ');
-    expect(queryButton(/^Zoë’s Cloud,/)).toBeOnTheScreen();
+    expect(queryControl(/^Zoë’s Cloud,/)).toBeOnTheScreen();
   });
 
   test('a blank title is not sent', async () => {
@@ -78,7 +75,7 @@ describe('renaming', () => {
   test('is disabled offline', async () => {
     await app.setOnline(false);
     await fireTileEvent('longPress');
-    expect(queryButton(/Rename/)).toBeDisabled();
+    expect(queryControl(/Rename/)).toBeDisabled();
   });
 });
 
@@ -90,7 +87,7 @@ describe('deleting', () => {
     await pressControl('Delete book');
     await app.setOnline(false);
     await app.restart();
-    expect(queryButton(TILE_NAME)).toBeNull();
+    expect(queryControl(TILE_NAME)).toBeNull();
     expect(app.adapters.fileSystem.files.size).toBe(0);
   });
 
@@ -99,7 +96,7 @@ describe('deleting', () => {
       nativeEvent: { actionName: 'delete' },
     });
     expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
-    expect(queryButton('Delete book')).toBeNull();
+    expect(queryControl('Delete book')).toBeNull();
   });
 
   test('Keep it sends nothing', async () => {

@@ -4,6 +4,7 @@ import { colors } from '../../../src/ui/stylesheets/theme';
 import { createBookServer } from '../../support/bookServer';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { buildAccount } from '../../support/fixtures';
+import { queryControl, TILE_NAME } from '../../support/queries';
 import {
   advanceTime,
   pressControl,
@@ -11,7 +12,6 @@ import {
   waitUntilSettled,
 } from '../../support/renderApp';
 
-const TILE_NAME = /^Maya and the Brave Little Cloud/;
 const PORTRAIT_WINDOW = Dimensions.get('window');
 
 let adapters;
@@ -25,7 +25,6 @@ const openBook = async (server = createBookServer()) => {
 const getPlayback = () => adapters.audioPlayer.playback;
 const queryPageText = pageNumber =>
   screen.queryByLabelText(`This is page ${pageNumber}.`);
-const queryButton = name => screen.queryByRole('button', { name });
 const getPicture = index =>
   screen.getByTestId(`page-picture-${index}`, { includeHiddenElements: true });
 const selectPagerPage = position =>
@@ -105,7 +104,7 @@ describe('playing', () => {
     await openBook();
     await app.setAppState('background');
     await app.setAppState('active');
-    expect(queryButton('Play')).toBeOnTheScreen();
+    expect(queryControl('Play')).toBeOnTheScreen();
   });
 
   test('closing stops the audio', async () => {
@@ -127,23 +126,23 @@ describe('controls', () => {
   test('fade after 3 s and return on a tap', async () => {
     await openBook();
     await advanceTime(3000);
-    expect(queryButton('Pause')).toBeNull();
+    expect(queryControl('Pause')).toBeNull();
     await fireEvent.press(getPicture(0));
-    expect(queryButton('Pause')).toBeOnTheScreen();
+    expect(queryControl('Pause')).toBeOnTheScreen();
   });
 
   test('stay while paused', async () => {
     await openBook();
     await pressControl('Pause');
     await advanceTime(10000);
-    expect(queryButton('Play')).toBeOnTheScreen();
+    expect(queryControl('Play')).toBeOnTheScreen();
   });
 
   test('stay while a screen reader is on', async () => {
     adapters.screenReader.isEnabled.mockResolvedValue(true);
     await openBook();
     await advanceTime(4000);
-    expect(queryButton('Pause')).toBeOnTheScreen();
+    expect(queryControl('Pause')).toBeOnTheScreen();
   });
 });
 
