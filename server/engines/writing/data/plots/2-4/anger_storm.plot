@@ -10,7 +10,7 @@ define: storm = <Rumble, grumble, BOOM|Crash, bash, BOOM>!
 
 page: 6
 scene: place day wide | hero sit happy | props blocks
-text: {hero} was playing {place.in}. {premise} [Up, up, up went the blocks.]
+text: {hero} was playing {place.in}. {premise} [Up, up, up went the blocks.] [Just one more on top.]
 
 page: 6
 scene: place day medium | hero stand worried | cloud stand worried | props blocks

@@ -11,7 +11,7 @@ define: splash = <Splish, splash, splosh|Swish, swash, slosh>!
 
 page: 6
 scene: place day wide | hero cheer laughing | props puddle
-text: {hero} had a mucky day {place.in}. {premise} [Squish, squash, squelch!]
+text: {hero} had a mucky day {place.in}. {premise} [Squish, squash, squelch!] [The muckier, the better!]
 
 page: 6
 scene: place day medium | hero stand laughing | props paintbrush puddle

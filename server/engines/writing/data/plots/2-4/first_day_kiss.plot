@@ -12,7 +12,7 @@ define: pat = <Pat, pat. Still there|Pat, pat, pat. Safe and sound>!
 
 page: 6
 scene: bedroom day medium | hero stand curious +backpack
-text: It was {hero}'s first day at {topic}. {premise} [<What a big day|Up you get>!]
+text: It was {hero}'s first day at {topic}. {premise} [<What a big day|Up you get>!] [Wake up, toes! Wake up, nose!]
 
 page: 7
 scene: kitchen day wide | hero hold happy +backpack | all

@@ -12,7 +12,7 @@ define: no = <No, {friend}, no|Oh, {friend}! No, no, no>!
 
 page: 6
 scene: place day wide | hero wave happy | friend stand curious
-text: {hero} was {place.in} with {friend.intro}. {premise} [What a fine day!]
+text: {hero} was {place.in} with {friend.intro}. {premise} [What a fine day!] ["{friend.sound}! What shall we do?"]
 
 page: 6
 scene: place day medium | friend point surprised | hero stand happy | props thing

@@ -14,7 +14,7 @@ define: yes = <"Yes, you can!"|"Yes! Come on!">
 
 page: 6
 scene: place day wide | hero cheer happy +activity
-text: {hero} was {activity.doing} {place.in}. {premise} [What fun it was!]
+text: {hero} was {activity.doing} {place.in}. {premise} [What fun it was!] [And look who came to watch.]
 
 page: 6
 scene: place day medium | rabbit cheer laughing | hero cheer happy +activity

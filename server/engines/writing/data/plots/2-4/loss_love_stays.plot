@@ -10,7 +10,7 @@ define: stay = <But the love stays|And the love is still here>.
 
 page: 6
 scene: place day wide | hero hug laughing | lost stand happy
-text: {hero} loved {lost}. And {lost} loved {hero}. {premise} [So, so much.]
+text: {hero} loved {lost}. And {lost} loved {hero}. {premise} [So, so much.] [All the way up to the sky.]
 
 page: 7
 scene: place day medium | lost cheer happy | hero cheer laughing
@@ -20,7 +20,7 @@ item: {hero} {item.used}, and {lost} watched.
 page: 6
 scene: living_room day medium | hero sit sad | all
 text: {lost} died. {Lost.their} body stopped, and {lost.they} can't come back. [Nothing hurts {lost.them} now.] {aside}
-helper: {helper} stayed close.
+helper: {helper} gave {hero} a cuddle.
 pet: {pet} was quiet.
 
 page: 9

@@ -11,7 +11,7 @@ define: feel = <Wiggle, jiggle, tickle|Wriggle, wriggle, squirm>!
 
 page: 6
 scene: bedroom day medium | hero cheer happy
-text: {hero} had new pants, and a new potty, too. {premise} [Ta-da!]
+text: {hero} had new pants, and a new potty, too. {premise} [Ta-da!] [How smart! How grown-up!]
 
 page: 7
 scene: bedroom day close | ted stand happy | hero stand laughing

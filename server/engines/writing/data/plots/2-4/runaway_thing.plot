@@ -13,7 +13,7 @@ define: away = <Bumpety, bumpety, bump|Hoppity, skippity, hop>!
 
 page: 6
 scene: place day wide | hero stand happy | props thing
-text: {Place.in}, {hero} found {thing.a}. {premise} [What a good thing to find!]
+text: {Place.in}, {hero} found {thing.a}. {premise} [What a good thing to find!] [But wait. Did {thing} just move?]
 
 page: 6
 scene: place day medium | hero point surprised | props thing
@@ -42,7 +42,7 @@ helper: {helper} landed on top.
 
 page: 6
 scene: place sunset medium | hero sit content | props thing
-text: {hero} stopped. {hero} did not chase. {hero} did not shout. {hero} said, "Please will you play with me?"
+text: {hero} stopped. {hero} did not chase. {hero} did not shout. {hero} said, very softly, "Please come back."
 
 page: 10
 scene: place sunset wide | hero sit curious | props thing
@@ -61,7 +61,7 @@ text: The dog said, "Woof, please." The pig said, "Oink, please." The duck said,
 
 page: 12
 scene: place night medium | hero walk sleepy | dog walk sleepy | all
-text: Then they all went home, very slowly. Back past {place.spot2}. Back past {place.spot1}. Plod, plod, plod. [What a lot of yawns!]
+text: Then they all went home, very slowly. Back past {place.the_spot2}. Back past {place.the_spot1}. Plod, plod, plod. [What a lot of yawns!]
 
 page: 6
 scene: bedroom night medium | hero sleep sleepy | in bed

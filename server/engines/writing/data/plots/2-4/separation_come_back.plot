@@ -12,13 +12,13 @@ define: back = <Off it went... and back it came|Away, away... and back again>!
 
 page: 6
 scene: living_room day wide | hero wave sad
-text: {Topic} had to go out. A hug, a kiss, bye-bye. {premise} ["Back soon!"]
+text: {Topic} had to go out. A hug, a kiss, bye-bye. {premise} ["Back soon!"] [And the door went click.]
 
 page: 6
 scene: living_room day close | hero sit sad
 text: {hero} felt sad. {hero} had a little cry. That was all right. [Sniff, sniff.] {aside}
-pet: {pet} stayed close.
-helper: {helper} sent a kiss.
+pet: {pet} was there, too.
+helper: {helper} stayed near.
 
 page: 6
 scene: place day medium | hero hold curious +ball

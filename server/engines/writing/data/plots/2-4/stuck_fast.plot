@@ -15,7 +15,7 @@ define: pull = <Heave-ho! Heave-ho|Pull and tug! Pull and tug>!
 
 page: 6
 scene: place day wide | friend walk happy | hero wave happy | props thing
-text: {Place.in}, {hero} saw {friend.intro}. {premise} [Look out, {friend}!]
+text: {Place.in}, {hero} saw {friend.intro}. {premise} [Look out, {friend}!] [Mind that big, wet puddle!]
 
 page: 6
 scene: place day medium | friend stand surprised | hero stand surprised | props puddle

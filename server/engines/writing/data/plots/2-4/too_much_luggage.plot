@@ -14,7 +14,7 @@ define: more = <"Wait! Just one more thing!"|"Stop! One more thing!">
 
 page: 6
 scene: place day wide | hero wave happy | friend wave happy | props backpack
-text: {Place.in} lived {friend.intro}. {premise} [{hero} came to call.]
+text: {Place.in} lived {friend.intro}. {premise} [{hero} came to call.] ["{friend.sound}! Come in!"]
 
 page: 6
 scene: place day medium | friend stand happy | hero stand happy | props backpack
@@ -46,8 +46,8 @@ scene: place day close | friend sit sad | hero think curious | props cup drum cl
 text: There were things up here. There were things down there. "But what if I need them?" said {friend}. [{hero} had a think.]
 
 page: 8
-scene: place day medium | hero hold happy +cup | little cheer happy | friend stand curious
-text: {hero} gave the cup to a little {little.kind}. The {place.locals} had the bath. Splish, splash! [They were so pleased.]
+scene: place day medium | hero hold happy +cup | little cheer happy | duck cheer happy | friend stand curious
+text: {hero} gave the cup to a little {little.kind}. A duck had the bath. Splish, splash! [They were so pleased.]
 
 page: 6
 scene: place sunset wide | friend cheer laughing | hero cheer laughing | all

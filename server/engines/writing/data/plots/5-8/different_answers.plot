@@ -15,7 +15,7 @@ text: There were at least a hundred interesting things about {hero}. {Hero.they}
 
 page: 8
 scene: place day medium | nosy point curious | hero stand worried
-text: "What's that for?" they asked, or "Why are you like that?" Mostly they weren't being unkind. But it made {hero} feel hot and prickly, like something in a museum. [{nosy} asked the most questions of all.] [He had so many that he sometimes had to stop and get his breath back.] {aside}
+text: "Can I have a look?" they asked, or "Why are you like that?" Mostly they weren't being unkind. But it made {hero} feel hot and prickly, like something in a museum. [{nosy} asked the most questions of all.] [He had so many that he sometimes had to stop and get his breath back.] {aside}
 helper: "You look just right to us," said {helper}.
 pet: {pet} had never asked a single question.
 
@@ -53,7 +53,7 @@ text: {hero} looked at {small}, and could not see one thing that needed hiding. 
 
 page: 8
 scene: place day wide | hero point content | nosy stand curious | small stand curious
-text: {hero} turned to face the whole queue. "Yes, you've noticed my {topic}," {hero.they} said. "That's part of me, and I like me. You can have one question each, when I feel like it. But then you have to tell me something about you." [It went very quiet.]
+text: {hero} turned to face the whole queue. "Yes, you've noticed my {topic}," {hero.they} said. "It's all part of me, and I like me. You can have one question each, when I feel like it. But then you have to tell me something about you." [It went very quiet.]
 
 page: 12
 scene: place day medium | nosy stand worried | hero stand happy
@@ -61,7 +61,7 @@ text: {nosy} went first. "I've got two toes that are stuck together," he said. "
 
 page: 8
 scene: place sunset wide | small cheer happy | hero cheer laughing | nosy cheer laughing | all
-text: Slowly, the box lifted, and out came {small}. "I'm {small}," she said, "and I can whistle through my nose." Everybody wanted to hear that. Soon they were all far too interested to stare. [It was a truly astonishing noise, like a kettle with a cold.] {aside}
+text: Slowly, the box lifted, and out came {small}. "I'm {small}," she said, "and I can whistle through my nose." Everybody wanted to hear that. [It was a truly astonishing noise, like a kettle with a cold.] Soon they were all far too interested to stare. {aside}
 item: Then they all {item.used}, each in their own way.
 pet: {pet} was different from everyone, and proud of it.
 

@@ -37,7 +37,7 @@ helper: {helper} got dizzy and had to have a rest.
 
 page: 8
 scene: place day medium | witness point surprised | hero think curious | friend stand curious
-text: Next they found a witness. "I saw it all," said the {witness.kind}. "The thief was just your size, and kept mumbling, '{friend.sound}.'" "Copying my voice!" said {friend}. "What a cheek!" [{hero} wrote that down, too.] [The notebook was beginning to point in a very peculiar direction.] {aside}
+text: Next they found a witness. "I saw it all," said the {witness.kind}. "The thief was just your size, and kept mumbling, ‘{friend.sound}.'" "Copying my voice!" said {friend}. "What a cheek!" [{hero} wrote that down, too.] [The notebook was beginning to point in a very peculiar direction.] {aside}
 helper: "Was the thief awake?" asked {helper}. The {witness.kind} wasn't sure.
 
 page: 13

@@ -50,7 +50,7 @@ text: By teatime, {thing} had been put on the map. People were sending postcards
 
 page: 8
 scene: place sunset wide | hero sit sad | props thing
-text: {hero} ended up right at the top, higher than {place.high}. Nobody had ever had so much all to themselves. It was very grand, and very quiet. [Far below, everyone else seemed to be having fun.] [That is the trouble with having everything: there is nowhere to put anybody else.] {aside}
+text: {hero} ended up right at the top, far above {place.high}. Nobody had ever had so much all to themselves. It was very grand, and very quiet. [Far below, everyone else seemed to be having fun.] [That is the trouble with having everything: there is nowhere to put anybody else.] {aside}
 pet: Even {pet} was only a dot.
 
 page: 14

@@ -28,7 +28,7 @@ text: "Did somebody say GRUMPS?" In swooped {jolly} the parrot, with a badge and
 
 page: 9
 scene: place day close | jolly point laughing | friend stand sad
-text: {jolly} tried a joke. "Knock, knock!" "Nobody's in," said {friend}. "No, you have to say, 'Who's there?'" "I know who's there. That's why nobody's in." [{hero} had to pretend to cough.] {aside}
+text: {jolly} tried a joke. "Knock, knock!" "Nobody's in," said {friend}. "No, you have to say, ‘Who's there?'" "I know who's there. That's why nobody's in." [{hero} had to pretend to cough.] {aside}
 helper: {helper} thought that was better than the real joke.
 
 page: 11

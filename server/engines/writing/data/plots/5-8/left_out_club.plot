@@ -45,7 +45,7 @@ text: {hero}'s heart thumped. What if {boy} said no as well? Two noes in one wee
 
 page: 8
 scene: place day medium | hero wave happy | boy stand surprised
-text: So {hero} went over. "I'm starting a club," {hero.they} said. "Do you want to be in it?" {boy} looked worried. "What's the password?" "It's 'hello'." "What if I forget it?" "Then I'll say it first," said {hero}. ["Hello," said {boy}.]
+text: So {hero} went over. "I'm starting a club," {hero.they} said. "Do you want to be in it?" {boy} looked worried. "What's the password?" "It's ‘hello'." "What if I forget it?" "Then I'll say it first," said {hero}. ["Hello," said {boy}.]
 
 page: 13
 scene: place day medium | little wave happy | hero cheer laughing | boy stand laughing
@@ -60,7 +60,7 @@ pet: {pet} was elected president.
 
 page: 12
 scene: place day medium | boss sit sad | props tent
-text: Meanwhile, {boss} had made her password harder and harder, until nobody could get in at all. On Friday, she forgot it herself. She stood outside her own club for a while, and then she began studying {place.spot1} as though there would be a test on it.
+text: Meanwhile, {boss} had made her password harder and harder, until nobody could get in at all. On Friday, she forgot it herself. She stood outside her own club for a while, and then she began studying {place.the_spot1} as though there would be a test on it.
 
 page: 14
 scene: place sunset close | hero think worried | boy point curious

@@ -11,7 +11,7 @@ extra: small = boy, Otis, he
 
 page: 8
 scene: place day wide | hero cheer laughing | lost stand happy
-text: Nobody in the world was quite like {lost}. When {hero} came in, {lost.their} whole face switched on, as though the best part of the day had just arrived. {premise} [It happened every single time.] [It even happened when {hero} had only been out of the room for a minute.]
+text: Nobody in the world was quite like {lost}. Whenever {hero} came in, {lost}'s whole face switched on, as though the best part of the day had just arrived. {premise} [It happened every single time, even when {hero} had only been gone for a minute.]
 
 page: 9
 scene: place day medium | lost point happy | hero stand laughing
@@ -41,7 +41,7 @@ pet: {pet} looked too.
 
 page: 10
 scene: place day medium | keeper sit content | hero sit sad
-text: Old {keeper} was resting nearby. "It's not fair," {hero} told him. "No," he said. "It isn't." He didn't say anything else, and he didn't try to make it better. {hero} had a good long cry, and he kept {hero.them} company until it was finished.
+text: Old {keeper} was resting nearby. "It's not fair," {hero} told him. "No," he said. "It isn't." He didn't say anything else, and he didn't try to make it better. {hero} had a good long cry, and the old man stayed until it was finished.
 
 page: 13
 scene: place day close | keeper stand content | hero think curious
@@ -62,7 +62,7 @@ text: {small} beamed, and {hero} felt {hero.their} own face switch on, in a way 
 page: 8
 scene: living_room sunset wide | hero point happy | all
 text: After that, {hero} found little bits of {lost} everywhere. They were in the family's jokes, and the way to make toast, and a certain kind of hug. {hero} still missed {lost.them}, but now {hero.they} knew where to look. {aside}
-helper: {helper} had some bits too.
+helper: {helper} had been left some, too.
 item: Once, when {hero} {item.used}, {hero.they} heard {lost}'s own laugh come out.
 
 page: 14

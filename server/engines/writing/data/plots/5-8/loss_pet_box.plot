@@ -33,7 +33,7 @@ text: Some days {hero} cried, and some days {hero.they} felt cross with everythi
 
 page: 8
 scene: place day wide | hero walk sad
-text: {hero} made a plan, which was never to think about {lost} again. {Hero.they} stayed away from {place.spot1}, where they used to play, and hummed loudly whenever a memory came near. [It was very tiring, and it didn't work.] {aside}
+text: {hero} made a plan, which was never to think about {lost} again. {Hero.they} stayed away from {place.the_spot1}, where they used to play, and hummed loudly whenever a memory came near. [It was very tiring, and it didn't work.] {aside}
 helper: {helper} understood, and didn't hurry {hero.them}.
 
 page: 10

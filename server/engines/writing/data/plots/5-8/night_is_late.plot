@@ -34,11 +34,11 @@ text: They tried making a night of their own, out of a blanket with holes in it.
 
 page: 13
 scene: place day wide | hero stand surprised | little stand sleepy
-text: Worst of all, the dreams had nowhere to go. They hung about in broad daylight, getting in everybody's way. There was a flying bathtub stuck in {place.high}, and somebody's head teacher kept going past on a giant <prawn|banana|hamster>. ["This has got to stop," said {hero}.]
+text: Worst of all, the dreams had nowhere to go. They hung about in broad daylight, getting in everybody's way. There was a flying bathtub stuck on {place.high}, and somebody's head teacher kept going past on a giant <prawn|banana|hamster>. ["This has got to stop," said {hero}.]
 
 page: 8
 scene: place day wide | hero point curious | props rope
-text: Then {hero} noticed a ladder behind {place.high}, with a sign on it. NIGHT OFFICE, it said. CLOSED UNTIL FURTHER NOTICE. There was a basket on a rope, so {hero} got in and went up, up, up. [Below {hero.them}, {place} grew smaller and smaller, until it looked like a postage stamp.] {aside}
+text: Then {hero} noticed a rope hanging down beside {place.spot2}, with a sign on it. NIGHT OFFICE, it said. CLOSED UNTIL FURTHER NOTICE. There was a basket on the end, so {hero} got in and went up, up, up. [Below {hero.them}, {place} grew smaller and smaller, until it looked like a postage stamp.] {aside}
 helper: {helper} kept the rope steady.
 item: There was no time now to {item.use}.
 

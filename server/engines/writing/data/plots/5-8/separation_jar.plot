@@ -16,7 +16,7 @@ page: 8
 scene: living_room day medium | hero sit sad | props clock
 text: {hero} decided to wait by the window, and not to do anything at all until {topic} came back. {Hero.they} waited for hours and hours. Then {hero.they} looked at the clock, and it had been four minutes. [Obviously the clock was broken, but all the other clocks were broken in the same way.] {aside}
 pet: {pet} waited too, in a professional way.
-helper: There was a kiss from {helper} to be going on with.
+helper: {helper} checked, and it really had.
 
 page: 9
 scene: living_room day close | hero hold curious +clock
@@ -33,7 +33,7 @@ text: "What if it snaps?" asked {hero}. "Can't," said {pigeon}. "What if I'm nau
 
 page: 8
 scene: living_room day wide | hero think worried | pigeon point curious
-text: "Now, what will you have to tell {topic}?" asked the pigeon. {hero} thought. So far, there was the window. "But if I have fun, it might look as if I don't care." ["Nonsense. You can miss and play at once."] {aside}
+text: "Now, what will you have to tell {topic}?" asked the pigeon. {hero} thought. So far, there was the window. "But if I have fun, it might look as if I don't care." "Nonsense. You can miss and play at once." {aside}
 helper: That was just what {helper} always said.
 
 page: 8

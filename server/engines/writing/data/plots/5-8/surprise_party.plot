@@ -51,7 +51,7 @@ text: "We could play together," said {friend}. "I could {friend.skill}. You alwa
 page: 8
 scene: place sunset wide | planner stand curious | hero think worried | all | props thing balloon gift
 text: At last it was ready, and everybody hid. They waited, and they waited, but {friend} didn't come. Then {hero} found a note. "Gone away," it said. "I think everyone is tired of me. Love to your uncle." [Suddenly the balloons and the bunting didn't look nearly so cheerful.] {aside}
-pet: {pet} drooped.
+pet: Even {pet} drooped.
 
 page: 14
 scene: place sunset close | planner point worried | hero think sad
@@ -72,7 +72,7 @@ text: On the way back, {friend} practised being surprised. The first try looked 
 
 page: 8
 scene: place night wide | friend cheer laughing | hero cheer laughing | planner cheer happy | all | props thing balloon
-text: "SURPRISE!" everybody shouted. "{friend.sound}!" cried {friend}, who had enjoyed looking forward to it for five whole minutes. They {thing.used}, and they danced until the balloons went wrinkly. [It was even better than a secret.] [Everybody agreed that it was the best spoiled surprise they had ever been to.] {aside}
+text: "SURPRISE!" everybody shouted. "{friend.sound}!" cried {friend}, who had enjoyed looking forward to it for five whole minutes. They {thing.used}, and they danced until the balloons went wrinkly. [Everybody agreed that it was the best spoiled surprise they had ever been to.] {aside}
 item: Then they {item.used}, twice.
 helper: {helper} sang the loudest.
 

@@ -59,7 +59,7 @@ helper: "We're over here," called {helper}, from somewhere else entirely.
 
 page: 14
 scene: place night medium | friend walk worried | hero walk worried
-text: They tried going straight on, and arrived at {place.spot2}. They tried going left, and arrived at {place.spot2}. They tried going right, and {friend} said, "Oh look, a different one," but it wasn't. [It was beginning to look quite sorry for them.]
+text: They tried going straight on, and arrived at {place.spot2}. They tried going left, and arrived at {place.the_spot2} again. When they tried going right, {friend} said, "Oh look, a different one," but it wasn't. [It was beginning to look quite sorry for them.]
 
 page: 8
 scene: place night close | hero hold happy +rope | snail point happy | friend stand surprised

@@ -58,7 +58,7 @@ text: "STOP THE BOOK!" shouted {hero}. "Just because somebody says it in a big v
 
 page: 14
 scene: place sunset medium | friend cheer happy | hero stand happy
-text: "Go on," said {friend}, who had turned round. "What happened next?" "Next, {friend} came back," said {hero}, "and there was as much {friend.food} as anybody could want." And there was! I must say, for a beginner, {hero} was annoyingly good at this. [{Hero.they} didn't even need a thunderstorm.]
+text: "Go on," said {friend}, who had turned round. "What happened next?" "Next, {friend} came back," said {hero}, "and found a great big pile of {friend.food}." And there it was! I must say, for a beginner, {hero} was annoyingly good at this. [{Hero.they} didn't even need a thunderstorm.]
 
 page: 12
 scene: place sunset close | hero think content | friend stand content

@@ -69,7 +69,7 @@ text: "You know everything," said {friend}, in a small, appalled voice. "You kno
 
 page: 12
 scene: place day close | hero hold surprised +letter | props box
-text: The tin was empty for six days. {hero} checked every one of them, and found out how long a week can be. On the seventh, there was a very small piece of paper. "Dear {hero}," it said. "I have been trying to decide which is the real you, and I have concluded that it is both, which is irritating. I suppose that the same applies to me. P.S. You have been spelling 'definitely' wrong since March, and I never said a word."
+text: The tin was empty for six days. {hero} checked every one of them, and found out how long a week can be. On the seventh, there was a very small piece of paper. "Dear {hero}," it said. "I have been trying to decide which is the real you, and I have concluded that it is both, which is irritating. I suppose that the same applies to me. P.S. You have been spelling ‘definitely' wrong since March, and I never said a word."
 helper: "That," said {helper}, "sounds very much like being forgiven."
 
 page: 12

@@ -38,7 +38,7 @@ helper: {helper} supplied numbers sixty to eighty-five.
 
 page: 12
 scene: place day medium | hero hold sad +book
-text: {hero} took the book {place.to}, and went over the ground methodically. Number 112 was the way that {lost} always slowed down near {place.spot1}. Number 113 was how {lost.they} looked round to check that {hero} was still there. After three weeks, there were two hundred facts, and {hero} read them through from the beginning. They were all correct. It was like having every piece of a clock laid out on a cloth, and it didn't tick.
+text: {hero} took the book {place.to}, and went over the ground methodically. Number 112 was the way that {lost} always slowed down near {place.the_spot1}. Number 113 was how {lost.they} looked round to check that {hero} was still there. After three weeks, there were two hundred facts, and {hero} read them through from the beginning. They were all correct. It was like having every piece of a clock laid out on a cloth, and it didn't tick.
 item: Number 150 was the day that {hero} {item.used}, with {lost} looking on.
 
 page: 17
@@ -91,7 +91,7 @@ text: In the spring, somebody in {hero}'s class came back after a few days away,
 
 page: 20
 scene: place sunset wide | hero walk content
-text: {hero} still goes {place.to}, and no longer minds that it looks the same. It seems more like loyalty now. The light comes through in the same way, and there is the same smell of {place.smell}. Near {place.spot1}, without ever deciding to, {hero.they} will always slow down a little. Then {hero.they} will look round, just as somebody else used to, and in the way that matters, {lost} is still there.
+text: {hero} still goes {place.to}, and no longer minds that it looks the same. It seems more like loyalty now. The light comes through in the same way, and there is the same smell of {place.smell}. Near {place.the_spot1}, without ever deciding to, {hero.they} will always slow down a little. Then {hero.they} will look round, just as somebody else used to, and in the way that matters, {lost} is still there.
 
 page: 12
 scene: bedroom night medium | hero sleep sleepy | in bed

@@ -46,7 +46,7 @@ text: It was a shock to think of this room being missed. To {hero}, it was simpl
 
 page: 12
 scene: place sunset wide | hero stand surprised +letter
-text: Following instructions didn't count as liking anything, so {hero} went. "One," said the letter. "Go {place.to} at about six, get behind {place.spot1}, and look left. Somebody ought to." {Hero.they} found the place, where the ground was worn smooth, and looked left. The sun was coming through at such an angle that everything had a gold edge, even the litter. It went on for about four minutes. {hero} tried hard to find something wrong with it.
+text: Following instructions didn't count as liking anything, so {hero} went. "One," said the letter. "Go {place.to} at about six, get behind {place.the_spot1}, and look left. Somebody ought to." {Hero.they} found the place, where the ground was worn smooth, and looked left. The sun was coming through at such an angle that everything had a gold edge, even the litter. It went on for about four minutes. {hero} tried hard to find something wrong with it.
 pet: {pet} would have liked it here, and {hero} caught {hero.themself} planning to come back.
 
 page: 15

@@ -20,7 +20,7 @@ pet: {pet} had disliked the fox on sight, and made no secret of it.
 
 page: 13
 scene: place day medium | hero stand curious | dealer stand content | props box
-text: The back of the stall was lined with bottles, all glowing faintly, like a chemist's shop at dusk. "Who buys them?" asked {hero}. "Older people, mostly," said {dealer}. "They'll pay anything. You would think that they'd want weddings and so forth, but no. It's always, 'Have you got one where it's raining, and everybody's home, and somebody is looking for the scissors?'" He shrugged. {hero} thought that old people were very strange, and forgot about it.
+text: The back of the stall was lined with bottles, all glowing faintly, like a chemist's shop at dusk. "Who buys them?" asked {hero}. "Older people, mostly," said {dealer}. "They'll pay anything. You would think that they'd want weddings and so forth, but no. It's always, ‘Have you got one where it's raining, and everybody's home, and somebody is looking for the scissors?'" He shrugged. {hero} thought that old people were very strange, and forgot about it.
 
 page: 12
 scene: place day wide | hero cheer laughing | props thing

@@ -11,7 +11,7 @@ extra: boy = boy, Lucian, he
 
 page: 12
 scene: place day wide | hero hold curious +map
-text: {hero} liked things to be accurate, and had once written to a cereal company about an apostrophe. {Hero.they} knew every inch of {place}, so it was with real pleasure that {hero.they} found a mistake on the old map. {premise} Just behind {place.high}, where there was certainly nothing of the kind, the map showed a small round space labelled Little Elsewhere. {hero} set off at once, with a ruler, to have the satisfaction of not finding it.
+text: {hero} liked things to be accurate, and had once written to a cereal company about an apostrophe. {Hero.they} knew every inch of {place}, so it was with real pleasure that {hero.they} found a mistake on the old map. {premise} Just behind {place.spot3}, where there was certainly nothing of the kind, the map showed a small round space labelled Little Elsewhere. {hero} set off at once, with a ruler, to have the satisfaction of not finding it.
 
 page: 12
 scene: place day medium | hero walk surprised +map
@@ -68,7 +68,7 @@ text: "There isn't a box for that," said {surveyor}. She sounded extremely tired
 
 page: 12
 scene: place day wide | surveyor walk curious +map | hero point happy
-text: {hero} held out the old map. "Don't take the tripod," {hero.they} said. "Just follow the path, and keep your eyes on the name." She gave {hero.them} a very sharp look, but she went. {hero} watched her go behind {place.high}, and not come out on the other side. In fact, she had come out a minute earlier, and was standing just behind {hero.them}, with grass in her hair and her shoes in her hand. "Ah," she said. "I see the difficulty."
+text: {hero} held out the old map. "Don't take the tripod," {hero.they} said. "Just follow the path, and keep your eyes on the name." She gave {hero.them} a very sharp look, but she went. {hero} watched her go behind {place.the_spot3}, and not come out on the other side. In fact, she had come out a minute earlier, and was standing just behind {hero.them}, with grass in her hair and her shoes in her hand. "Ah," she said. "I see the difficulty."
 item: While she recovered, they {item.used}, and didn't discuss it.
 
 page: 12

@@ -36,7 +36,7 @@ item: They also {item.used} in the waiting room, as a protest, and were handed a
 
 page: 12
 scene: castle day close | friend stand sad | hero think curious
-text: "Who told you that you needed permission?" {hero} asked, while they were waiting for Window E to come back from lunch. {friend} had to think. "Nobody, exactly. I mentioned it to someone once, and they said, 'You?' Just like that, with their eyebrows. So I thought I had better check." It had been one word, years ago, from a person whose name {friend} couldn't even remember. {hero} had not known that you could build something so large on so small a foundation.
+text: "Who told you that you needed permission?" {hero} asked, while they were waiting for Window E to come back from lunch. {friend} had to think. "Nobody, exactly. I mentioned it to someone once, and they said, ‘You?' Just like that, with their eyebrows. So I thought I had better check." It had been one word, years ago, from a person whose name {friend} couldn't even remember. {hero} had not known that you could build something so large on so small a foundation.
 
 page: 14
 scene: castle day medium | lady sit content | hero sit curious

@@ -92,7 +92,7 @@ text: "I'm sorry that we never got to the clever parts of your plan," said {frie
 
 page: 12
 scene: place night wide | hero walk content | friend walk content
-text: They went home through {place} by the most obvious route, making as much noise as they liked. {friend} kept stopping, with a puzzled expression, like somebody who has put down two heavy bags and can't think why their shoulders are floating. "Is this how other people feel all the time?" {friend.they} asked. "On a good day," said {hero}. Around them, {place.sound}, and for once it didn't sound at all like somebody coming.
+text: They went back {place.to} by the most obvious route, making as much noise as they liked. {friend} kept stopping, with a puzzled expression, like somebody who has put down two heavy bags and can't think why their shoulders are floating. "Is this how other people feel all the time?" {friend.they} asked. "On a good day," said {hero}. Around them, {place.sound}, and for once it didn't sound at all like somebody coming.
 
 page: 12
 scene: bedroom night medium | hero sleep sleepy | in bed

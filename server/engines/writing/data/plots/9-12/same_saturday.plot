@@ -75,7 +75,7 @@ text: In the afternoon, {friend} finally talked about the new place, and once {f
 
 page: 12
 scene: place sunset close | friend stand content | hero stand sad
-text: The sun slid down behind {place.high}, right on time. "Listen," said {friend}, "there's something I..." {Friend.they} stopped. The whole evening seemed to lean forward, and {hero} could feel how easily it might tip back again. "Go on," {hero.they} said. "I'm leaving tomorrow, and you're the best friend I've ever had." "I know," said {hero}. "Thank you for telling me." Somewhere a long way down, like a clock in another room, something began to tick.
+text: The last of the sunlight slid off {place.high}, right on time. "Listen," said {friend}, "there's something I..." {Friend.they} stopped. The whole evening seemed to lean forward, and {hero} could feel how easily it might tip back again. "Go on," {hero.they} said. "I'm leaving tomorrow, and you're the best friend I've ever had." "I know," said {hero}. "Thank you for telling me." Somewhere a long way down, like a clock in another room, something began to tick.
 
 page: 12
 scene: place night wide | hero stand content | friend stand content

@@ -48,7 +48,7 @@ text: In the afternoon it poured, and {hero} slipped, and the map went skidding 
 
 page: 12
 scene: place sunset wide | hero cheer laughing | friend cheer laughing | all
-text: They reached the final marker, at the foot of {place.high}, a full ten minutes before anybody else. For a moment they just whooped, until {hero} noticed the little table being carried out, with two chairs and four cards, and felt the whole day curdle. "I'm going to choose SHARE," said {friend}, looking {hero.them} straight in the eye. "I promise." It was beautifully done, and {hero} could see that {friend} even wished it were true.
+text: They reached the final marker, just below {place.high}, a full ten minutes before anybody else. For a moment they just whooped, until {hero} noticed the little table being carried out, with two chairs and four cards, and felt the whole day curdle. "I'm going to choose SHARE," said {friend}, looking {hero.them} straight in the eye. "I promise." It was beautifully done, and {hero} could see that {friend} even wished it were true.
 helper: {helper} had been cheering, and gradually stopped.
 
 page: 12

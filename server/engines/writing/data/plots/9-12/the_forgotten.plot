@@ -13,7 +13,7 @@ extra: pal = girl, Saskia, she
 
 page: 12
 scene: place sunset wide | hero stand surprised | friend stand worried
-text: {hero} had recently given up a number of things for being childish, and was finding life rather quiet. {Hero.they} took a short cut through {place} one evening, thinking about nothing, and almost went straight into {friend.intro}. {premise} What was really remarkable was that {hero} could see {place.spot1} quite clearly through {friend.their} middle. "Don't stare," said {friend}. "I know that I'm fading. I was hoping you might help me to find out why."
+text: {hero} had recently given up a number of things for being childish, and was finding life rather quiet. {Hero.they_were} dawdling {place.in} one evening, thinking about nothing, and almost went straight into {friend.intro}. {premise} What was really remarkable was that {hero} could see {place.spot1} quite clearly through {friend.their} middle. "Don't stare," said {friend}. "I know that I'm fading. I was hoping you might help me to find out why."
 
 page: 12
 scene: place sunset close | friend stand sad | hero think curious
@@ -27,7 +27,7 @@ text: {hero} decided to treat it as a problem in logic. Whoever had invented {fr
 
 page: 12
 scene: place day wide | friend cheer happy | hero stand curious | props thing
-text: "What did you do together?" asked {hero}. {friend} brightened, quite literally. "We {thing.used}, mostly. And whenever they were frightened, I {friend.skilled}, and said '{friend.sound}' until it went away." {Friend.they} demonstrated. It was an absurd performance, and {hero} was annoyed to find that {hero.their} shoulders had come down from around {hero.their} ears. There was something about it, like a smell that you can't place. {Hero.they} wrote down "Inventor easily pleased," and moved on.
+text: "What did you do together?" asked {hero}. {friend} brightened, quite literally. "We {thing.used}, mostly. And whenever they were frightened, I {friend.skilled}, and said ‘{friend.sound}' until it went away." {Friend.they} demonstrated. It was an absurd performance, and {hero} was annoyed to find that {hero.their} shoulders had come down from around {hero.their} ears. There was something about it, like a smell that you can't place. {Hero.they} wrote down "Inventor easily pleased," and moved on.
 item: "And on special days we {item.used}," {friend} added, so they tried that too, in case it jogged anything.
 
 page: 14

@@ -30,7 +30,7 @@ text: It began by accident. One hot afternoon, {friend} said, "Tell her that her
 
 page: 12
 scene: place day close | friend stand surprised | hero stand curious
-text: {friend} was so taken aback that {friend.they} asked to hear it again. "She thanked me? What's she up to?" {Friend.they} {friend.moved} up and down beside the line for some time, muttering, and finally said, "Well, you can tell her that honey is good for it, not that I care." {hero} delivered the first half. All the way home, {hero.they} kept expecting to feel guilty, but what {hero.they} mostly felt was the thrill of somebody who has leaned on an enormous, rusty machine, and felt one of the wheels move.
+text: {friend} was so taken aback that {friend.they} asked to hear it again. "She thanked me? What's she up to?" {friend} {friend.moved} up and down beside the line for some time, muttering, and finally said, "Well, you can tell her that honey is good for it, not that I care." {hero} delivered the first half. All the way home, {hero.they} kept expecting to feel guilty, but what {hero.they} mostly felt was the thrill of somebody who has leaned on an enormous, rusty machine, and felt one of the wheels move.
 
 page: 14
 scene: bedroom night close | hero hold happy +book | props lantern
@@ -43,7 +43,7 @@ item: One evening, on their separate sides, they both {item.used} at the same ti
 
 page: 17
 scene: place sunset close | friend stand content | hero stand worried
-text: "I've been thinking about that poem," said {friend}. "I never knew she had it in her. To think that all these years, I've been quarrelling with somebody who could rhyme 'neighbour' with 'light sabre'." {Friend.they} had it by heart, and had been saying it over at night. {hero} felt the first cold trickle of doubt. {friend} was becoming very fond of somebody, that was clear. The trouble was that the somebody didn't exist, and was being operated by {hero}.
+text: "I've been thinking about that poem," said {friend}. "I never knew she had it in her. To think that all these years, I've been quarrelling with somebody who could rhyme ‘neighbour' with ‘light sabre'." {Friend.they} had it by heart, and had been saying it over at night. {hero} felt the first cold trickle of doubt. {friend} was becoming very fond of somebody, that was clear. The trouble was that the somebody didn't exist, and was being operated by {hero}.
 
 page: 12
 scene: place day wide | hero stand surprised | friend cheer happy
@@ -79,7 +79,7 @@ helper: {helper} brought tea for everybody, and earplugs.
 
 page: 16
 scene: place sunset medium | friend point content | hero stand sad
-text: {hero} was not let off. "It was kindly meant," said {friend}, "but for three weeks I didn't know who I was talking to, and that's a lonely thing to find out. You thought that we couldn't manage the real ones." {hero} said that this was true. "Next time, you might try asking, 'Is that what you want me to say?'" It was such a small, obvious question that {hero} felt quite winded. It would have fitted on a stamp.
+text: {hero} was not let off. "It was kindly meant," said {friend}, "but for three weeks I didn't know who I was talking to, and that's a lonely thing to find out. You thought that we couldn't manage the real ones." {hero} said that this was true. "Next time, you might try asking, ‘Is that what you want me to say?'" It was such a small, obvious question that {hero} felt quite winded. It would have fitted on a stamp.
 
 page: 12
 scene: place sunset close | hero hold content +book | friend stand happy | foe stand happy

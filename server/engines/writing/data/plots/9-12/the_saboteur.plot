@@ -39,7 +39,7 @@ text: {hero} searched the scene inch by inch. The lock had not been forced, and 
 
 page: 14
 scene: place sunset wide | hero hold curious +bucket | friend stand happy
-text: Cleaning up took a week, and it gave {hero} time to notice things. The treacle had gone everywhere except on the one chart that would have been impossible to replace. The enemy had also been careful of a nest of {place.locals}, and had put the lid back on the tin. When {hero} went through the records, it was the same each time: nothing had ever been harmed that couldn't be mended. It was the most considerate villain that {hero.they} had ever heard of.
+text: Cleaning up took a week, and it gave {hero} time to notice things. The treacle had gone everywhere except on the one chart that would have been impossible to replace. The enemy had also been careful of a family of {place.locals}, and had put the lid back on the tin. When {hero} went through the records, it was the same each time: nothing had ever been harmed that couldn't be mended. It was the most considerate villain that {hero.they} had ever heard of.
 
 page: 17
 scene: bedroom night close | hero think worried | props book
@@ -87,7 +87,7 @@ text: There were some apologies to make. {friend} wrote to everybody who had eve
 
 page: 12
 scene: place day medium | hero wave happy | friend cheer surprised
-text: On Thursday, {hero} went {place.to} at the usual time. {friend} was there, pretending not to be looking out for anybody. There were no charts and there was nothing to test, and for a few minutes they were both rather shy. Then {hero} wondered aloud how far down {place.ground} went, and {friend} said that there must be a way of finding out. "It might not work," {hero} warned. "It might," said {friend}. "I'm prepared to risk it."
+text: On Thursday, {hero} went {place.to} at the usual time. {friend} was there, pretending not to be looking out for anybody. There were no charts and there was nothing to test, and for a few minutes they were both rather shy. Then {hero} wondered aloud what was underneath {place.ground}, and {friend} said that there must be a way of finding out. "It might not work," {hero} warned. "It might," said {friend}. "I'm prepared to risk it."
 
 page: 20
 scene: bedroom night close | hero hold content +book

@@ -36,7 +36,7 @@ helper: {helper} measured the hollow twice, to be certain.
 
 page: 12
 scene: place sunset close | friend stand sad | hero stand surprised
-text: {friend} didn't even try to deny it. "I hid," {friend.they} said. "I was so frightened that I couldn't move, and I stayed in that hole all night, going '{friend.sound}' like an idiot. In the morning they found me, and somebody started cheering, and I've been waiting ten years for a gap in the conversation." {Friend.they} looked almost relieved. "You'll have to print it, I suppose. It's a very good story." It was. {hero}'s heart was pounding with how good it was.
+text: {friend} didn't even try to deny it. "I hid," {friend.they} said. "I was so frightened that I couldn't move, and I stayed in that hole all night, going ‘{friend.sound}' like an idiot. In the morning they found me, and somebody started cheering, and I've been waiting ten years for a gap in the conversation." {Friend.they} looked almost relieved. "You'll have to print it, I suppose. It's a very good story." It was. {hero}'s heart was pounding with how good it was.
 
 page: 14
 scene: bedroom night medium | hero hold worried +letter
