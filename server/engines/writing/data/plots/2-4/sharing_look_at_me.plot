@@ -16,13 +16,13 @@ text: {hero} took {thing} {place.to}. {premise} [{hero} loved {thing} so much.] 
 
 page: 6
 scene: place day medium | playmate wave happy | hero stand worried | props thing
-text: "Can I have a go?" said {playmate}. {no} So off {playmate} went. {aside}
+text: "Can I have a turn?" said {playmate}. {no} So off {playmate} went. {aside}
 helper: {helper} asked, too. No!
 pet: {pet} got a no, too.
 
 page: 7
 scene: place day close | frog wave happy | hero point worried | props thing
-text: "Can I have a go?" said a frog. {no} So off he went. Hop, hop, hop. [Bye-bye, frog.]
+text: "Can I have a turn?" said a frog. {no} So off he went. Hop, hop, hop. [Bye-bye, frog.]
 
 page: 6
 scene: place day wide | hero sit curious | props thing
@@ -39,7 +39,7 @@ text: Hee, hee! Ha, ha! Who was that? It was {playmate} and the frog. They had j
 
 page: 6
 scene: place day close | hero wave content | playmate stand surprised | props thing
-text: So {hero} called, "Come back! You can have a go." {aside} [Back came {playmate}, as quick as quick.]
+text: So {hero} called, "Come back! Let's share and take turns." {aside} [Back came {playmate}, as quick as quick.]
 helper: {helper} came, too.
 
 page: 8

@@ -36,7 +36,7 @@ text: {hero} had a peep at {playmate}. One big tear ran down {playmate.their} no
 
 page: 6
 scene: place day wide | hero point happy | playmate cheer happy | props thing
-text: So {hero} said, "You have a go. Then me." And they sang, {song}
+text: So {hero} said, "Let's share. You, then me." And they sang, {song}
 
 page: 8
 scene: place day close | hero think content | playmate cheer laughing | props thing

@@ -54,11 +54,11 @@ text: They stayed there while the shadows got longer. "I only grabbed because I 
 
 page: 14
 scene: place sunset medium | hero think worried | props thing
-text: {hero} had four words ready, but they were heavy ones, and hard to get out. What if {playmate} kept {thing} for ever? What if it got dark? What if {playmate.they_were} better at it? {hero} counted to three, and then, to be on the safe side, to ten.
+text: {hero} had the words ready, but they were heavy ones, and hard to get out. What if {playmate} kept {thing} for ever? What if it got dark? What if {playmate.they_were} better at it? {hero} counted to three, and then, to be on the safe side, to ten.
 
 page: 8
 scene: place sunset close | hero point content | playmate stand surprised | judge stand surprised
-text: "You can go first," said {hero}. "I'll sing <a song|the alphabet> twice, and then we'll swap." "Objection!" spluttered the judge. "That isn't fair on you!" "I know," said {hero}, undoing the rope. "I'm doing it anyway." [The judge's wig slid off.] [In all his years as a judge, nobody had ever volunteered to go second.]
+text: "Let's share, and you can go first," said {hero}. "I'll sing <a song|the alphabet> twice, and then we'll swap." "Objection!" spluttered the judge. "That isn't fair on you!" "I know," said {hero}, undoing the rope. "I'm doing it anyway." [The judge's wig slid off.] [In all his years as a judge, nobody had ever volunteered to go second.]
 
 page: 12
 scene: place sunset medium | playmate cheer laughing | hero cheer happy | props thing

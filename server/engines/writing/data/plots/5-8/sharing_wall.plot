@@ -65,7 +65,7 @@ text: They worked out a system. Whoever wasn't having a turn was in charge of th
 
 page: 8
 scene: place sunset wide | hero cheer laughing | playmate cheer laughing | all | props thing
-text: Among the ruins, they {thing.used}, first one and then the other, until the light began to go. It was strange, but half the turns turned out to be twice the fun. [Nobody could even find the line any more.] {aside}
+text: Among the ruins, they {thing.used}, first one and then the other, until the light began to go. It was strange, but sharing the turns made them twice as much fun. [Nobody could even find the line any more.] {aside}
 item: Then they {item.used}, on both sides at once.
 
 page: 15

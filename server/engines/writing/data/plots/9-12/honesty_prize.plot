@@ -11,7 +11,7 @@ extra: poet = old woman, Miss Thackeray, she
 
 page: 12
 scene: place day wide | hero think worried | teacher point happy
-text: {hero} thought of {hero.themself} as an honest person, and on the whole this was true, in the way that a country can be dry on the whole. {premise} The real trouble began on a Sunday night, with a poem that had to be handed in {place.in} the next morning. {Hero.they} had been staring at the paper for two hours, and had written the word "Autumn" and decorated it. Then {hero.they} noticed an old parish magazine, propping up the leg of the desk.
+text: {hero} thought of {hero.themself} as an honest person, and on the whole this was true, in the way that a country can be dry on the whole. {premise} The real trouble began on a Sunday night, with a poem that was due {place.in} the next morning. {Hero.they} had been staring at the paper for two hours, and had written the word "Autumn" and decorated it. Then {hero.they} noticed an old parish magazine, propping up the leg of the desk.
 
 page: 12
 scene: bedroom night close | hero hold worried +book | props lantern

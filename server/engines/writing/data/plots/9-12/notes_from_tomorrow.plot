@@ -47,7 +47,7 @@ text: That evening, there was an old woman beside {thing}, looking at {thing.the
 
 page: 12
 scene: place day close | hero hold worried +letter | props thing
-text: {hero} meant to cut down after that, but there was always some reason to look. And so {hero.they} came to read Thursday's note, which was longer than usual. "{pal} will make a fool of himself at the concert tomorrow. He will forget the words, and everybody will laugh, and it will be remembered for years. Sit at the back. If you stay out of it, none of it will stick to you." The notes had never once been wrong.
+text: {hero} meant to cut down after that, but there was always some reason to look. And so {hero.they} came to read Thursday's note, which was longer than usual. "Your friend {pal} will make a fool of himself at the concert tomorrow. He will forget the words, and everybody will laugh, and it will be remembered for years. Sit at the back. If you stay out of it, none of it will stick to you." The notes had never once been wrong.
 
 page: 15
 scene: school day medium | pal cheer happy | hero stand worried

@@ -51,7 +51,7 @@ helper: "We thought there would be a catch," said {helper}, who had insisted on 
 
 page: 15
 scene: place sunset close | dealer point happy | hero think worried | props thing gem
-text: "I'll tell you what I'll do," the fox went on. "It's only the loose ends that are bothering you. Let me have the rest of her, the whole set, and you won't feel a thing. I'd throw in anything on the stall." He said it quite kindly, and that was what made {hero}'s skin creep, because it was true. It wouldn't hurt at all. There would just be a girl at school, with a slightly sad face, whose name began with I.
+text: "I'll tell you what I'll do," the fox went on. "It's only the loose ends that are bothering you. Let me have the rest of her, the whole set, and you won't feel a thing. I'd throw in anything on the stall." He said it quite kindly, and that was what made {hero}'s skin creep, because it was true. It wouldn't hurt at all. There would just be a girl at school, with a slightly sad face, whose name kept slipping {hero.their} mind.
 
 page: 12
 scene: place sunset wide | hero think sad | props thing

@@ -2,7 +2,7 @@
 themes: invention, building, wish, flying, mystery, race
 title: The {friend.label} and the Saboteur
 title: {hero} and the {friend.label}'s Last Attempt
-title: Attempt Number Thirteen
+title: Attempt Number Twelve
 setting: {Place}, where a great plan keeps going wrong
 place: any = meadow, beach, town
 friend: any = penguin, robot, badger

@@ -33,7 +33,7 @@ item: {Hero.they} had been invited to {item.use}, and had said that {hero.they_w
 
 page: 14
 scene: place day close | lady stand curious | hero stand surprised
-text: "Is it?" said somebody. "I had it as fair, with light winds." A weather-beaten woman was sitting on the other side, eating a boiled egg. {hero} went scarlet, and prepared to say that it was nothing, which was what {hero.they} always said. The Forecaster strongly advised it. He predicted that she would laugh, or fetch somebody, or back slowly away. But {hero} was so tired, and she had the sort of face that has been rained on a great deal and doesn't mind.
+text: "Is it?" said somebody. "I had it as fair, with light winds." On the other side was a weather-beaten woman whom {hero} had known for years, eating a boiled egg. {hero} went scarlet, and prepared to say that it was nothing, which was what {hero.they} always said. The Forecaster strongly advised it. He predicted that she would laugh, or fetch somebody, or back slowly away. But {hero} was so tired, and she had the sort of face that has been rained on a great deal and doesn't mind.
 
 page: 12
 scene: place day medium | lady sit content | hero sit worried
