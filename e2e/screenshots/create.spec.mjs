@@ -117,7 +117,7 @@ test('Outline', async ({ page, account }) => {
   await getTitleButton(page).click();
   await takeScreenshot(page, 'outline-editing');
   await getButton(page, 'Add a character').click();
-  await takeScreenshot(page, 'outline-adding-character', SMALL_VIEWPORTS);
+  await takeScreenshot(page, 'outline-adding-character');
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Remove Grandpa').click();

@@ -12,8 +12,8 @@ const PROBLEMS_BY_PERMISSION = {
 };
 
 /**
- * Records speech and calls `onTranscript(text)`. A recording also finishes at the time limit, in
- * the background and when the screen loses focus. `status` is `idle`, `starting`, `recording` or
+ * Records speech and calls `onTranscript(text)`. A recording also finishes at the time limit, when
+ * the app is inactive and when the screen loses focus. `status` is `idle`, `starting`, `recording` or
  * `transcribing`. `problem` is `microphoneDenied`, `microphoneBlocked` or `recordingFailed`, and
  * `error` is that of a failed transcription, whose recording `retry` sends again.
  */
@@ -58,13 +58,6 @@ export const useDictation = onTranscript => {
   );
   const cancel = () => stopRecording({ isDiscarded: true });
 
-  const handleProgress = sample => {
-    progress.emit(sample);
-    if (sample.durationMs >= MAX_RECORDING_DURATION_MS) {
-      finish();
-    }
-  };
-
   const start = async () => {
     setProblem(null);
     transcription.reset();
@@ -76,7 +69,7 @@ export const useDictation = onTranscript => {
         setRecorderStatus('idle');
         return;
       }
-      await recorder.start({ onProgress: handleProgress });
+      await recorder.start({ onProgress: progress.emit });
     } catch {
       setProblem('recordingFailed');
       setRecorderStatus('idle');
@@ -100,15 +93,23 @@ export const useDictation = onTranscript => {
     }, [finish]),
   );
 
+  // Not before recording starts, because the permission prompt also leaves the `active` state.
   useEffect(() => {
-    // iOS reports `inactive` around the permission prompt, which must not end the recording.
+    if (recorderStatus !== 'recording') {
+      return undefined;
+    }
+    // A timer, because iOS stops reporting progress after an interruption.
+    const timer = setTimeout(finish, MAX_RECORDING_DURATION_MS);
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') {
+      if (appState !== 'active') {
         finish();
       }
     });
-    return () => subscription.remove();
-  }, [finish]);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [finish, recorderStatus]);
 
   return {
     status: transcription.isPending ? 'transcribing' : recorderStatus,

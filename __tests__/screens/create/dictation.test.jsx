@@ -5,6 +5,7 @@ import {
 } from '../../support/fakeServer';
 import { queryControl } from '../../support/queries';
 import {
+  advanceTime,
   fillField,
   pressControl,
   waitUntilSettled,
@@ -24,7 +25,7 @@ const recordIdea = async () => {
   await pressControl('Done');
 };
 
-const reportProgress = async (durationMs, level = 0.5) => {
+const reportProgress = async (durationMs, level) => {
   await act(async () => recorder.recording.onProgress({ durationMs, level }));
   await waitUntilSettled();
 };
@@ -60,14 +61,15 @@ test('Next is disabled while recording', async () => {
 
 test('a recording finishes at 60 s', async () => {
   await startRecording();
-  await reportProgress(60_000);
+  await advanceTime(60_000);
+  await waitUntilSettled();
 
   expect(getIdeaInput()).toHaveDisplayValue(TRANSCRIPT);
 });
 
-test('a recording finishes in the background', async () => {
+test('a recording finishes when a phone call makes the app inactive', async () => {
   await startRecording();
-  await app.setAppState('background');
+  await app.setAppState('inactive');
   await waitUntilSettled();
 
   expect(getIdeaInput()).toHaveDisplayValue(TRANSCRIPT);

@@ -22,13 +22,7 @@ const formatValue = value =>
     ? 'T-shirt'
     : value[0].toUpperCase() + value.slice(1).replaceAll('_', ' ');
 
-const Swatch = ({
-  choice,
-  groupLabel,
-  isSelected,
-  previewStyle,
-  ...touchableProps
-}) => {
+const Swatch = ({ choice, groupLabel, isSelected, ...touchableProps }) => {
   const { value, color, previewUrl } = choice;
   const size = previewUrl ? PREVIEW_SIZE : sizes.touchTarget;
   return (
@@ -49,10 +43,7 @@ const Swatch = ({
       >
         <View style={[styles.circle, color && { backgroundColor: color }]}>
           {Boolean(previewUrl) && (
-            <Image
-              source={{ uri: previewUrl }}
-              style={[layout.fill, previewStyle]}
-            />
+            <Image source={{ uri: previewUrl }} style={layout.fill} />
           )}
         </View>
         {isSelected && (
@@ -85,7 +76,6 @@ const SwatchGroup = ({ fieldName, choices, value, isDisabled, onChange }) => {
             key={choice.value}
             choice={choice}
             groupLabel={label}
-            previewStyle={fieldName === 'outfit' && styles.outfitPreview}
             isSelected={choice.value === value}
             isDisabled={isDisabled}
             onPress={() => onChange(choice.value)}
@@ -119,7 +109,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.control,
   },
-  outfitPreview: { transformOrigin: 'bottom', transform: [{ scale: 2 }] },
   badge: {
     position: 'absolute',
     right: -3,

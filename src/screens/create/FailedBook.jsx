@@ -86,14 +86,12 @@ const FailedBook = ({ book, topBar, onOutdated, onLeave }) => {
         title="We couldn't finish this book"
         message={FAILURE_MESSAGES[book.errorCode]}
       >
-        <Notice
-          tone="success"
-          message={
-            isUnaffordable
-              ? `We returned its ${formatCount(creditCost, 'credit')}, and some have been used since.`
-              : `Your ${formatCount(creditCost, 'credit')} are back. Retry uses the same ${creditCost} and nothing extra.`
-          }
-        />
+        {!isUnaffordable && (
+          <Notice
+            tone="success"
+            message={`Your ${formatCount(creditCost, 'credit')} are back. Retry uses the same ${creditCost} and nothing extra.`}
+          />
+        )}
       </EmptyState>
     </Screen>
   );

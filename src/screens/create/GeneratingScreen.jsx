@@ -1,7 +1,6 @@
-import sailingBoatImage from '../../assets/sailingBoat.jpg';
 import { useBook } from '../../hooks/useBooks';
-import Button from '../../ui/components/Button';
 import AppText from '../../ui/components/AppText';
+import Button from '../../ui/components/Button';
 import EmptyState from '../../ui/components/EmptyState';
 import Screen from '../../ui/components/Screen';
 import Skeleton from '../../ui/components/Skeleton';
@@ -34,7 +33,7 @@ const GeneratingScreen = ({ navigation, route }) => {
         footer={<Button label="Back to library" onPress={leave} />}
       >
         <EmptyState
-          image={sailingBoatImage}
+          icon="book"
           title="This book was deleted"
           message="It was removed on another device. An unfinished book's credits always come back."
         />

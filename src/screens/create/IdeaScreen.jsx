@@ -1,6 +1,6 @@
+import smilingStarImage from '../../assets/smilingStar.jpg';
 import { useCast } from '../../hooks/useCast';
 import { useStoryDraft } from '../../hooks/useStoryDraft';
-import smilingStarImage from '../../assets/smilingStar.jpg';
 import EmptyState from '../../ui/components/EmptyState';
 import Screen from '../../ui/components/Screen';
 import Skeleton from '../../ui/components/Skeleton';
