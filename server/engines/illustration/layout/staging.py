@@ -22,6 +22,7 @@ from engines.illustration.props.drawing import list_props
 from engines.illustration.scenery.drawing import get_location_info
 from engines.scene import Scene, SceneCharacter
 
+ARMCHAIR_LOCATIONS = ("bedroom", "clinic", "library", "living_room", "school")
 MAX_BED_RIDER_COUNT = 3
 MAX_BED_COMPANION_SIZE = 420
 
@@ -47,7 +48,7 @@ def build_figures(scene: Scene, stage: Stage) -> list[Figure]:
 def _gets_armchair(character: SceneCharacter, scene: Scene) -> bool:
     is_at_bedside = scene.vehicle == BED and character.pose == "hold"
     is_seated = character.pose == "sit" or is_at_bedside
-    return is_seated and is_grown_person(character) and get_location_info(scene.location).is_indoors
+    return is_seated and is_grown_person(character) and scene.location in ARMCHAIR_LOCATIONS
 
 
 def _build_ground_prop_figure(prop: str, stage: Stage) -> Figure:

@@ -173,3 +173,12 @@ def test_a_portrait_close_shot_of_two_is_much_closer_than_a_medium_shot():
         for shot in ("medium", "close")
     )
     assert close.cast_view.scale > medium.cast_view.scale * 1.25
+
+
+def test_an_adult_sits_in_an_armchair_in_a_room_and_on_the_ground_in_a_cave():
+    adult = SceneCharacter(Appearance(age_group="adult"), "sit")
+    in_room, in_cave = (
+        lay_out_scene(Scene(location, "day", "wide", (adult,)), "seed", 0, [LANDSCAPE])[0]
+        for location in ("living_room", "cave")
+    )
+    assert in_room.placements[0].bounds.height > in_cave.placements[0].bounds.height + 80
