@@ -21,7 +21,7 @@ pet: {pet} kept clear.
 page: 6
 scene: place day close | dino hold curious +hat | hero point laughing
 text: "In this hat?" {no} "In this boot?" No, no, no! {aside} [Silly {dino}!]
-helper: "Not there!" said {helper}.
+helper: {helper} hid the boots.
 item: No time to {item.use}!
 
 page: 7

@@ -43,7 +43,7 @@ text: {hero} tried posting him to Peru, but he wouldn't go in the envelope. {Her
 
 page: 8
 scene: bedroom day close | hero sit content | temper sit curious
-text: So {hero} stopped pushing, and opened the door. {Hero.they} put one hand on the hot, stripy fur, and breathed in slowly, and breathed out even more slowly. In, and out. In, and out. "You can be cross," said {hero}, "but you can't break things. What's the matter?" [Gradually, the growling slowed down until it matched {hero}'s breathing.]
+text: So {hero} stopped pushing, and opened the door. {Hero.they} put one hand on the hot, stripy fur, and breathed in slowly, and breathed out even more slowly. In, and out. In, and out. "You can be cross," said {hero}, "but you can't break things. What's the matter?"
 
 page: 10
 scene: garden day wide | hero cheer laughing | temper cheer laughing
@@ -70,7 +70,7 @@ text: They built it all over again. Right at the end, it wobbled, and {hero}'s e
 
 page: 15
 scene: kitchen sunset medium | hero sit laughing | temper sit happy | props cup
-text: {temper} stayed for tea. It turned out that he was often worse when he was hungry, and that a cheese sandwich could work wonders. {aside} He apologised about the cushion, and coughed up most of the feathers.
+text: {temper} stayed for tea. It turned out that he was often worse when he was hungry, and that a cheese sandwich could work wonders. He apologised about the cushion, and coughed up most of the feathers.
 item: Afterwards, they {item.used} quite peacefully.
 
 page: 16

@@ -47,7 +47,7 @@ text: After that, the rules came thick and fast. No smiling. No elbows. No breat
 
 page: 13
 scene: place day close | hero sit sad +activity
-text: {hero} went behind {place.spot1} and thought about going home. The score was nine hundred to minus six. {aside} But {hero} hadn't come for the trophy, not really. {Hero.they} had come because {activity} was fun, or used to be.
+text: {hero} went behind {place.spot1} and thought about going home. The score was nine hundred to minus six. But {hero} hadn't come for the trophy, not really. {Hero.they} had come because {activity} was fun, or used to be.
 pet: {pet} gave {hero} an encouraging look.
 
 page: 8
@@ -70,7 +70,7 @@ text: {champ} had a go, and toppled over. "One point!" called the referee. She h
 
 page: 8
 scene: place sunset wide | champ cheer laughing | hero cheer laughing +activity | ref cheer happy | all
-text: Soon everybody was {activity.doing}, dreadfully and happily. On her fortieth try, {champ} {activity.tricked}. "That's no points," said the referee. "I know," she beamed. "Wasn't it wonderful?" [And this time, everybody clapped.] [She was so surprised by the noise that she fell over again, and got a point.] {aside}
+text: Soon everybody was {activity.doing}, dreadfully and happily. On her fortieth try, {champ} {activity.tricked}. "That's no points," said the referee. "I know," she beamed. "Wasn't it wonderful?" [And this time, everybody clapped.] {aside}
 item: Afterwards they all {item.used}, with no rules at all.
 
 page: 15

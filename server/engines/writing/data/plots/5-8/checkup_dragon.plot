@@ -11,7 +11,7 @@ extra: medic = doctor, Dr Anand, she
 
 page: 8
 scene: living_room day medium | hero think worried
-text: Today {hero} was going to see the {topic}. {premise} {Hero.they} had explained that {hero.they_were} far too busy, and had even offered to send <a photograph|a teddy|a nice letter> instead. [But apparently you have to go in person.] [{hero} considered this to be a very old-fashioned way of doing things.]
+text: Today {hero} was going to see the {topic}. {premise} {Hero.they} had explained that {hero.they_were} far too busy, and had even offered to send <a photograph|a teddy|a nice letter> instead. [But apparently you have to go in person.]
 
 page: 9
 scene: town day wide | hero walk worried | all

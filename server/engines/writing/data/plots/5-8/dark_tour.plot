@@ -9,7 +9,7 @@ extra: dark = cloud, the Dark, it
 
 page: 8
 scene: bedroom night wide | hero sit worried | in bed
-text: {hero} was not afraid of <spiders, or sprouts, or the big slide|worms, or thunder, or the deep end>. But every night, the light went click, and in came the dark. {premise} [It never even knocked.] [It simply poured in from the corners, and filled the whole bedroom up to the ceiling.]
+text: {hero} was not afraid of <spiders, or sprouts, or the big slide|worms, or thunder, or the deep end>. Bedtime was another matter. {premise} Every night, the light went click, and in came the dark. [It never even knocked.] [It simply poured in from the corners, and filled the whole bedroom up to the ceiling.]
 
 page: 9
 scene: bedroom night medium | hero wave worried | grownup stand sleepy | in bed
@@ -28,11 +28,11 @@ text: One night, {hero} tried to get rid of it. {Hero.they} scooped some dark in
 
 page: 8
 scene: bedroom night medium | hero hold surprised +torch
-text: So {hero} borrowed a torch. The dark dived under the bed, and then it disappeared behind the wardrobe. Wherever the light went, the dark scrambled out of the way. "That's funny," thought {hero}. "That's just what I would do if I was scared." [And that gave {hero.them} an idea.] [It was an enormous idea, and {hero.they} needed a minute to get used to it.]
+text: So {hero} borrowed a torch. The dark dived under the bed, and then it disappeared behind the wardrobe. Wherever the light went, the dark scrambled out of the way. "That's funny," thought {hero}. "That's just what I would do if I was scared." [And that gave {hero.them} an idea.]
 
 page: 8
 scene: bedroom night close | hero sit curious +torch | dark stand worried
-text: {hero} took one slow breath, and switched the torch off. "Hello," {hero.they} said. "I won't flash you." There was a long pause. "Thank you," said a soft, shy, velvety voice. "It does make me jump." [It was the Dark, and it was much smaller than it looked.]
+text: {hero} took one slow breath, and switched the torch off. "Hello," {hero.they} said. "I won't shine it at you." There was a long pause. "Thank you," said a soft, shy, velvety voice. "It does make me jump." [It was the Dark, and it was much smaller than it looked.]
 
 page: 10
 scene: bedroom night medium | dark stand sad | hero think curious
@@ -40,7 +40,7 @@ text: "Why do you creep in like that?" asked {hero}. "I'm trying not to wake any
 
 page: 8
 scene: bedroom night wide | hero point laughing | dark stand content
-text: "What about the thing with the arms?" "That's only your dressing gown," said the Dark, "and the hump is the clothes that you were asked to put away." "And the noise?" "That's the radiator, whose name is <Keith|Maureen|Norman>." [It was difficult to go on being terrified of anything with a name like that.] {aside}
+text: "What about the thing with the arms?" "That's only your dressing gown," said the Dark, "and the hump is the clothes that you were asked to put away." "And the noise?" "That's the radiator, whose name is <Keith|Maureen|Norman>." {aside}
 helper: "And that rumbling?" "That's only {helper}, snoring."
 
 page: 13

@@ -11,7 +11,7 @@ extra: small = girl, Posy, she
 
 page: 8
 scene: place day wide | hero stand happy
-text: There were at least a hundred interesting things about {hero}. {Hero.they} could <burp the first half of the alphabet|name nineteen dinosaurs|do a very good goose>, for a start. But lately, people only noticed {hero.their} {topic}. {premise} [That left ninety-nine things going to waste.] [It was like being a whole library where everybody borrowed the same book.]
+text: There were at least a hundred interesting things about {hero}. {Hero.they} could <burp the first half of the alphabet|name nineteen dinosaurs|do a very good goose>, for a start. But lately, people only noticed {hero.their} {topic}. [That left ninety-nine things going to waste.] [It was like being a library where everybody borrowed the same book.] {premise}
 
 page: 8
 scene: place day medium | nosy point curious | hero stand worried

@@ -10,7 +10,7 @@ extra: critic = goat, Monsieur Pah, he
 
 page: 8
 scene: place day wide | hero sit worried | props bowl
-text: {hero} liked about five foods, and felt that this was plenty. {premise} So it was a nasty shock, one dinner time {place.in}, to find {topic} on the plate, right next to something innocent. [They were very nearly touching.] [Nobody had asked {hero}, and {hero.they} would certainly have said no.]
+text: {hero} liked about five foods, and felt that this was plenty. {premise} So it was a nasty shock, one dinner time {place.in}, to find {topic} on the plate, right next to something innocent. [Nobody had asked {hero}, and {hero.they} would certainly have said no. They were very nearly touching.]
 
 page: 9
 scene: place day close | hero think worried | props bowl

@@ -13,11 +13,11 @@ define: boast = <Nothing gets past me|I never miss a thing|I notice absolutely e
 
 page: 8
 scene: place day wide | hero stand surprised | friend stand curious
-text: {hero} had left {thing.a} {place.in}, and in the morning, {thing.they_were} gone. Luckily, along came {friend.intro}. {premise} "I am also a great detective," said {friend}. ["I started on Monday."] [{hero} had never hired a detective before, and there didn't seem to be any others.]
+text: {hero} had left {thing.a} {place.in}, and in the morning, {thing.they_were} gone. Luckily, along came {friend.intro}. {premise} "I am also a great detective," said {friend}. ["I started on Monday."]
 
 page: 8
 scene: place day medium | friend point happy | hero hold curious +magnifier
-text: "I was on guard here all night," said {friend}, yawning, "so this thief must be a genius. But don't worry. {boast}!" {aside} {hero} politely pointed out that {friend} was facing the wrong way. ["That was a test," said {friend}.]
+text: "I was on guard here all night," said {friend}, yawning, "so this thief must be a genius. But don't worry. {boast}!" {hero} politely pointed out that {friend} was facing the wrong way. ["That was a test," said {friend}.]
 helper: {helper} {helper.was} put in charge of looking under things.
 pet: {pet} was questioned, but had no comment.
 
@@ -32,8 +32,8 @@ item: To help them think, they {item.used}.
 
 page: 11
 scene: place day wide | friend walk surprised | hero think curious
-text: They followed the trail round {place.spot1}, and round it again, and round once more. Every time, there were more tracks. "It's a whole gang!" gasped {friend}. {aside} {hero} suggested stopping, and the gang stopped too.
-helper: {helper} got dizzy and had to have a rest.
+text: They followed the trail round {place.spot1}, and round it again, and round once more. Every time, there were more tracks. "It's a whole gang!" gasped {friend}. {hero} suggested stopping, and the gang stopped too.
+helper: By then, {helper} {helper.was} quite dizzy.
 
 page: 8
 scene: place day medium | witness point surprised | hero think curious | friend stand curious

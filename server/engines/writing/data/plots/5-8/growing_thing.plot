@@ -35,13 +35,13 @@ text: {hero} tried to be careful, but the word kept sneaking in. "Never mind," {
 
 page: 8
 scene: place day medium | mayor point surprised | hero stand worried | props thing
-text: Up puffed {mayor}. "You can't leave that here," she said. "It's blocking the view, and I am using the view. Whose is it?" {hero} tried very hard not to answer. "M-m-mine." {aside} {grow}! [Off flew the mayor's hat.]
-helper: {helper} shouted, "Don't say it!"
+text: Up puffed {mayor}. "You can't leave that here," she said. "It's blocking the view, and I am using the view. Whose is it?" {hero} tried very hard not to answer. "M-m-mine." {grow}! [Off flew the mayor's hat.]
+helper: "Now you've done it," said {helper}.
 
 page: 10
 scene: place day wide | mayor point worried | hero hold worried +rope | props thing
-text: They tried pushing, and they tried pulling. The mayor tried making a law against it, and read the law out twice in a stern voice. {aside} But {thing} had never been to school, and took no notice whatsoever.
-helper: {helper} heaved until the rope went twang.
+text: They tried pushing, and they tried pulling. The mayor tried making a law against it, and read the law out twice in a stern voice. But {thing} had never been to school, and took no notice whatsoever.
+helper: Even {helper} couldn't shift {thing.them}.
 item: They even {item.used}, in case that helped.
 
 page: 13

@@ -24,7 +24,7 @@ pet: {pet} kept well out of the drips.
 
 page: 8
 scene: place day medium | jolly cheer laughing | friend stand sad | hero stand surprised | cloud stand sad
-text: "Did somebody say GRUMPS?" In swooped {jolly} the parrot, with a badge and a hooter. "Turn that frown upside down!" he squawked. {friend} thought about it, and slowly turned {friend.their} whole self upside down instead. "{humph}." [The cloud got a little bigger.] [{jolly} was not discouraged, because nothing had ever discouraged him in his life.]
+text: "Did somebody say GRUMPS?" In swooped {jolly} the parrot, with a badge and a hooter. "Turn that frown upside down!" he squawked. {friend} thought about it, and slowly turned {friend.their} whole self upside down instead. "{humph}." [The cloud got a little bigger.]
 
 page: 9
 scene: place day close | jolly point laughing | friend stand sad
@@ -37,7 +37,7 @@ text: "Count your blessings!" cried {jolly}. "You've got a lovely {friend.home}!
 
 page: 8
 scene: place day wide rain | jolly cheer laughing | friend stand sad | hero stand worried | props drum balloon
-text: So {jolly} brought in twelve tap-dancing {place.locals} and a song called Smile, Smile, Smile. {aside} It had nineteen verses. By the end, the cloud covered the whole of {place}, and everybody was dripping.
+text: So {jolly} brought in twelve tap-dancing {place.locals} and a song called Smile, Smile, Smile. It had nineteen verses. By the end, the cloud covered the whole of {place}, and everybody was dripping.
 item: In verse ten, they all {item.used}. "{humph}," said {friend}.
 
 page: 13
@@ -60,7 +60,7 @@ text: They grumbled that {place.high} was too high, and that {place.ground} was 
 
 page: 14
 scene: place day medium | hero cheer laughing | friend cheer curious
-text: Round three was Sighing. {hero} did a long one with a flop at the end. But {friend} did one so deep and so gloomy that {place.spot1} sagged. {aside} "You've got a real gift," said {hero}. ["I practise," said {friend}.]
+text: Round three was Sighing. {hero} did a long one with a flop at the end. But {friend} did one so deep and so gloomy that {place.spot1} sagged. "You've got a real gift," said {hero}. ["I practise," said {friend}.]
 item: For round four they {item.used}, as crossly as possible.
 
 page: 12

@@ -34,7 +34,7 @@ text: "Step twenty. Whatever you do, don't think about <pineapples|sausages|jell
 
 page: 8
 scene: place day medium | friend stand worried +hat | hero hold curious +book | props scarf
-text: By step forty, {friend} was wearing three scarves, balancing a spoon and humming. "Step forty-one," read {hero}. "Relax." {aside} "I AM RELAXED!" squeaked {friend}, and the spoon fell off. [That meant going back to step six.]
+text: By step forty, {friend} was wearing three scarves, balancing a spoon and humming. "Step forty-one," read {hero}. "Relax." "I AM RELAXED!" squeaked {friend}, and the spoon fell off. [That meant going back to step six.]
 item: For step forty-two, they {item.used}. That was the only good one.
 
 page: 13
@@ -67,7 +67,7 @@ item: Between tries they {item.used}, for energy.
 
 page: 8
 scene: place sunset wide rainbow | friend cheer laughing | hero cheer laughing | all
-text: So {friend} {friend.skilled}, and that felt so good that {friend.they} kept going. And then, in a way that wasn't in any book, {friend} really and truly {goal.did}. "{friend.sound}!" [You could hear the cheering all over {place}.] [Nobody could remember which step it was, and nobody cared in the slightest.] {aside}
+text: So {friend} {friend.skilled}, and that felt so good that {friend.they} kept going. And then, in a way that wasn't in any book, {friend} really and truly {goal.did}. "{friend.sound}!" [You could hear the cheering all over {place}.] {aside}
 item: To celebrate, they {item.used}.
 helper: {helper} cheered the longest.
 

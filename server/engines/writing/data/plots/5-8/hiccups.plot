@@ -26,7 +26,7 @@ text: "What were you wondering?" asked {hero}. "Only whether you might... HIC!" 
 
 page: 8
 scene: place day close | friend think worried | hero point curious
-text: First, they tried counting backwards from twenty. {friend} got all the way down to three, looked at {hero}, and HIC! The number two disappeared completely. [It turned up later behind {place.spot1}, looking rather shaken.] [For a while, everybody had to count straight from three to one.] {aside}
+text: First, they tried counting backwards from twenty. {friend} got all the way down to three, looked at {hero}, and HIC! The number two disappeared completely. [For a while, everybody had to count straight from three to one. Two turned up later behind {place.spot1}, looking rather shaken.] {aside}
 item: Next they {item.used}, which was lovely, but no cure at all.
 helper: "Try it upside down," said {helper}. That only turned them into cup-hics.
 

@@ -10,7 +10,7 @@ extra: owner = old woman, Mrs Pargeter, she
 
 page: 8
 scene: place day wide | hero stand surprised | props ball cup
-text: {hero} was {place.in}, doing something that {hero.they} had been asked not to do, when CRASH! That was the end of {owner}'s best teapot. {premise} [It had been one teapot, and now it was eleven.] [{hero} stared at the pieces, and wished very hard for it to be a minute ago.]
+text: {premise} One afternoon, {hero} was {place.in}, doing something that {hero.they} had been asked not to do, when CRASH! That was the end of {owner}'s best teapot. [It had been one teapot, and now it was eleven.] [{hero} stared at the pieces, and wished very hard for it to be a minute ago.]
 
 page: 8
 scene: place day medium | owner stand surprised | hero stand worried
@@ -29,7 +29,7 @@ helper: "Are you feeling all right?" asked {helper}.
 
 page: 8
 scene: place day wide | owner think curious | hero point worried | fib cheer happy
-text: "How did the seal get in?" asked {owner}. "On a bicycle," said {hero}. "With his band." At once there was a bicycle, and three more seals with trombones. [A fib always needs more fibs to hold it up.] [They played only one tune, and they weren't particularly good at it.] {aside}
+text: "How did the seal get in?" asked {owner}. "On a bicycle," said {hero}. "With his band." At once there was a bicycle, and three more seals with trombones. [A fib always needs more fibs to hold it up.] {aside}
 item: "And then they {item.used}," {hero} added. So of course they did.
 
 page: 11

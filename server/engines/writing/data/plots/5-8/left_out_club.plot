@@ -15,7 +15,7 @@ text: Everybody {place.in} seemed to be in the middle of something, and {hero} w
 
 page: 8
 scene: place day medium | boss stand content | hero wave worried | props tent
-text: {boss} had started a club. "Can I play?" asked {hero}. "What's the password?" "<Pineapple|Marzipan|Hedgehog>?" That was right, so {boss} changed it. "Sorry," she said. "We're full." [{hero} felt as if {hero.they} had swallowed a cold stone.] [There was quite obviously room for at least another eleven people.] {aside}
+text: {boss} had started a club. "Can I play?" asked {hero}. "What's the password?" "<Pineapple|Marzipan|Hedgehog>?" That was right, so {boss} changed it. "Sorry," she said. "We're full." [There was quite obviously room for at least another eleven people. {hero} felt as if {hero.they} had swallowed a cold stone.] {aside}
 pet: {pet} would have let {hero} into any club at all.
 
 page: 9
@@ -68,7 +68,7 @@ text: "Tell her we're full," whispered somebody. {hero} thought about it, and fo
 
 page: 8
 scene: place sunset medium | boss stand worried | hero wave content | boy stand happy
-text: At last, {boss} came to the edge of the game. "I don't know your password," she mumbled. "You hurt my feelings," said {hero}. "I know. I'm sorry." {hero} nodded, and then said it first. "Hello." [It was the same password for everybody.] [She had to try twice, but eventually she managed to say it back.]
+text: At last, {boss} came to the edge of the game. "I don't know your password," she mumbled. "You hurt my feelings," said {hero}. "I know. I'm sorry." {hero} nodded, and then said it first. "Hello." [It was the same password for everybody.]
 
 page: 15
 scene: place sunset wide | boss cheer laughing | hero cheer laughing | boy cheer happy | all

@@ -11,7 +11,7 @@ extra: small = boy, Otis, he
 
 page: 8
 scene: place day wide | hero cheer laughing | lost stand happy
-text: Nobody in the world was quite like {lost}. Whenever {hero} came in, {lost}'s whole face switched on, as though the best part of the day had just arrived. {premise} [It happened every single time, even when {hero} had only been gone for a minute.]
+text: Nobody in the world was quite like {lost}. Whenever {hero} came in, {lost}'s whole face switched on, as though the best part of the day had just arrived. [It happened every single time, even when {hero} had only been gone for a minute.] {premise}
 
 page: 9
 scene: place day medium | lost point happy | hero stand laughing

@@ -10,7 +10,7 @@ extra: neighbour = old woman, Mrs Adeyemi, she
 
 page: 8
 scene: place day wide | hero hug laughing | lost stand happy
-text: {lost} was the best {lost.kind} in the world. {hero} had not met all the others, but some things you just know. {premise} [The two of them had spent more happy days {place.in} than anyone could count.] [They didn't always do very much, but they always did it together.]
+text: {lost} was the best {lost.kind} in the world. {hero} had not met all the others, but some things you just know. {premise} [The two of them had spent more happy days {place.in} than anyone could count. They didn't always do very much, but they always did it together.]
 
 page: 9
 scene: place day medium | lost stand happy | hero cheer laughing

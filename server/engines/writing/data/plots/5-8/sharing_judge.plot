@@ -12,7 +12,7 @@ define: ruling = <Perfectly fair|Fair is fair|Case closed>
 
 page: 8
 scene: place day wide | hero stand happy | props thing
-text: The best thing {place.in} was {thing}, and {hero} knew it. {premise} The trouble was that other people knew it too. [There were plenty of other things to play with, but they were all <rubbish|the wrong shape|boring>.] [Nobody had even looked at them since the beginning of the afternoon.]
+text: The best thing {place.in} was {thing}, and {hero} knew it. {premise} The trouble was that other people knew it too. [There were plenty of other things to play with, but they were all <rubbish|the wrong shape|boring>.]
 
 page: 8
 scene: place day medium | hero point worried | playmate point worried | props thing
@@ -27,7 +27,7 @@ item: They {item.used} instead, but their hearts weren't in it.
 
 page: 8
 scene: place day wide | judge stand content | hero stand surprised | playmate stand surprised
-text: Down flapped an owl in a curly wig. "I am {judge}, and I make things fair," he said. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Nobody even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.] ["Another satisfactory result," he added, and polished his beak on his sleeve.]
+text: Down flapped an owl in a curly wig. "I am {judge}, and I make things fair," he said. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Neither of them even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.] ["Another satisfactory result," he added, and polished his beak on his sleeve.]
 
 page: 11
 scene: place day medium | judge point happy | hero think worried | playmate think surprised
@@ -35,7 +35,7 @@ text: "Longer turns, please," they said. "Very well," said {judge}. "{playmate} 
 
 page: 8
 scene: place day medium | judge point content | hero stand surprised | playmate stand worried | props thing
-text: When they complained, the judge got out a tape measure. "Then we shall have two halves. Who wants the left, and who wants the right?" "NO!" shouted {hero} and {playmate}. [It was the first thing they had agreed on all day.] {aside}
+text: When they complained, the judge got out a tape measure. "In that case, we shall have two identical halves. Who would like the left, and who would prefer the right?" "NO!" shouted {hero} and {playmate}. [It was the first thing they had agreed on all day.] {aside}
 helper: {helper} quickly hid the judge's scissors.
 
 page: 13
@@ -44,7 +44,7 @@ text: "One of you could have {thing}," said the judge, "and the other could have
 
 page: 8
 scene: place day wide | hero sit sad | playmate sit sad | judge stand content | props thing rope
-text: "In that case, nobody shall have a turn," said the judge, and put a rope round {thing}. "Now you are both equally miserable. {ruling}!" [And the awful thing was that he was right.] [Nobody had ever been treated so fairly, or enjoyed it so little.] {aside}
+text: "Very well, then nobody shall have a turn," said the judge, and put a rope round {thing}. "Now you are both equally miserable. {ruling}!" [And the awful thing was that he was right.] {aside}
 item: They {item.used}, in a gloomy sort of way.
 pet: Even {pet} sighed.
 
@@ -66,7 +66,7 @@ text: {playmate} {thing.used}, and {hero} sang. Waiting was itchy at first. But 
 
 page: 8
 scene: place sunset wide | hero cheer laughing | playmate cheer laughing | all | props thing
-text: {playmate} really did swap. Then {hero} {thing.used}, and it was even better with somebody shouting, "Go on!" Back and forth they went, until they lost count of whose turn it was. [The judge tried to keep a record, but eventually he ran out of paper.] {aside}
+text: {playmate} really did swap, and then {hero} {thing.used}, which was even better with somebody shouting, "Go on!" Back and forth they went, until they lost count of whose turn it was. [The judge tried to keep a record, but eventually he ran out of paper.] {aside}
 helper: {helper} got a turn as well.
 item: Whoever was waiting {item.used}.
 

@@ -60,7 +60,7 @@ text: "Is that everybody?" asked {hero}. "Yes," said {bug}. "There is certainly 
 
 page: 8
 scene: bedroom night wide | hero cheer laughing | bug wave sad | all
-text: Then {hero} spat, and the whole party went whirling down the plughole. "We'll be back tomorrow!" gurgled {bug}. "So will I," said {hero}. "Twice." [{Hero.their} teeth felt as smooth as pebbles.] [They were so clean that they almost squeaked when {hero.they} smiled.] {aside}
+text: Then {hero} spat, and the whole party went whirling down the plughole. "We'll be back tomorrow!" gurgled {bug}. "So will I," said {hero}. "Twice." [{Hero.their} teeth felt as smooth as pebbles.] {aside}
 item: Tomorrow {hero.they} would {item.use}, with a dazzling smile.
 
 page: 14

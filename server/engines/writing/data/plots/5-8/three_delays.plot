@@ -15,7 +15,7 @@ define: hurry = <No time, no time, no time to stop|Quick, quick, quick, or we'll
 
 page: 8
 scene: place day wide | hero walk happy | friend walk happy
-text: {hero} was off on a journey with {friend.intro}. {premise} Today was {friend}'s big chance to {goal}, but first they had to cross {place} before dark. ["We'll be fine," said {friend}, "so long as we don't stop."] [{Friend.they} had been looking forward to it for three hundred and sixty-four days.]
+text: {hero} was off on a journey with {friend.intro}. {premise} Today was {friend}'s big chance to {goal}, but first they had to cross {place} before dark. ["We'll be fine," said {friend}, "so long as we don't stop."]
 
 page: 9
 scene: place day medium | friend point happy | hero hold curious +map
@@ -25,7 +25,7 @@ item: It also allowed nine seconds to {item.use}, so they did that very fast.
 
 page: 8
 scene: place day close | knitter stand worried | hero hold content +scarf | friend stand worried
-text: Beside {place.spot1}, they met a sheep who had accidentally knitted herself into her own scarf. "{hurry}!" cried {friend}. "Just one minute," said {hero}. It took twenty. ["Keep the wool," said {knitter}.] [{friend} spent the entire time going round and round in small, impatient circles.] {aside}
+text: Beside {place.spot1}, they met a sheep who had accidentally knitted herself into her own scarf. "{hurry}!" cried {friend}. "Just one minute," said {hero}. It took twenty. [{friend} spent the entire time going round and round in small, impatient circles. "Keep the wool," said {knitter}.] {aside}
 helper: {helper} found the loose end.
 pet: {pet} got wound up in it twice.
 
@@ -72,7 +72,7 @@ helper: {helper} brought up the rear.
 
 page: 8
 scene: place night wide | friend cheer laughing | hero cheer laughing | singer cheer happy | knitter wave happy | snail stand happy
-text: They arrived with exactly one minute to spare. And so, with three new friends watching, {friend} {goal.did}. It was even better than {friend.they} had imagined. ["HOORAY," said {singer}, as quietly as he could.] [Somehow it was nicer with a crowd, even a rather peculiar one.] {aside}
+text: They arrived with exactly one minute to spare. And so, with three new friends watching, {friend} {goal.did}. It was even better than {friend.they} had imagined. [Somehow it was nicer with a crowd, even a rather peculiar one. "HOORAY," said {singer}, as quietly as he could.] {aside}
 item: Afterwards they {item.used}, and nobody hurried.
 
 page: 15

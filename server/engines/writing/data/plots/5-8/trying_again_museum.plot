@@ -11,7 +11,7 @@ define: flop = <Whoops, wobble, FLUMP|Oops, whoops, SPLAT|Wibble, wobble, BONK>
 
 page: 8
 scene: place day wide | hero cheer happy +activity
-text: {hero} had decided to be brilliant at {activity}. {premise} {Hero.they} had allowed the whole of <Saturday|Sunday> morning for it, which seemed like plenty. [The afternoon was for signing autographs.] [After all, it looked perfectly easy when other people did it.]
+text: {hero} had decided to be brilliant at {activity}. {premise} {Hero.they} had allowed the whole of <Saturday|Sunday> morning for it, which seemed like plenty. [After all, it looked perfectly easy when other people did it. The afternoon was for signing autographs.]
 
 page: 8
 scene: place day medium | hero sit surprised +activity

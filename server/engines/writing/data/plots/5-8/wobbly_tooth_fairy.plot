@@ -10,7 +10,7 @@ define: tooth = <Gordon|Mildred|Clive>
 
 page: 8
 scene: kitchen day medium | hero stand surprised +apple
-text: {hero} was halfway through <an apple|a piece of toast> when something moved that had never moved before. It was a tooth. {premise} [{hero} had always thought that they were a permanent arrangement.] [It was like discovering that one of the stairs had decided to leave.]
+text: {hero} was halfway through <an apple|a piece of toast> when something moved that had never moved before. It was a tooth. [It was like discovering that one of the stairs had decided to leave. {hero} had always thought that teeth were a permanent arrangement.] {premise}
 
 page: 8
 scene: place day wide | hero think worried

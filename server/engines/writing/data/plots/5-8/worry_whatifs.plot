@@ -73,7 +73,7 @@ text: On the way home, the bag was so light that {hero} had to check it was stil
 
 page: 16
 scene: living_room night medium | hero sit content | all
-text: From then on, there was a special time after tea for airing What-Ifs. Anybody could bring one, however silly it was, and it would get a proper listen. {aside} Outside those hours, the office was closed.
+text: From then on, there was a special time after tea for airing What-Ifs. Anybody could bring one, however silly it was, and it would get a proper listen. At all other times, the office was closed.
 helper: {helper} turned out to have a few as well.
 
 page: 8

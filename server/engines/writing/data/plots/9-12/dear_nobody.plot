@@ -95,4 +95,4 @@ text: They had no more use for the tin, but it seemed wrong to take it home. So 
 
 page: 12
 scene: bedroom night medium | hero sleep sleepy | in bed
-text: {hero} keeps the letters in a shoebox under the bed, and sometimes, last thing at night, composes another without bothering to write it down. Dear Somebody, it goes. Today was mostly all right. The house is making its settling noises, and the pillow is finally the right temperature, and I have definitely, with two i's, got something to tell you tomorrow. Yours sincerely, yours sleepily, yours... But that is usually as far as it gets.
+text: {hero} keeps the letters in a shoebox under the bed, and sometimes, last thing at night, composes another without bothering to write it down. "Dear Somebody," it goes. "Today was mostly all right. The house is making its settling noises, and the pillow is finally the right temperature, and I have definitely (spelt correctly) got something to tell you tomorrow. Yours sincerely, yours sleepily, yours..." But that is usually as far as it gets.
