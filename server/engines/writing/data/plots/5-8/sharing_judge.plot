@@ -27,7 +27,7 @@ item: They {item.used} instead, but their hearts weren't in it.
 
 page: 8
 scene: place day wide | judge stand content | hero stand surprised | playmate stand surprised
-text: Down flapped an owl in a curly wig. "I am {judge}, and I make things fair," he said. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Neither of them even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.] ["Another satisfactory result," he added, and polished his beak on his sleeve.]
+text: Down flapped an important-looking owl in a curly wig. "I am {judge}, and I make everything fair," he announced. "You shall have exactly one second each. Go! Stop! Go! Stop! Go! Stop!" Neither of them even had time to begin. "{ruling}," said the judge. [He looked very pleased with himself.] ["Another satisfactory result," he added, and polished his beak on his sleeve.]
 
 page: 11
 scene: place day medium | judge point happy | hero think worried | playmate think surprised
