@@ -125,5 +125,5 @@ test('Recovery', async ({ page, account }) => {
   await openApp(page, account);
   await getButton(page, '10 credits').click();
   await getButton(page, 'Start again').waitFor();
-  await takeMainScreenshots(page, 'recovery');
+  await takeScreenshot(page, 'recovery');
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useToast } from '../../app/contexts/ToastContext';
 import {
@@ -24,6 +24,7 @@ import PhotoSourceSheet from '../shared/PhotoSourceSheet';
 import HeroPhotoButton from './HeroPhotoButton';
 
 const DEFAULT_AGE = 4;
+const MIN_PHOTO_SIZE = 88;
 const MAX_PHOTO_SIZE = 144;
 // In a shorter window the subtitle would push the pronouns under the button.
 const MIN_HEIGHT_FOR_SUBTITLE = 620;
@@ -43,6 +44,7 @@ const OnboardingScreen = ({ navigation }) => {
   const creation = useCreateCastMember();
   const photoUpload = useUploadCastPhoto();
   const signOut = useSignOut();
+  const nameInput = useRef(null);
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState(null);
   const [age, setAge] = useState(DEFAULT_AGE);
@@ -50,6 +52,10 @@ const OnboardingScreen = ({ navigation }) => {
   const [photo, setPhoto] = useState(null);
   const [isPhotoSheetVisible, setIsPhotoSheetVisible] = useState(false);
 
+  const photoSize = Math.min(
+    MAX_PHOTO_SIZE,
+    Math.max(MIN_PHOTO_SIZE, Math.round(height * 0.16)),
+  );
   const isSaving = creation.isPending || photoUpload.isPending;
 
   const finishOnboarding = () => {
@@ -75,7 +81,10 @@ const OnboardingScreen = ({ navigation }) => {
   const saveHero = () => {
     const validationError = validateName(name);
     setNameError(validationError);
-    if (!validationError) {
+    if (validationError) {
+      // In a short window the field can be scrolled out of view.
+      nameInput.current.focus();
+    } else {
       Keyboard.dismiss();
       creation.mutate(
         { name: name.trim(), role: 'child', age, pronouns },
@@ -124,7 +133,7 @@ const OnboardingScreen = ({ navigation }) => {
       <View style={styles.group}>
         <HeroPhotoButton
           photo={photo}
-          size={Math.min(MAX_PHOTO_SIZE, Math.round(height * 0.16))}
+          size={photoSize}
           isDisabled={isSaving}
           onPress={() => setIsPhotoSheetVisible(true)}
         />
@@ -135,8 +144,9 @@ const OnboardingScreen = ({ navigation }) => {
         </AppText>
       </View>
       <Field
+        ref={nameInput}
         label="First name"
-        placeholder="Your child's first name"
+        placeholder="Child's name"
         value={name}
         error={nameError ?? serverNameError}
         autoCapitalize="words"

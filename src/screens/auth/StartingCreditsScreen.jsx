@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import AppText from '../../ui/components/AppText';
 import Button from '../../ui/components/Button';
@@ -9,7 +9,12 @@ import { formatCount } from '../../utils/format';
 import QueryFallback from '../shared/QueryFallback';
 import CreditStar from '../shared/CreditStar';
 
+// At the default text size, this width breaks the caption into two even lines.
+const CAPTION_WIDTH = 236;
+
 const StartingCreditsScreen = ({ navigation }) => {
+  const { width, height, fontScale } = useWindowDimensions();
+  const titleSeparator = width > height ? ' ' : '\n';
   const accountQuery = useAccount();
   const account = accountQuery.data;
   return (
@@ -27,12 +32,16 @@ const StartingCreditsScreen = ({ navigation }) => {
         <>
           <CreditStar creditCount={account.creditBalance} />
           <AppText role="heading" variant="title" isCentered>
-            {`Here are your\n${formatCount(
+            {`Here are your${titleSeparator}${formatCount(
               account.creditBalance,
               'free credit',
             )}`}
           </AppText>
-          <AppText color="textSecondary" isCentered style={styles.caption}>
+          <AppText
+            color="textSecondary"
+            isCentered
+            style={[styles.centered, { maxWidth: CAPTION_WIDTH * fontScale }]}
+          >
             One credit makes one page, with its picture and narration.
           </AppText>
         </>
@@ -45,9 +54,9 @@ const StartingCreditsScreen = ({ navigation }) => {
                 width={160}
                 height={160}
                 radius={radii.pill}
-                style={styles.skeleton}
+                style={styles.centered}
               />
-              <Skeleton width={220} height={76} style={styles.skeleton} />
+              <Skeleton width={220} height={76} style={styles.centered} />
             </>
           }
         />
@@ -58,8 +67,7 @@ const StartingCreditsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: spacing.xxl },
-  caption: { maxWidth: 236, alignSelf: 'center' },
-  skeleton: { alignSelf: 'center' },
+  centered: { alignSelf: 'center' },
 });
 
 export default StartingCreditsScreen;

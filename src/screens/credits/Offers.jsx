@@ -1,24 +1,24 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProducts, useUnfinishedPurchases } from '../../hooks/usePurchases';
 import AppText from '../../ui/components/AppText';
 import Card from '../../ui/components/Card';
 import Medallion from '../../ui/components/Medallion';
 import Skeleton from '../../ui/components/Skeleton';
-import layout from '../../ui/stylesheets/layout';
+import { spacing } from '../../ui/stylesheets/theme';
 import QueryFallback from '../shared/QueryFallback';
 import PackList from './PackList';
 import PlanCard, { isSubscribed } from './PlanCard';
 
 const UnavailableCard = () => (
-  <Card accessible style={layout.row}>
-    <Medallion icon="storefront" size={64} />
-    <View style={layout.fill}>
-      <AppText variant="subheading">Purchases are unavailable</AppText>
-      <AppText variant="small" color="textSecondary">
-        Credits can't be bought right now. The ones you have still work.
-      </AppText>
-    </View>
+  <Card accessible style={styles.unavailable}>
+    <Medallion icon="storefront" size={72} />
+    <AppText variant="subheading" isCentered>
+      Purchases are unavailable
+    </AppText>
+    <AppText variant="small" color="textSecondary" isCentered>
+      Credits can't be bought right now. The ones you have still work.
+    </AppText>
   </Card>
 );
 
@@ -76,5 +76,9 @@ const Offers = ({ account, purchaseFlow }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  unavailable: { gap: spacing.sm, paddingVertical: spacing.xl },
+});
 
 export default Offers;

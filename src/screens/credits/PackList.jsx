@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import AppText from '../../ui/components/AppText';
 import Button from '../../ui/components/Button';
 import Card from '../../ui/components/Card';
@@ -12,10 +13,10 @@ const MIN_WIDTH_PER_PRICE_CHARACTER = 52;
 
 /** The packs as columns, or as rows when large text or a long price would not fit a column. */
 const PackList = ({ packs, getBuyButtonProps }) => {
-  const { width, fontScale } = useWindowDimensions();
   const priceLength = Math.max(...packs.map(({ price }) => price.length));
-  const hasColumns =
-    width / fontScale >= priceLength * MIN_WIDTH_PER_PRICE_CHARACTER;
+  const hasColumns = !useIsWindowNarrow(
+    priceLength * MIN_WIDTH_PER_PRICE_CHARACTER,
+  );
   const featuredIndex = Math.floor(packs.length / 2);
   return (
     <Section label="Packs · never expire">

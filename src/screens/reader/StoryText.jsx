@@ -13,7 +13,8 @@ import { typography } from '../../ui/stylesheets/theme';
 const DESIGN_WIDTH = 390;
 const MIN_SIZE_RATIO = 0.82;
 const MAX_SIZE_RATIO = 1.35;
-const MAX_FONT_SCALE = 2;
+// Story text is already large: this is twice the body size, and leaves the picture visible.
+const MAX_FONT_SCALE = 1.5;
 const MAX_HEIGHT_SHARE = 0.16;
 const MIN_LINE_COUNT = 2;
 const WORD_GAP_EM = 0.27;

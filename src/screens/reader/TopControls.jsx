@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import Chip from '../../ui/components/Chip';
 import IconButton from '../../ui/components/IconButton';
 import { colors, spacing } from '../../ui/stylesheets/theme';
@@ -17,7 +18,7 @@ const TopControls = ({
   onToggleDim,
 }) => {
   const { top, side } = useReaderInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsWindowNarrow(MIN_WIDTH_FOR_ICON);
   const autoTurnIcon = isAutoTurnOn ? 'checkmark-circle' : 'ellipse-outline';
   return (
     <FadingView
@@ -34,7 +35,7 @@ const TopControls = ({
       <Chip
         role="switch"
         label="Auto-turn"
-        icon={width / fontScale < MIN_WIDTH_FOR_ICON ? null : autoTurnIcon}
+        icon={isNarrow ? null : autoTurnIcon}
         isSelected={isAutoTurnOn}
         style={[styles.autoTurn, !isAutoTurnOn && styles.unselected]}
         onPress={onToggleAutoTurn}

@@ -1,4 +1,4 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -12,10 +12,12 @@ import Icon from '../../ui/components/Icon';
 import layout from '../../ui/stylesheets/layout';
 import { colors } from '../../ui/stylesheets/theme';
 
-const SIZE = 240;
+const MAX_SIZE = 240;
 
 /** A glowing star that holds `creditCount` and grows in when it mounts. */
 const CreditStar = ({ creditCount }) => {
+  const { height } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, Math.round(height * 0.32));
   const progress = useTransitionProgress(true);
   const scale = progress.interpolate({
     inputRange: [0, 1],
@@ -24,9 +26,13 @@ const CreditStar = ({ creditCount }) => {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.container, { opacity: progress, transform: [{ scale }] }]}
+      style={[
+        styles.container,
+        { width: size, height: size },
+        { opacity: progress, transform: [{ scale }] },
+      ]}
     >
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 100 100">
+      <Svg width={size} height={size} viewBox="0 0 100 100">
         <Defs>
           <RadialGradient id="creditStarGlow">
             <Stop offset={0.2} stopColor={colors.accent} stopOpacity={0.4} />
@@ -43,20 +49,30 @@ const CreditStar = ({ creditCount }) => {
         />
       </Svg>
       <View style={[StyleSheet.absoluteFill, layout.centered]}>
-        <AppText variant="display" color="textOnLight" allowFontScaling={false}>
+        <AppText
+          variant="display"
+          color="textOnLight"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.21 }}
+        >
           {creditCount}
         </AppText>
       </View>
-      <Icon name="sparkles" size={32} style={styles.upperSparkles} />
-      <Icon name="sparkles" color="success" style={styles.lowerSparkles} />
+      <Icon name="sparkles" size={size * 0.13} style={styles.upperSparkles} />
+      <Icon
+        name="sparkles"
+        size={size * 0.09}
+        color="success"
+        style={styles.lowerSparkles}
+      />
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { width: SIZE, height: SIZE, alignSelf: 'center' },
-  upperSparkles: { position: 'absolute', top: 28, left: 18 },
-  lowerSparkles: { position: 'absolute', right: 14, bottom: 48 },
+  container: { alignSelf: 'center' },
+  upperSparkles: { position: 'absolute', top: '12%', left: '8%' },
+  lowerSparkles: { position: 'absolute', right: '6%', bottom: '20%' },
 });
 
 export default CreditStar;

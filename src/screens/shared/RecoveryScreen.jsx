@@ -22,7 +22,7 @@ const RecoveryScreen = ({ onRestart }) => {
       <EmptyState
         image={worriedCloudImage}
         title="Oh dear, we lost our page"
-        message="Something went wrong. Your books and credits are safe."
+        message="Your books and credits are safe."
         action={{ label: 'Start again', icon: 'refresh', onPress: restart }}
       />
     </Screen>

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import layout from '../stylesheets/layout';
 import { colors, radii, spacing } from '../stylesheets/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+
+// At the default text size. In a narrower window the action goes under the message.
+const MIN_WIDTH_FOR_SIDE_ACTION = 280;
 
 const TONES = {
   info: { icon: 'information-circle', color: 'accent' },
@@ -15,14 +19,22 @@ const TONES = {
 /** An inline message that screen readers announce, with an optional `action` (`{label, onPress}`). */
 const Notice = ({ title, message, tone = 'info', icon, action, style }) => {
   useAnnouncement([title, message].filter(Boolean).join('. '));
+  const isNarrow = useIsWindowNarrow(MIN_WIDTH_FOR_SIDE_ACTION);
   return (
     <View style={[layout.row, styles.notice, style]}>
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
-      <View accessible role="alert" style={layout.fill}>
-        {Boolean(title) && <AppText variant="smallStrong">{title}</AppText>}
-        {Boolean(message) && <AppText variant="small">{message}</AppText>}
+      <View style={layout.fill}>
+        <View accessible role="alert">
+          {Boolean(title) && <AppText variant="smallStrong">{title}</AppText>}
+          {Boolean(message) && <AppText variant="small">{message}</AppText>}
+        </View>
+        {action && isNarrow && (
+          <Button variant="link" style={styles.lowerAction} {...action} />
+        )}
       </View>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      {action && !isNarrow && (
+        <Button variant="link" style={styles.sideAction} {...action} />
+      )}
     </View>
   );
 };
@@ -37,7 +49,8 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.overlay,
   },
-  action: { minWidth: 44, maxWidth: '40%', marginVertical: -spacing.md },
+  lowerAction: { alignSelf: 'flex-start' },
+  sideAction: { minWidth: 44, maxWidth: '40%', marginVertical: -spacing.md },
 });
 
 export default Notice;

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import layout from '../stylesheets/layout';
 import { sizes } from '../stylesheets/theme';
 import AppText from './AppText';
@@ -9,8 +10,7 @@ const MIN_WIDTH_FOR_EQUAL_SIDES = 360;
 
 /** A Back button (`onBack`) or a Close button (`onClose`), a centred title and a `trailing` control. */
 const TopBar = ({ title, onBack, onClose, trailing }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_EQUAL_SIDES;
+  const isNarrow = useIsWindowNarrow(MIN_WIDTH_FOR_EQUAL_SIDES);
   const sideStyle = [styles.side, !(isNarrow && trailing) && styles.equalSide];
   return (
     <View style={[layout.row, styles.bar]}>
