@@ -9,7 +9,8 @@ from statistics import mean
 from dev.readability import get_reading_grade
 from dev.sample_briefs import FAMILY_CAST, SOLO_CAST, build_brief
 from engines.writing.bands import AGE_BANDS, AgeBand
-from engines.writing.casting import DEFAULT_TABLES, Caster, build_default_subject
+from engines.writing.caster import Caster
+from engines.writing.casting import DEFAULT_TABLES, build_default_subject
 from engines.writing.catalogue import read_frames
 from engines.writing.composition import compose_drafts
 from engines.writing.data_files import DataFileError

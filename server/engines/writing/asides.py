@@ -26,8 +26,8 @@ class AsideScheduler:
         self.used_lines: set[tuple[int, str]] = set()
         event_keys = {figure.key for page in script.pages for figure in page.figures}
         characters = [c for c in script.casting.supporting_characters if c.key not in event_keys]
-        # A character with notes appears early, which leaves pages for the notes to follow on.
-        characters.sort(key=lambda character: not character.notes)
+        # Invented characters come from the idea or the edits, so they take the earliest lines.
+        characters.sort(key=lambda character: (not character.notes, bool(character.cast_id)))
         self.characters_by_kind = {
             "helper": [character for character in characters if character.role != "pet"],
             "pet": [character for character in characters if character.role == "pet"],

@@ -11,8 +11,8 @@ from engines.writing.lexicon import CHARACTERS, CharacterEntry
 from engines.writing.outlines import KIND_SEPARATOR
 from engines.writing.parsing.clauses import find_clauses, find_main_verb
 from engines.writing.parsing.idea import Subject
-from engines.writing.parsing.mentions import Mention
 from engines.writing.parsing.normalization import FUNCTION_WORDS
+from engines.writing.parsing.noun_phrases import Mention
 from engines.writing.parsing.parser import read_phrase
 from engines.writing.parsing.pronouns import PRONOUNS_BY_WORD
 from engines.writing.parsing.spelling import is_dictionary_word

@@ -1,5 +1,6 @@
 """The title, setting and character list that the parent sees."""
 
+import re
 from collections.abc import Collection, Mapping, Sequence
 
 from titlecase import titlecase
@@ -7,15 +8,16 @@ from titlecase import titlecase
 from engines.writing.casting import Casting
 from engines.writing.catalogue import Catalogue
 from engines.writing.characters import Character
-from engines.writing.fields import build_fields
+from engines.writing.fields import build_fields, get_place_fields
 from engines.writing.grammar import add_article, capitalize_first
 from engines.writing.interface import OutlineCharacter
 from engines.writing.lexicon import ActivityEntry, CharacterEntry, PlaceEntry, ThingEntry
 from engines.writing.parsing.idea import ParsedIdea, Subject
 from engines.writing.parsing.subjects import FAMILY_ROLES
 from engines.writing.plots import Plot
-from engines.writing.templates import can_fill, fill_template, resolve_variants
+from engines.writing.templates import can_fill, fill_template, get_stable_hash, resolve_variants
 
+FRIEND_LABEL_PATTERN = re.compile(r"(?:[Tt]he )?\{friend\.label\}")
 MAX_TITLE_LENGTH = 80
 MAX_TEXT_LENGTH = 200
 KIND_SEPARATOR = ":"
@@ -29,7 +31,12 @@ ROLE_DESCRIPTIONS = {
     "relative": "Comes along to help",
     "other": "Comes along to help",
 }
-HERO_DESCRIPTION = "The hero of the story"
+HERO_DESCRIPTIONS = (
+    "Curious, kind and quick to help",
+    "Full of ideas, and braver than anyone knows",
+    "Notices what everyone else misses",
+    "Big-hearted, and never gives up",
+)
 
 
 def truncate_text(text: str, max_length: int) -> str:
@@ -68,6 +75,9 @@ def get_subject_fields(subject: Subject) -> dict[str, str]:
     label = subject.name or subject.label
     if isinstance(subject.entry, ActivityEntry):
         return {"subject": label, "subject.label": label}
+    if isinstance(subject.entry, PlaceEntry):
+        fields = get_place_fields(subject, subject.entry)
+        return {"subject": fields[""], "subject.name": fields[""], "subject.label": fields["label"]}
     is_proper = subject.name or not subject.text.islower()
     name = label if is_proper else f"the {label}"
     return {"subject": name, "subject.name": name, "subject.label": label}
@@ -80,13 +90,16 @@ def list_titles(
     subjects = [s for s in idea.subjects if s.cast_id != casting.hero.key and not plot.lessons]
     subjects.sort(key=lambda subject: max(rank_title_subject(subject), int(not plot.pages)))
     fields = build_fields(casting, {}) | (get_subject_fields(subjects[0]) if subjects else {})
-    titles = fill_all(plot.titles, fields, offset)
+    is_friend_named = casting.friend and any(s.name == casting.friend.name for s in subjects)
+    templates = [
+        FRIEND_LABEL_PATTERN.sub("{friend}", title) if is_friend_named else title
+        for title in plot.titles
+    ]
+    titles = fill_all(templates, fields, offset)
     titles += fill_all(catalogue.spare_lines["title"], fields, offset)
     # A stem matches the plural too.
-    stems = [(subject.name or subject.noun[:-1]).lower() for subject in subjects[:1]]
-    if subjects and casting.friend and casting.friend.key == subjects[0].key:
-        stems.append(casting.friend.noun[:-1])
-    titles.sort(key=lambda title: not any(stem in title.lower() for stem in stems))
+    stem = "".join(fields.get("subject.label", "").lower().split()[-1:])[:4]
+    titles.sort(key=lambda title: stem not in title.lower())
     titles.sort(key=lambda title: len(title) > MAX_TITLE_LENGTH)
     names = [character.name for character in casting.characters]
     return [truncate_text(format_title(title, names), MAX_TITLE_LENGTH) for title in titles]
@@ -104,12 +117,12 @@ def write_about(plot: Plot, casting: Casting) -> str:
 def describe_character(character: Character, plot: Plot, casting: Casting) -> str:
     fields = {"hero": casting.hero.name}
     if character is casting.hero:
-        return HERO_DESCRIPTION
+        return HERO_DESCRIPTIONS[get_stable_hash(plot.id) % len(HERO_DESCRIPTIONS)]
     if character is casting.lost and "lost" in plot.slots:
         return fill_template("Much loved, and remembered by {hero}", fields)
     if character.role and character is not casting.friend:
         return fill_template(ROLE_DESCRIPTIONS[character.role], fields)
-    has_trait = character.modifiers or character.entry.trait in character.noun
+    has_trait = character.modifiers or character.entry.trait[:3] == character.noun[:3]
     label = character.label if has_trait else f"{character.entry.trait} {character.noun}"
     phrase = f"the {label}" if "unique" in character.entry.look else add_article(label)
     about = write_about(plot, casting) if character is casting.friend else ""

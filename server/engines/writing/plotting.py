@@ -12,13 +12,13 @@ from engines.writing.interface import StoryBrief
 from engines.writing.lexicon import CHARACTERS, TERMS, CharacterEntry
 from engines.writing.outlines import fill_all
 from engines.writing.parsing.idea import ParsedIdea, Subject
-from engines.writing.parsing.mentions import OWNER_WORDS
+from engines.writing.parsing.noun_phrases import OWNER_WORDS
 from engines.writing.plots import Extra, Plot, PlotPage
 from engines.writing.scripts import Script, ScriptPage
 
 SPARE_EXTRA_NAMES = ("Marlo", "Indy", "Sunny")
 MAX_THOUGHT_COUNT = 3
-MASS_NOUN_SUFFIXES = ("ness", "ity", "ing", "ism", "ence", "ance", "ics", "ology", "ery", "esis")
+MASS_NOUN_SUFFIXES = ("ness", "ity", "ing", "ism", "ence", "ance", "ics", "ology", "esis")
 
 
 def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, seed: str) -> Character:
@@ -102,6 +102,15 @@ def build_plot_script(
     variant_number: int,
 ) -> Script:
     premise = write_premise(idea, casting, catalogue.band.max_note_word_count)
+    if casting.vehicle and casting.vehicle.text not in " ".join(premise):
+        fields = {
+            "hero": casting.hero.name,
+            "subject": add_article(" ".join((*casting.vehicle.modifiers, casting.vehicle.noun))),
+        }
+        premise += fill_all(catalogue.spare_lines["vehicle"], fields, variant_number)[:1]
+    if casting.lost and not {"lost", "topic"} & plot.slots.keys():
+        fields = {"hero": casting.hero.name, "subject": casting.lost.name}
+        premise += fill_all(catalogue.spare_lines["absence"], fields, variant_number)[:1]
     pages = select_pages(plot, brief.page_count)
     told_text = " ".join((*premise, casting.goal or "", casting.topic or "")).lower()
     unused_subjects = list_unused_subjects(idea, casting)

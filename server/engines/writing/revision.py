@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass, replace
 
-from engines.writing.casting import Caster, Casting, get_kind
+from engines.writing.caster import Caster
+from engines.writing.casting import Casting, get_kind
 from engines.writing.catalogue import RETELLING_PLOT_ID, Catalogue
 from engines.writing.characters import Character
 from engines.writing.conditions import apply_conditions

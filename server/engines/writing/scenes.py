@@ -1,12 +1,12 @@
-"""The picture for each finished page, and the cover."""
+"""The picture for each finished page."""
 
 import re
 from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from engines.appearance import Appearance
-from engines.scene import MAX_SCENE_CHARACTER_COUNT, Scene, SceneCharacter, Shot, TimeOfDay
-from engines.writing.casting import Casting
+from engines.scene import MAX_SCENE_CHARACTER_COUNT, Scene, SceneCharacter, Shot
+from engines.writing.casting import Casting, get_kind
 from engines.writing.characters import Character
 from engines.writing.drafts import Draft
 from engines.writing.lexicon import CHARACTERS
@@ -15,10 +15,12 @@ from engines.writing.scene_specs import FigureSpec
 
 MAX_PROP_COUNT = 3
 MAX_CLOSE_SHOT_CHARACTER_COUNT = 3
-MAX_COVER_CHARACTER_COUNT = 3
-COVER_TIMES: tuple[TimeOfDay, ...] = ("day", "day", "sunset")
 ALTERNATIVE_SHOTS: dict[Shot, Shot] = {"wide": "medium", "medium": "wide", "close": "medium"}
 RIDING_WORDS = "in|on|into|aboard|rode|sailed|steered|drove|flew"
+READER_ROLES = frozenset({"parent", "grandparent"})
+READER_SPEC = FigureSpec("grownup", "sit", "content", "book")
+PET_SPEC = FigureSpec("pet", "sleep", "sleepy")
+TEDDY = SceneCharacter(Appearance(species="teddy"), "sit", "content")
 SHARED_POSES = frozenset({"walk", "sit", "cheer", "wave"})
 
 
@@ -77,6 +79,29 @@ def is_ridden(thing: Subject, text: str) -> bool:
     return bool(get_artwork(thing, "vehicle") and re.search(pattern, text))
 
 
+def choose_vehicle(draft: Draft) -> str | None:
+    """Return what the plot names, else what the text rides, else the idea's own on a journey."""
+    spec, casting = draft.source.page.scene, draft.source.casting
+    if spec.vehicle:
+        return get_artwork(casting.thing, "vehicle") if spec.vehicle == "thing" else spec.vehicle
+    text = draft.render_text()
+    things = filter(None, (*draft.things, casting.thing, casting.vehicle))
+    ridden_thing = next((thing for thing in things if is_ridden(thing, text)), None)
+    is_walking = any(figure.role == "hero" and figure.pose == "walk" for figure in spec.figures)
+    is_afloat = get_kind(casting.place) in {"sea", "underwater"} and spec.shot == "wide"
+    is_journey = spec.location == "place" and (is_walking or is_afloat)
+    return get_artwork(ridden_thing or (casting.vehicle if is_journey else None), "vehicle")
+
+
+def list_bedside_figures(casting: Casting) -> list[SceneCharacter]:
+    """Return the family's pet and a grown-up with a book, or else a teddy."""
+    family = [other for other in casting.supporting_characters if other.cast_id]
+    pets = [build_figure(c, PET_SPEC, casting) for c in family if c.role == "pet"]
+    readers = [build_figure(c, READER_SPEC, casting) for c in family if c.role in READER_ROLES]
+    figures = list(filter(None, (*pets[:1], *readers[:1])))
+    return figures or [TEDDY] * ("teddy" not in casting.excluded_words)
+
+
 def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec]]) -> Scene:
     spec, casting = draft.source.page.scene, draft.source.casting
     figures = [build_figure(character, figure, casting) for character, figure in characters]
@@ -86,9 +111,7 @@ def build_scene(draft: Draft, characters: Collection[tuple[Character, FigureSpec
     props = [character.prop for character, _ in characters if character.appearance is None]
     props += [resolve_prop(prop, casting) for prop in spec.props]
     props += [get_artwork(thing, "prop") or get_artwork(thing, "vehicle") for thing in things]
-    vehicle = get_artwork(casting.thing, "vehicle") if spec.vehicle == "thing" else spec.vehicle
-    ridden_things = [thing for thing in draft.things if is_ridden(thing, draft.render_text())]
-    vehicle = vehicle or next((get_artwork(thing, "vehicle") for thing in ridden_things), None)
+    vehicle = choose_vehicle(draft)
     used_props = {vehicle, *(figure.held_prop for figure in drawn)}
     is_crowded = spec.shot == "close" and len(drawn) > MAX_CLOSE_SHOT_CHARACTER_COUNT
     is_at_place = spec.location == "place"
@@ -117,24 +140,7 @@ def build_scenes(drafts: Sequence[Draft]) -> list[Scene]:
         scene = build_scene(draft, characters.values())
         is_repeat = bool(scenes) and scenes[-1].shot == scene.shot
         scenes.append(replace(scene, shot=ALTERNATIVE_SHOTS[scene.shot]) if is_repeat else scene)
+    if len(scenes[-1].characters) == 1:
+        figures = (*scenes[-1].characters, *list_bedside_figures(drafts[-1].source.casting))
+        scenes[-1] = replace(scenes[-1], characters=figures)
     return scenes
-
-
-def build_cover(casting: Casting, seed: int) -> Scene:
-    invented = [c for c in casting.supporting_characters if not c.cast_id]
-    ordered = [casting.hero, *filter(None, [casting.friend]), *invented, *casting.characters]
-    characters = list({character.key: character for character in ordered}.values())
-    specs = [FigureSpec("hero", "wave"), *[FigureSpec("")] * len(characters)]
-    figures = [build_figure(c, spec, casting) for c, spec in zip(characters, specs, strict=False)]
-    props = [c.prop for c in characters if c.appearance is None]
-    props += [get_artwork(casting.thing, "prop"), get_artwork(casting.activity, "prop")]
-    thing_figures = list_thing_figures([casting.thing] if casting.thing else [])
-    return Scene(
-        location=get_artwork(casting.place, "location") or "meadow",
-        time_of_day=casting.time_of_day or COVER_TIMES[seed % len(COVER_TIMES)],
-        weather=casting.weather or "clear",
-        shot="medium",
-        characters=(*filter(None, figures), *thing_figures)[:MAX_COVER_CHARACTER_COUNT],
-        props=tuple(dict.fromkeys(filter(None, props)))[:MAX_PROP_COUNT],
-        vehicle=get_artwork(casting.thing, "vehicle"),
-    )

@@ -3,24 +3,35 @@
 import random
 from collections.abc import Sequence
 
-from engines.writing.casting import find_main_character, get_kind, list_subjects
+from engines.writing.bands import AGE_BANDS
+from engines.writing.casting import find_implied_place, find_main_character, get_kind, list_subjects
 from engines.writing.catalogue import Catalogue
 from engines.writing.interface import StoryBrief
-from engines.writing.lexicon import PLACES, ActivityEntry, CharacterEntry, PlaceEntry, ThingEntry
+from engines.writing.lexicon import (
+    CHARACTERS,
+    PLACES,
+    ActivityEntry,
+    CharacterEntry,
+    PlaceEntry,
+    ThingEntry,
+)
 from engines.writing.parsing.idea import ParsedIdea
 from engines.writing.parsing.lessons import LESSONS
 from engines.writing.plots import Plot
 from engines.writing.templates import get_stable_hash
 
-SLOT_SCORES = {"friend": 9, "thing": 3, "activity": 6, "place": 0}
+SLOT_SCORES = {"friend": 14, "thing": 3, "activity": 6, "place": 0}
 USAGE_SCORE = 8
-GOAL_SCORE = 10
+GOAL_SCORE = 18
+CLASH_PENALTY = 10
 NAME_SCORE = 12
-THEME_SCORE = 4
+THEME_SCORE = 6
 UNFILLED_SLOT_PENALTY = 3
-RECENT_PENALTY = 40
-MISFIT_PENALTY = 80
-JITTER = 3
+RECENT_PENALTY = 50
+MISFIT_PENALTY = 100
+REMOTE_PLACE_KINDS = frozenset({"sea", "underwater", "space"})
+MIN_RETOLD_STEP_COUNT = 3
+JITTER = 5
 RECENT_BOOK_COUNT = 10
 VARIANT_SEPARATOR = "#"
 VARIANT_CYCLE_LENGTH = 6
@@ -49,9 +60,11 @@ def build_plot_id(plot: Plot, brief: StoryBrief) -> str:
 
 def is_retold(idea: ParsedIdea, catalogue: Catalogue) -> bool:
     """Return whether `idea` has enough events to be the plot itself."""
-    action_count = sum(not event.is_state for event in idea.events)
-    min_event_count = 2 if catalogue.band.id == "2-4" else 3
-    return idea.lesson is None and action_count >= 2 and len(idea.events) >= min_event_count
+    action_count = sum(not step.is_state for step in idea.steps)
+    is_enough = len(idea.steps) >= MIN_RETOLD_STEP_COUNT or (
+        len(idea.events) > 1 and catalogue.band is AGE_BANDS[0]
+    )
+    return idea.lesson is None and action_count > 1 and is_enough
 
 
 def mentions_any(plot: Plot, words: frozenset[str]) -> bool:
@@ -78,32 +91,46 @@ def score_slots(plot: Plot, idea: ParsedIdea) -> float:
     for name, subjects in subjects_by_slot.items():
         if slot := plot.slots.get(name):
             if any(slot.accepts_kind(get_kind(subject)) for subject in subjects):
-                score += SLOT_SCORES[name] + USAGE_SCORE * plot.usage_by_slot[name]
+                usage = 0 if name == "friend" else plot.usage_by_slot[name]
+                score += SLOT_SCORES[name] + USAGE_SCORE * usage
             elif name != "place":
                 score -= UNFILLED_SLOT_PENALTY + SLOT_SCORES[name] * bool(subjects)
     if "goal" in plot.slots:
-        score += (
-            GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY - GOAL_SCORE * bool(idea.events)
-        )
+        score += GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY * (1 + 3 * bool(idea.events))
     return score
 
 
-def is_misfit(plot: Plot, idea: ParsedIdea) -> bool:
-    """Return whether `plot` rules out the idea's place or habitat, or needs what it excludes."""
-    place_kinds = [get_kind(place) for place in list_subjects(idea, PlaceEntry)]
+def list_place_kinds(idea: ParsedIdea) -> list[str]:
+    """Return the kinds of place that the idea names, implies or needs for a sea creature."""
+    places = [*list_subjects(idea, PlaceEntry), find_implied_place(idea.subjects)]
+    kinds = [get_kind(place) for place in places if place]
     main_character = find_main_character(idea)
     entry = main_character.entry if main_character else None
     if isinstance(entry, CharacterEntry) and entry.kind == "water":
-        place_kinds.append(PLACES[entry.place].kind)
-    is_place_wrong = bool(place_kinds) and not any(
-        map(plot.slots["place"].accepts_kind, place_kinds)
-    )
+        kinds.append(PLACES[entry.place].kind)
+    return kinds
+
+
+def count_clashes(plot: Plot, idea: ParsedIdea) -> int:
+    """Count the land animals and the weather that `plot` would take to the sea or to space."""
+    if not REMOTE_PLACE_KINDS.intersection(list_place_kinds(idea)[:1]):
+        return 0
+    kinds = [CHARACTERS[extra.kind].kind for extra in plot.extras if extra.kind in CHARACTERS]
+    has_weather = "weather" in plot.themes or any(p.scene.weather != "clear" for p in plot.pages)
+    return min(kinds.count("animal"), 2) + has_weather
+
+
+def is_misfit(plot: Plot, idea: ParsedIdea) -> bool:
+    """Return whether `plot` rules out the idea's place, or needs what the idea excludes."""
+    kinds = list_place_kinds(idea)
+    is_place_wrong = bool(kinds) and not any(map(plot.slots["place"].accepts_kind, kinds))
     return is_place_wrong or mentions_any(plot, idea.excluded_words)
 
 
 def score_plot(plot: Plot, idea: ParsedIdea, brief: StoryBrief) -> float:
     score = score_slots(plot, idea) + THEME_SCORE * len(idea.themes.intersection(plot.themes))
     score += NAME_SCORE * any(subject.text in plot.id.split("_") for subject in idea.subjects)
+    score -= CLASH_PENALTY * count_clashes(plot, idea)
     recent_names = list_recent_names(brief)
     if plot.id in recent_names:
         score -= RECENT_PENALTY + RECENT_BOOK_COUNT - recent_names.index(plot.id)

@@ -7,7 +7,7 @@ from engines.writing.descriptions import lower_first_word, retell_tokens
 from engines.writing.grammar import join_words
 from engines.writing.lexicon import PLACES, PlaceEntry
 from engines.writing.parsing.idea import Subject
-from engines.writing.parsing.mentions import Mention
+from engines.writing.parsing.noun_phrases import Mention
 from engines.writing.parsing.parser import read_phrase
 from engines.writing.parsing.tokens import SENTENCE_ENDS, Token, get_token
 

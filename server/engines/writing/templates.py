@@ -21,6 +21,7 @@ def get_stable_hash(*parts: object) -> int:
 
 
 def curl_quotes(template: str) -> str:
+    template = re.sub(r"(?<=[\s\"])'(?=\w)", "‘", template)
     return re.sub(r'(^|(?<=[\s\[<|(]))"(?=[^\s|>\]])', "“", template).translate(
         str.maketrans("\"'", "”’")
     )
@@ -59,6 +60,12 @@ def is_sentence_start(preceding_text: str, following_text: str) -> bool:
     return bool(SENTENCE_START_PATTERN.search(preceding_text[-4:]))
 
 
+def is_vocative(name: str, preceding_text: str, following_text: str) -> bool:
+    """Return whether a character is being addressed, which makes "the sun" into "Sun"."""
+    is_character = name.lower() in {"friend", "helper"}
+    return is_character and preceding_text.endswith(", ") and following_text[:1] in {*".!?"}
+
+
 def fill_template(template: str, values: Mapping[str, str]) -> str:
     """Insert `values` into `template`, whose variants and optional parts are resolved."""
     text, position = "", 0
@@ -67,7 +74,9 @@ def fill_template(template: str, values: Mapping[str, str]) -> str:
         position = match.end()
         article, name = match.groups()
         value = values[name.lower()]
-        if article:
+        if value.startswith("the ") and is_vocative(name, text, template[position:]):
+            value = capitalize_first(value.removeprefix("the "))
+        elif article:
             value = f"{article}{get_article(value)[1:]} {value}"
         elif name != name.lower() or is_sentence_start(text, template[position:]):
             value = capitalize_first(value)

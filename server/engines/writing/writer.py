@@ -5,9 +5,10 @@ from dataclasses import replace
 
 from engines.appearance import Appearance
 from engines.writing.bands import AGE_BANDS, get_age_band
-from engines.writing.casting import Caster
+from engines.writing.caster import Caster
 from engines.writing.catalogue import Catalogue, read_catalogue
 from engines.writing.composition import compose_drafts
+from engines.writing.covers import build_cover
 from engines.writing.descriptions import read_character
 from engines.writing.interface import (
     Outline,
@@ -24,7 +25,7 @@ from engines.writing.parsing.parser import parse_idea
 from engines.writing.plotting import build_plot_script
 from engines.writing.retelling.script import build_retelling_script
 from engines.writing.revision import revise_story
-from engines.writing.scenes import build_cover, build_scenes
+from engines.writing.scenes import build_scenes
 from engines.writing.selection import build_plot_id, select_plot, split_plot_id
 from engines.writing.templates import get_stable_hash
 

@@ -10,7 +10,7 @@ from engines.writing.parsing.beats import classify_beat, is_state
 from engines.writing.parsing.clauses import find_main_verb, find_stray_relative, is_noun_phrase
 from engines.writing.parsing.goals import find_action
 from engines.writing.parsing.idea import Event, Reference, Subject
-from engines.writing.parsing.mentions import Mention
+from engines.writing.parsing.noun_phrases import Mention
 from engines.writing.parsing.pronouns import PRONOUNS_BY_WORD, PronounResolver
 from engines.writing.parsing.tense import get_past_text, promote_gerund
 from engines.writing.parsing.tokens import Token, get_token
@@ -100,7 +100,8 @@ class EventBuilder:
         is_impersonal = get_verb_lemma(get_token(self.tokens, index + 1).word) in IMPERSONAL_VERBS
         if word == "it" and is_agent and not is_impersonal and self.resolver.topic:
             return [Reference(self.resolver.topic.key, f"the {self.resolver.topic.text}")]
-        if word == "we" and not self.resolver.antecedents:
+        has_group = len(self.resolver.antecedents) > (word == "us")
+        if word in {"we", "us"} and not has_group:
             self.resolver.add_antecedent(self.resolver.hero, is_agent)
             return [self.hero, "and", self.hero_forms["their"], "family"]
         if word in {"he", "she", "him"} and is_agent:
@@ -134,7 +135,7 @@ class EventBuilder:
         if verb_index is None:
             return None
         tokens = self.tokens[clause.start : clause.stop]
-        subjects = []
+        subjects, core_subjects = [], []
         skipped_indexes = {clause.start + offset for offset in find_stray_relative(tokens)}
         if find_main_verb(tokens) is None:
             skipped_indexes.update(range(clause.start, verb_index))
@@ -147,11 +148,14 @@ class EventBuilder:
                 self.parts.append(self.tokens[index].text)
             elif mention := self.mentions_by_start.get(index):
                 subjects.append(mention.subject)
+                if get_token(self.tokens, index - 1).tag not in {"preposition", "to"}:
+                    core_subjects.append(mention.subject)
                 self.parts += self.retell_mention(mention, index < verb_index)
                 skipped_indexes.update(range(index, mention.end))
             else:
                 self.parts += self.retell_pronoun(index, index < verb_index)
-        self.resolver.update_topic(subjects)
+        if all(token.word != "it" for token in tokens):
+            self.resolver.update_topic(core_subjects)
         predicate = self.tokens[verb_index : clause.stop]
         has_character = any(
             mention.start in range(verb_index, clause.stop) and is_character(mention.subject)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from engines.writing.grammar import WORD_CLASSES, join_words
+from engines.writing.lexicon import THINGS
 from engines.writing.parsing.tokens import Token, get_token
 from engines.writing.parsing.word_forms import get_verb_lemma
 
@@ -53,10 +54,18 @@ def find_goal(clause: Sequence[Token]) -> tuple[str | None, bool]:
         words = read_verb_phrase(clause, index, "find")
     elif lemma in WORD_CLASSES["job_verb"]:
         words = read_verb_phrase(clause, index)
-    if not words or len(words) > MAX_GOAL_WORD_COUNT or FIRST_PERSON_WORDS & set(words):
+    # Other plots are written for a lost object.
+    is_lost_object = words[:1] == ["find"] and lemma not in WISH_VERBS and words[-1] in THINGS
+    if (
+        not words
+        or is_lost_object
+        or len(words) > MAX_GOAL_WORD_COUNT
+        or FIRST_PERSON_WORDS & set(words)
+    ):
         return None, False
     is_whole_clause = index + 2 + len(words) >= len(clause)
-    return join_words(words), is_whole_clause and lemma in WISH_VERBS | EFFORT_VERBS
+    is_stated = lemma in WISH_VERBS | EFFORT_VERBS | WORD_CLASSES["job_verb"]
+    return join_words(words), is_whole_clause and is_stated
 
 
 def find_action(predicate: Sequence[Token]) -> str | None:

@@ -38,7 +38,9 @@ def list_lesson_subjects(idea: ParsedIdea, lesson: Lesson, text: str) -> list[Su
     subjects = []
     for subject in idea.subjects:
         is_home = getattr(subject.entry, "location", "") in HOME_LOCATIONS
-        is_vague = subject.entry is None and not (subject.determiner or subject.cast_id)
+        is_vague = subject.entry is None and not (
+            subject.determiner or subject.cast_id or subject.is_plural
+        )
         is_lesson_word = subject.text in lesson_text and lesson.id not in SLOT_LESSON_IDS
         if subject.name or not (is_home or is_vague or subject.noun in FRAMING_NOUNS):
             is_abstract = is_lesson_word and not subject.name

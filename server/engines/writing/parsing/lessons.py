@@ -8,7 +8,8 @@ from engines.writing.data_files import DATA_DIRECTORY, read_blocks, split_list
 
 FEELING_PATTERN = regex.compile(
     r"\b(?:(?:is|am|feels?|gets) (?:\w+ ){0,2}?(?:worried|scared|afraid|nervous|anxious|embarrassed"
-    r"|sad|upset|jealous|frightened|angry|cross|shy|frustrated) (?:about|of|that|to|when|nobody|no)"
+    r"|sad|upset|jealous|frightened|angry|cross|shy|frustrated|stressed)"
+    r" (?:about|of|that|to|when|nobody|no)"
     r"|(?:doesn't|don't) (?:want|like) (?:to|it)|(?:being|is|am) the only)\b"
     r"(?:(?! (?:and|so|but|because|us|we|our|me|my|i|tomorrow|next)\b)[^.,!?])+",
     regex.IGNORECASE,

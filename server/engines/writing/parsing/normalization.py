@@ -7,7 +7,7 @@ import regex
 
 from engines.writing.data_files import DATA_DIRECTORY, read_lines
 from engines.writing.grammar import CLOSED_CLASSES, WORD_CLASSES, get_lemmas
-from engines.writing.lexicon import TERMS
+from engines.writing.lexicon import PROPER_NAMES, TERMS
 from engines.writing.parsing.spelling import correct_word, is_dictionary_word
 
 WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*")
@@ -18,6 +18,8 @@ JOB_EMOJI_WORDS = {"🚀": "astronaut", "🚒": "firefighter", "🍳": "chef", "
 JOB_EMOJI_PATTERN = regex.compile(
     rf"[🧑👨👩]\p{{Emoji_Modifier}}?\u200d([{''.join(JOB_EMOJI_WORDS)}])"
 )
+PROPER_FIRST_WORDS = frozenset(name for name in PROPER_NAMES if " " not in name)
+SINGLE_QUOTED_PATTERN = regex.compile(r"(?<!\w)'(\w(?:[^']|(?<=\w)'(?=\w))*)'(?!\w)")
 NAMING_WORDS = frozenset({"called", "named"})
 FUNCTION_WORDS = frozenset({"to", "her"}).union(*(WORD_CLASSES[name] for name in CLOSED_CLASSES))
 
@@ -70,14 +72,15 @@ def replace_emoji(text: str) -> str:
 def clean_characters(text: str) -> str:
     text = JOB_EMOJI_PATTERN.sub(lambda match: f" {JOB_EMOJI_WORDS[match[1]]} ", text)
     text = replace_emoji(unicodedata.normalize("NFKC", text.translate(PUNCTUATION_MAP)))
+    text = SINGLE_QUOTED_PATTERN.sub(r'"\1"', text)
     text = regex.sub(r"[\p{Cf}\p{Variation_Selector}]", "", text)
     text = regex.sub(r"(?<=\s)-+(?=\s)|(?<=\w)/(?=\w\w)", ", ", text)
     text = regex.sub(r"[^\p{L}\p{M}\p{N}'\".,!?:&+/-]", " ", text)
     return " ".join(regex.sub(r"([.!?,])[.!?,]+", r"\1 ", text).split()).strip(", ")
 
 
-def restore_case(text: str) -> str:
-    """Lower-case dictionary words that are capitalised for emphasis or in title case."""
+def restore_case(text: str, name_words: Collection[str]) -> str:
+    """Lower-case dictionary words capitalised for emphasis, as a title or as the first word."""
     words = WORD_PATTERN.findall(text)
     is_title_case = len(words) > 2 and all(not word[0].islower() for word in words)
     is_title_case = is_title_case and any(
@@ -89,7 +92,10 @@ def restore_case(text: str) -> str:
         if word.isupper() and len(word) > 1:
             return word.lower()
         is_common = word.lower() in FUNCTION_WORDS or is_dictionary_word(word.lower())
-        return word.lower() if is_title_case and is_common else word
+        is_first = not text[: match.start()].strip() or text[: match.start()].rstrip()[-1] in ".!?"
+        is_name = word.lower() in name_words or word.lower() in PROPER_FIRST_WORDS
+        is_conventional = is_title_case or (is_first and not is_name)
+        return word.lower() if is_conventional and is_common else word
 
     return WORD_PATTERN.sub(get_replacement, text)
 
@@ -122,4 +128,4 @@ def correct_spelling(text: str, protected_words: Collection[str]) -> str:
 def normalize_text(text: str, cast_names: Collection[str]) -> str:
     """Normalise `text`, which has been through `clean_characters`."""
     name_words = {word for name in cast_names for word in WORD_PATTERN.findall(name.lower())}
-    return correct_spelling(apply_rewrites(restore_case(text), "speech"), name_words)
+    return correct_spelling(apply_rewrites(restore_case(text, name_words), "speech"), name_words)

@@ -21,8 +21,9 @@ from engines.writing.parsing.goals import find_goal
 from engines.writing.parsing.idea import Event, ParsedIdea, Subject
 from engines.writing.parsing.lesson_subjects import find_lost, list_lesson_subjects
 from engines.writing.parsing.lessons import Lesson, find_feeling_clause, find_lesson
-from engines.writing.parsing.mentions import Mention, find_mentions, is_after_copula
+from engines.writing.parsing.mentions import find_mentions, is_description
 from engines.writing.parsing.normalization import apply_rewrites, clean_characters, normalize_text
+from engines.writing.parsing.noun_phrases import Mention
 from engines.writing.parsing.tagger import tag_tokens
 from engines.writing.parsing.tokens import Token, tokenize_text
 from engines.writing.parsing.word_forms import get_verb_lemma
@@ -30,6 +31,7 @@ from engines.writing.parsing.word_forms import get_verb_lemma
 THEME_WORDS = read_word_lists(DATA_DIRECTORY / "parsing" / "themes.txt")
 GENERIC_CHARACTER_NOUNS = frozenset({"friend", "best friend", "creature", "pet", "animal"})
 PARENT_VOICE_WORDS = frozenset({"we", "our", "us", "help", "teach"})
+TRAIT_DISTANCE = 5
 MIN_PLOT_EVENT_COUNT = 3
 PARSE_CACHE_SIZE = 256
 
@@ -48,7 +50,19 @@ def read_phrase(text: str) -> tuple[list[Token], list[Mention]]:
 
 def is_empty(subject: Subject) -> bool:
     is_vague_place = subject.noun in {"world", "land", "room"} and not subject.modifiers
-    return is_vague_place or subject.noun in WORD_CLASSES["empty_noun"]
+    is_named_day = subject.noun == "day" and bool(subject.modifiers)
+    return is_vague_place or (subject.noun in WORD_CLASSES["empty_noun"] and not is_named_day)
+
+
+def apply_stated_trait(mention: Mention, tokens: Sequence[Token]) -> Subject:
+    """Replace the stock trait of the character in "the moon is a bit grumpy"."""
+    subject = mention.subject
+    following = tokens[mention.end : mention.end + TRAIT_DISTANCE]
+    traits = [t.word for t in following if t.word in WORD_CLASSES["animate_adjective"]]
+    is_stated = traits and any(token.tag == "auxiliary" for token in following[:2])
+    if is_stated and isinstance(subject.entry, CharacterEntry):
+        return replace(subject, entry=replace(subject.entry, trait=traits[0]))
+    return subject
 
 
 def collect_subjects(mentions: Sequence[Mention], tokens: Sequence[Token]) -> list[Subject]:
@@ -56,12 +70,12 @@ def collect_subjects(mentions: Sequence[Mention], tokens: Sequence[Token]) -> li
     subjects: dict[str, Subject] = {}
     previous: Subject | None = None
     for mention in mentions:
-        subject = mention.subject
+        subject = apply_stated_trait(mention, tokens)
         is_repeat = subject.name is None and any(
             subject.noun == earlier.noun for earlier in subjects.values()
         )
         if (
-            is_after_copula(tokens, mention.start)
+            is_description(tokens, mention)
             and isinstance(subject.entry, CharacterEntry)
             and not subject.name
         ):

@@ -11,7 +11,7 @@ from engines.writing.grammar import CACHE_SIZE, get_lemmas, list_singular_candid
 from engines.writing.lexicon import BRANDS, DOMINANT_PARTS_OF_SPEECH, NOUN_CATEGORIES, TERMS
 
 COMMON_WORD_COUNT = 6000
-KNOWN_WORD_ZIPF_FREQUENCY = 3.6
+KNOWN_WORD_ZIPF_FREQUENCY = 4.0
 MIN_WORD_LENGTH = 3
 LONG_WORD_LENGTH = 7
 MAX_EDIT_DISTANCE = 3
@@ -22,6 +22,7 @@ RARE_WORD_ZIPF_FREQUENCY = 2.0
 EDIT_PENALTY = 2.0
 
 SINGLE_WORD_TERMS = {term for term in TERMS if term.isalpha()}
+TERMS_BY_JOINED_FORM = {term.replace(" ", ""): term for term in sorted(TERMS) if " " in term}
 CANDIDATES = sorted(
     SINGLE_WORD_TERMS
     | {term + "s" for term in SINGLE_WORD_TERMS if not term.endswith("s")}
@@ -67,6 +68,11 @@ def correct_word(word: str) -> str:
         or zipf_frequency(word, "en") >= KNOWN_WORD_ZIPF_FREQUENCY
     ):
         return word
+    joined = process.extractOne(
+        word, TERMS_BY_JOINED_FORM.keys(), scorer=OSA.distance, score_cutoff=1
+    )
+    if joined and len(word) >= LONG_WORD_LENGTH:
+        return TERMS_BY_JOINED_FORM[joined[0]]
     matches = process.extract(
         word, CANDIDATES, scorer=OSA.distance, score_cutoff=MAX_EDIT_DISTANCE, limit=60
     )

@@ -80,8 +80,8 @@ def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState
 
 def is_verb_after_conjunction(candidate: Candidate, state: ClauseState) -> bool:
     last_verb = state.last_verb
-    is_parallel = last_verb is not None and (
-        candidate.form == get_verb_form(last_verb.word) or candidate.form == "present"
+    is_parallel = (candidate.form == "present" and candidate.next_tag == "to") or (
+        last_verb is not None and candidate.form in {get_verb_form(last_verb.word), "present"}
     )
     is_gerund_clause = candidate.form == "gerund" and candidate.takes_complement
     is_supported = (
@@ -92,7 +92,7 @@ def is_verb_after_conjunction(candidate: Candidate, state: ClauseState) -> bool:
 
 def is_verb(candidate: Candidate, previous: Token, state: ClauseState) -> bool:
     word, form = candidate.word, candidate.form
-    if previous.tag in NOUN_PHRASE_OPENERS:
+    if previous.tag in NOUN_PHRASE_OPENERS or (previous.tag == "number" and previous.word != "one"):
         return previous.word in {"all", "both"} and is_mostly_verb(word)
     if previous.tag in {"modal", "subject_pronoun", "relative"}:
         return True

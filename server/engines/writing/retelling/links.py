@@ -58,6 +58,7 @@ def get_subject_stage(subject: Subject, casting: Casting) -> str | None:
 def list_subject_links(passages: Sequence[Passage], casting: Casting) -> Iterator[Link]:
     """A subject's page follows its first event. A character or a thing may get a second, later."""
     seen_keys: set[str] = set()
+    recap_subject_count = 0
     for gap_index, passage in enumerate(passages, 1):
         for subject in passage.subjects:
             stage = get_subject_stage(subject, casting)
@@ -65,10 +66,11 @@ def list_subject_links(passages: Sequence[Passage], casting: Casting) -> Iterato
             if stage is None or is_absent or subject.key in seen_keys:
                 continue
             seen_keys.add(subject.key)
+            recap_subject_count += stage != "place"
             yield Link(gap_index, stage, subject, REPEAT_COST * (gap_index == len(passages)))
             if stage in {"character", "thing"} and gap_index + 1 < len(passages):
                 yield Link(gap_index + 1, stage, subject, REPEAT_COST)
-        if len(seen_keys) >= MIN_RECAP_SUBJECT_COUNT and gap_index < len(passages):
+        if recap_subject_count >= MIN_RECAP_SUBJECT_COUNT and gap_index < len(passages):
             yield Link(gap_index, "recap")
 
 

@@ -66,7 +66,13 @@ class Reteller:
         self.passage = passage
         self.current = apply_conditions(self.current, passage.text)
         places = [s for s in passage.subjects if isinstance(s.entry, PlaceEntry)]
-        place = places[-1] if places else find_implied_place(passage.subjects)
+        still_things = [s for s in passage.subjects if not getattr(s.entry, "vehicle", "")]
+        is_travel = passage.beat == "travel"
+        place = (
+            places[-1]
+            if places
+            else find_implied_place(passage.subjects if is_travel else still_things)
+        )
         if place and passage.beat not in {"wish", "make"}:
             self.current = replace(self.current, place=place)
         for subject in passage.subjects:

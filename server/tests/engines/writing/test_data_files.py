@@ -10,7 +10,8 @@ from engines.illustration.props.drawing import list_props
 from engines.illustration.scenery.drawing import list_locations
 from engines.illustration.vehicles.drawing import list_vehicles
 from engines.writing.bands import AGE_BANDS
-from engines.writing.casting import Caster, build_default_subject
+from engines.writing.caster import Caster
+from engines.writing.casting import build_default_subject
 from engines.writing.catalogue import read_catalogue
 from engines.writing.data_files import DataFileError, split_list
 from engines.writing.fields import build_fields
@@ -115,7 +116,7 @@ def test_every_creature_that_the_data_names_is_a_character():
     nouns = {entry.local for entry in PLACES.values()} | {brand.kind for brand in BRANDS.values()}
     nouns |= {species.replace("_", " ") for species in PET_SPECIES}
     for label, pool in NAME_POOLS.items():
-        nouns |= set(pool) if label.startswith(("local", "companion")) else set()
+        nouns |= set(pool) if label.startswith(("local", "resident", "companion")) else set()
 
     assert nouns <= CHARACTERS.keys()
 

@@ -31,6 +31,14 @@ def test_characters_are_the_cast_and_then_the_ideas_creature(writer):
     assert outline.characters[-1].description.startswith("A grumpy narwhal")
 
 
+def test_trait_selects_a_plot_about_it(writer):
+    briefs = [build_brief("a brave little cloud", 4, seed=str(seed)) for seed in range(20)]
+
+    assert {split_plot_id(writer.write_outline(brief).plot_id)[0] for brief in briefs} == {
+        "bossy_wind"
+    }
+
+
 def test_another_language_is_refused(writer):
     with pytest.raises(UnsupportedLanguageError):
         writer.write_outline(build_brief("Un conejo que tiene miedo de la lluvia", 4))

@@ -72,7 +72,7 @@ def test_events_are_retold_in_the_past_tense(text, expected_story):
         ("a hen who wants to see the ocean", "see the ocean"),
         ("a dragon that can't fly", "fly"),
         ("a mole who bakes pies", "bake pies"),
-        ("a bear loses his hat", "find his hat"),
+        ("a bear loses his roar", "find his roar"),
         ("Mia wants to see the ocean", None),
     ],
 )

@@ -90,3 +90,21 @@ def test_story_is_the_same_in_another_process(writer):
     )
 
     assert result.stdout.strip() == ascii(writer.write_story(brief, writer.write_outline(brief)))
+
+
+def test_named_vehicle_carries_the_cast(write_book):
+    story = write_book("a submarine trip with an octopus", 6)
+
+    assert "submarine" in {page.scene.vehicle for page in story.pages}
+
+
+def test_pet_and_a_grownup_are_at_the_bedside(write_book):
+    scene = write_book("a fox", 3, FAMILY_CAST).pages[-1].scene
+
+    assert [figure.cast_id for figure in scene.characters] == ["cast-0", "cast-4", "cast-1"]
+
+
+def test_parent_who_is_away_does_not_join_in(write_book):
+    story = write_book("Mum is going away for work and Sam misses her", 7, FAMILY_CAST)
+
+    assert not any(c.cast_id == "cast-1" for page in story.pages for c in page.scene.characters)

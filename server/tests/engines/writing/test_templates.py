@@ -19,6 +19,10 @@ def test_value_is_fitted_to_its_sentence(template, value, expected_text):
     assert fill_template(template, {"noun": value}) == expected_text
 
 
+def test_nameless_character_is_addressed_without_its_article():
+    assert fill_template("Bless you, {friend}!", {"friend": "the sun"}) == "Bless you, Sun!"
+
+
 def test_quotation_marks_are_curled_inside_variants():
     assert curl_quotes('<"It\'s me!"|"Hi," he said.>') == "<“It’s me!”|“Hi,” he said.>"
 
