@@ -19,13 +19,13 @@ export const findProgram = (...names) =>
 export const isListening = (host, port) =>
   new Promise(resolve => {
     const socket = net.connect({ host, port, timeout: CONNECT_TIMEOUT_MS });
-    const finish = isConnected => {
+    const finishProbe = isConnected => {
       socket.destroy();
       resolve(isConnected);
     };
-    socket.on('connect', () => finish(true));
-    socket.on('error', () => finish(false));
-    socket.on('timeout', () => finish(false));
+    socket.on('connect', () => finishProbe(true));
+    socket.on('error', () => finishProbe(false));
+    socket.on('timeout', () => finishProbe(false));
   });
 
 // A URL with no host names a Unix socket, which the server checks itself.

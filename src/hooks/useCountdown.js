@@ -5,14 +5,17 @@ import { useEffect, useReducer } from 'react';
  * stays right after timers were suspended in the background.
  */
 export const useCountdown = endTime => {
-  const [tickCount, tick] = useReducer(count => count + 1, 0);
+  const [tickCount, incrementTickCount] = useReducer(count => count + 1, 0);
   const secondsLeft = Math.max(0, Math.ceil((endTime - Date.now()) / 1000));
 
   useEffect(() => {
     if (secondsLeft === 0) {
       return undefined;
     }
-    const timer = setTimeout(tick, (endTime - Date.now()) % 1000 || 1000);
+    const timer = setTimeout(
+      incrementTickCount,
+      (endTime - Date.now()) % 1000 || 1000,
+    );
     return () => clearTimeout(timer);
   }, [endTime, secondsLeft, tickCount]);
 

@@ -16,7 +16,7 @@ export const useLibrary = () => {
     data: books,
     hasNextPage,
     isFetching,
-    isError,
+    isFetchNextPageError,
     fetchNextPage,
     refetch,
   } = query;
@@ -37,14 +37,15 @@ export const useLibrary = () => {
   const isNextPageNeeded =
     books?.length === bookCountAtEnd ||
     listedDownloads?.length < downloadedIds.size;
-  const canLoadMore = hasNextPage && isOnline && !isFetching && !isError;
+  const canLoadMore =
+    hasNextPage && isOnline && !isFetching && !isFetchNextPageError;
   useEffect(() => {
     if (isNextPageNeeded && canLoadMore) {
       fetchNextPage();
     }
   }, [isNextPageNeeded, canLoadMore, fetchNextPage]);
 
-  const refresh = useCallback(
+  const refreshLibrary = useCallback(
     () => Promise.all([refetch(), refreshCredits()]),
     [refetch, refreshCredits],
   );
@@ -54,15 +55,15 @@ export const useLibrary = () => {
   const previousUnfinishedCount = useRef(unfinishedCount);
   useEffect(() => {
     if (unfinishedCount < previousUnfinishedCount.current) {
-      refresh();
+      refreshLibrary();
     }
     previousUnfinishedCount.current = unfinishedCount;
-  }, [unfinishedCount, refresh]);
+  }, [unfinishedCount, refreshLibrary]);
 
   return {
     query,
     downloadedIds,
     loadMore: () => setBookCountAtEnd(books?.length ?? null),
-    refresh,
+    refreshLibrary,
   };
 };

@@ -17,9 +17,13 @@ export const useVoiceSample = speed => {
       return undefined;
     }
     let isCurrent = true;
-    const finish = () => setPlayingVoice(null);
+    const finishSample = () => setPlayingVoice(null);
     const playUrl = url =>
-      player.play(url, { speed, onEnd: finish, onInterrupt: finish });
+      player.play(url, {
+        speed,
+        onEnd: finishSample,
+        onInterrupt: finishSample,
+      });
 
     // The signed URL may have expired while the screen was open.
     const playWithNewUrl = async () => {
@@ -36,7 +40,7 @@ export const useVoiceSample = speed => {
       .catch(playWithNewUrl)
       .catch(() => {
         if (isCurrent) {
-          finish();
+          finishSample();
           showToast(
             "We couldn't play that sample. Please try again.",
             'danger',

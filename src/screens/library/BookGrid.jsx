@@ -16,7 +16,7 @@ const getBookId = book => book.id;
 
 /** The virtualised grid of `library`, the result of `useLibrary`. */
 const BookGrid = ({ library, emptyState, bottomInset, onBookAction }) => {
-  const { query, downloadedIds, loadMore, refresh } = library;
+  const { query, downloadedIds, loadMore, refreshLibrary } = library;
   const books = query.data;
   const isOnline = useIsOnline();
   const { columnCount, tileWidth } = useGridLayout();
@@ -24,7 +24,7 @@ const BookGrid = ({ library, emptyState, bottomInset, onBookAction }) => {
 
   const handleRefresh = async () => {
     setIsRefreshing(true);
-    await refresh();
+    await refreshLibrary();
     setIsRefreshing(false);
   };
 

@@ -23,7 +23,7 @@ const DeleteAccountSheet = ({ isVisible, account, onClose }) => {
   const deletion = useDeleteAccount();
   const [confirmationText, setConfirmationText] = useState('');
 
-  const close = () => {
+  const closeSheet = () => {
     if (!deletion.isPending) {
       setConfirmationText('');
       deletion.reset();
@@ -52,7 +52,7 @@ const DeleteAccountSheet = ({ isVisible, account, onClose }) => {
       isLoading={deletion.isPending}
       error={getErrorMessage(deletion.error)}
       onConfirm={() => deletion.mutate()}
-      onClose={close}
+      onClose={closeSheet}
     >
       <Notice message="A subscription keeps billing until you cancel it in the store." />
       <Field

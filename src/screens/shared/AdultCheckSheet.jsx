@@ -29,7 +29,7 @@ const AdultCheckSheet = ({ isVisible, onPass, onClose }) => {
     }
   };
 
-  const close = () => {
+  const closeSheet = () => {
     resetQuestion(null);
     onClose();
   };
@@ -38,7 +38,7 @@ const AdultCheckSheet = ({ isVisible, onPass, onClose }) => {
     <Sheet
       isVisible={isVisible}
       title="Grown-ups only"
-      onClose={close}
+      onClose={closeSheet}
       footer={
         <Button
           label="Continue"

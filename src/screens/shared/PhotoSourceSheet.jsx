@@ -17,22 +17,22 @@ const PROBLEM_MESSAGES = {
 const PhotoSourceSheet = ({ isVisible, onPick, onRemove, onClose }) => {
   const { pickPhoto, problem, clearProblem, openSettings } = usePhotoPicker();
 
-  const close = () => {
+  const closeSheet = () => {
     clearProblem();
     onClose();
   };
 
   // The sheet stays open meanwhile: iOS cannot present the picker from a modal that is closing.
-  const pickFrom = async source => {
+  const pickFromSource = async source => {
     const photo = await pickPhoto(source);
     if (photo) {
       onPick(photo);
-      close();
+      closeSheet();
     }
   };
 
   return (
-    <Sheet isVisible={isVisible} title="Add a photo" onClose={close}>
+    <Sheet isVisible={isVisible} title="Add a photo" onClose={closeSheet}>
       <AppText color="textSecondary">
         A clear, well-lit face works best. We use it only to draw the portrait.
       </AppText>
@@ -50,12 +50,12 @@ const PhotoSourceSheet = ({ isVisible, onPick, onRemove, onClose }) => {
         <ListRow
           icon="camera-outline"
           title="Take a photo"
-          onPress={() => pickFrom('camera')}
+          onPress={() => pickFromSource('camera')}
         />
         <ListRow
           icon="images-outline"
           title="Choose from gallery"
-          onPress={() => pickFrom('gallery')}
+          onPress={() => pickFromSource('gallery')}
         />
         {onRemove && (
           <ListRow
@@ -64,7 +64,7 @@ const PhotoSourceSheet = ({ isVisible, onPick, onRemove, onClose }) => {
             color="danger"
             onPress={() => {
               onRemove();
-              close();
+              closeSheet();
             }}
           />
         )}

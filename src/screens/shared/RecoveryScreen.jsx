@@ -10,7 +10,7 @@ const RecoveryScreen = ({ onRestart }) => {
   const isOnline = useIsOnline();
 
   // A cached response can be the cause. Offline, the cache is the only copy, so it stays.
-  const restart = () => {
+  const restartApp = () => {
     if (isOnline) {
       queryClient.removeQueries();
     }
@@ -23,7 +23,7 @@ const RecoveryScreen = ({ onRestart }) => {
         image={worriedCloudImage}
         title="Oh dear, we lost our page"
         message="Your books and credits are safe."
-        action={{ label: 'Start again', icon: 'refresh', onPress: restart }}
+        action={{ label: 'Start again', icon: 'refresh', onPress: restartApp }}
       />
     </Screen>
   );

@@ -23,7 +23,7 @@ export const createAudioPlayer = () => {
 
   // iOS starts on a background thread and ignores a stop that arrives
   // meanwhile, so each operation waits for the previous one.
-  const enqueue = operation => {
+  const enqueueOperation = operation => {
     const result = queue.then(operation);
     queue = result.catch(() => {});
     return result;
@@ -68,7 +68,7 @@ export const createAudioPlayer = () => {
     play: (uri, options = {}) => {
       const requestNumber = ++requestCount;
       const isCurrent = () => requestNumber === requestCount;
-      return enqueue(async () => {
+      return enqueueOperation(async () => {
         await releasePlayer();
         if (isCurrent()) {
           await startPlayer(uri, options, isCurrent);
@@ -79,7 +79,7 @@ export const createAudioPlayer = () => {
     /** Never rejects: the library releases its player even when stopping fails. */
     stop: () => {
       requestCount += 1;
-      enqueue(releasePlayer);
+      enqueueOperation(releasePlayer);
       return queue;
     },
   };

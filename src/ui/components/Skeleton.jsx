@@ -14,13 +14,15 @@ const Skeleton = ({ width, height, radius = radii.card, style }) => {
     if (isMotionReduced) {
       return undefined;
     }
-    const fadeTo = toValue =>
+    const createFade = toValue =>
       Animated.timing(opacity, {
         toValue,
         duration: PULSE_DURATION_MS,
         useNativeDriver: true,
       });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
+    const pulse = Animated.loop(
+      Animated.sequence([createFade(0.45), createFade(1)]),
+    );
     pulse.start();
     return () => pulse.stop();
   }, [isMotionReduced, opacity]);
