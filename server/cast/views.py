@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from djangorestframework_camel_case.util import camelize
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
@@ -10,6 +9,7 @@ from cast import serializers, services
 from cast.errors import CastLimitError, PhotoInvalidError
 from cast.previews import list_appearance_options
 from common.errors import FlaggedError, NotFoundError
+from common.renderers import camelize_keys
 from common.schema import declare_errors
 from common.views import ApiView
 
@@ -94,6 +94,6 @@ class AppearanceOptionListView(ApiView):
     def get(self, request: Request, member_id: UUID) -> Response:
         """List the swatches that apply to a member."""
         member = services.get_member(user_id=self.user_id, member_id=member_id)
-        choices_by_field = camelize(list_appearance_options(request, member))
+        choices_by_field = camelize_keys(list_appearance_options(request, member))
         options = [{"field": name, "choices": items} for name, items in choices_by_field.items()]
         return self.build_response(options, many=True)

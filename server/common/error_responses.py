@@ -10,11 +10,11 @@ from django.core.exceptions import RequestDataTooBig
 from django.core.exceptions import ValidationError as DjangoValidationError
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize
 from redis import RedisError
 from rest_framework import exceptions
 
 from common import errors
+from common.renderers import camelize_keys
 from common.storage import StorageError
 
 logger = logging.getLogger(__name__)
@@ -45,7 +45,7 @@ def handle_server_error(request: HttpRequest) -> JsonResponse:
 def build_error_response(error: errors.ApiError) -> JsonResponse:
     body: dict[str, Any] = {"code": error.code, "message": error.message}
     if error.fields:
-        body["fields"] = camelize(error.fields)
+        body["fields"] = camelize_keys(error.fields)
     response = JsonResponse(body, status=error.status_code)
     if error.retry_after is not None:
         response["Retry-After"] = math.ceil(error.retry_after.total_seconds())

@@ -9,7 +9,7 @@ from django.conf import settings
 from django.core import signing
 from django.db import OperationalError
 from django.http import HttpRequest, HttpResponse
-from django.urls import URLPattern, re_path, reverse
+from django.urls import URLPattern, re_path
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_safe
 from werkzeug.http import parse_range_header
@@ -25,7 +25,8 @@ mimetypes.add_type("audio/mp4", ".m4a")
 
 def build_signed_url(route_name: str, payload: Any, file_name: str) -> str:
     """Return the path at which the route `route_name` serves the JSON value `payload`."""
-    return reverse(route_name, args=[signing.dumps(payload, salt=route_name), file_name])
+    # `reverse` would double the cost, and a page of books holds sixty of these.
+    return f"/media/{route_name}/{signing.dumps(payload, salt=route_name)}/{file_name}"
 
 
 def create_signed_route(route_name: str, get_content: Callable[[Any], bytes]) -> URLPattern:
@@ -53,7 +54,7 @@ def create_signed_route(route_name: str, get_content: Callable[[Any], bytes]) ->
 
     # `file_name` is not signed. The pattern restricts it to media types that cannot run scripts.
     pattern = rf"^media/{route_name}/(?P<token>[^/]+)/(?P<file_name>\w+\.(?:webp|jpg|m4a))$"
-    return re_path(pattern, serve_content, name=route_name)
+    return re_path(pattern, serve_content)
 
 
 def _build_range_response(content: bytes, range_header: str | None) -> HttpResponse:

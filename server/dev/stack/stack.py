@@ -37,7 +37,9 @@ class Stack:
         port = find_free_port()
         self.url = f"http://{LOOPBACK_HOST}:{port}"
         self.api = self._create_python_service(
-            "api", f"uvicorn config.asgi:application --port {port} --no-access-log", port
+            "api",
+            f"uvicorn config.asgi:application --port {port} --no-access-log --timeout-keep-alive 30",
+            port,
         )
         self.worker = self.create_worker(process_count=2)
         self.beat = self._create_python_service(
