@@ -36,10 +36,9 @@ class Stack:
         }
         port = find_free_port()
         self.url = f"http://{LOOPBACK_HOST}:{port}"
+        options = f"--port {port} --no-access-log --timeout-keep-alive 30"
         self.api = self._create_python_service(
-            "api",
-            f"uvicorn config.asgi:application --port {port} --no-access-log --timeout-keep-alive 30",
-            port,
+            "api", f"uvicorn config.asgi:application {options}", port
         )
         self.worker = self.create_worker(process_count=2)
         self.beat = self._create_python_service(
