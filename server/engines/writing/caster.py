@@ -10,6 +10,7 @@ from engines.writing.casting import (
     find_main_character,
     get_kind,
     list_subjects,
+    singularize_place,
 )
 from engines.writing.characters import (
     Character,
@@ -87,8 +88,7 @@ class Caster:
             habitats = [build_default_subject("place", self.idea.topic)]
         for place in (*list_subjects(self.idea, PlaceEntry), *habitats):
             if slot.accepts_kind(get_kind(place)) and place.noun not in self.idea.excluded_words:
-                is_landscape = place.is_plural and place.noun not in {"wood", "mountain", "hill"}
-                return replace(place, text=place.noun, is_plural=False) if is_landscape else place
+                return singularize_place(place)
         return self.choose_default("place", slot.defaults)
 
     def build_character(

@@ -1,7 +1,7 @@
 """Who and what fills a plot's slots, and the look-ups that choose them."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from engines.scene import TimeOfDay, Weather
 from engines.writing.characters import (
@@ -105,3 +105,9 @@ def find_implied_place(subjects: Sequence[Subject]) -> Subject | None:
     """Return the place where one of `subjects` belongs: a fridge implies the kitchen."""
     names = [PLACE_NAME_BY_CUE[s.noun] for s in subjects if s.noun in PLACE_NAME_BY_CUE]
     return build_default_subject("place", names[0]) if names else None
+
+
+def singularize_place(place: Subject) -> Subject:
+    """Make "volcanoes" one volcano. "The woods" and "the mountains" are already one place."""
+    is_several = place.is_plural and place.noun not in {"wood", "mountain", "hill"}
+    return replace(place, text=place.noun, is_plural=False) if is_several else place

@@ -26,6 +26,7 @@ HAIR_STYLES_BY_PRONOUNS = {
     "he": ("short", "crop", "spiky", "curls", "afro", "locs"),
     "they": ("curls", "short", "locs", "bob"),
 }
+TALL_HAIR_STYLES = {"puffs", "afro", "bun", "spiky"}
 COLOR_SYNONYMS = {"gray": "grey", "silver": "grey", "gold": "golden", "blonde": "blond"}
 PROP_IDS = frozenset(entry.prop for entry in THINGS.values() if entry.prop)
 MAX_UNABRIDGED_NAME_WORD_COUNT = 2
@@ -118,6 +119,18 @@ def build_appearance(
         has_freckles="freckles" in cues,
         has_wheelchair="wheelchair" in cues,
     )
+
+
+def vary_hair(character: Character, cast: Collection[CastProfile]) -> Character:
+    """Change an invented person's hair if it is a cast member's, or too tall for their hat."""
+    appearance = character.appearance
+    if appearance is None or appearance.species != HUMAN_SPECIES:
+        return character
+    taken_styles = {member.appearance.hair_style for member in cast}
+    taken_styles |= TALL_HAIR_STYLES if appearance.outfit in COSTUMES else set()
+    styles = (appearance.hair_style, *HAIR_STYLES_BY_PRONOUNS[character.pronouns])
+    style = next((style for style in styles if style not in taken_styles), styles[0])
+    return replace(character, appearance=replace(appearance, hair_style=style))
 
 
 def get_species_entry(species: str) -> tuple[str, CharacterEntry]:

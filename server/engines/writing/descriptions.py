@@ -4,7 +4,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from engines.appearance import Appearance
-from engines.writing.characters import Character, build_appearance, build_invented_character
+from engines.writing.characters import (
+    Character,
+    build_appearance,
+    build_invented_character,
+    vary_hair,
+)
 from engines.writing.grammar import capitalize_first, join_words
 from engines.writing.interface import OutlineCharacter, StoryBrief
 from engines.writing.lexicon import CHARACTERS, CharacterEntry
@@ -63,7 +68,8 @@ def read_character(brief: StoryBrief, outlined: OutlineCharacter, key: str) -> C
     seed = f"{brief.request_id}/{outlined.key or name}"
     is_nameless = name.lower() == f"the {subject.noun}"
     character = build_invented_character(key, name.lower() if is_nameless else name, subject, seed)
-    return replace(character, appearance=draw_character(character, words, seed))
+    character = replace(character, appearance=draw_character(character, words, seed))
+    return vary_hair(character, brief.cast)
 
 
 def draw_character(character: Character, words: Sequence[str], seed: str) -> Appearance | None:

@@ -32,7 +32,7 @@ class Draft:
         self.script = script
         self.source: ScriptPage = script.pages[index]
         self.max_word_count = max_word_count
-        self.variant_number = script.variant_number
+        self.variant_number = script.variant_number + self.source.variant_offset
         self.roles = get_roles(self.source.casting, script.extras)
         self.fields = build_fields(self.source.casting, script.extras)
         self.fields |= {**self.source.fields, "premise": "", "aside": ""}

@@ -170,6 +170,8 @@ def build_fields(casting: Casting, extras: Mapping[str, Character]) -> Fields:
         fields |= add_prefix("thing", get_thing_fields(thing, thing.entry))
     if activity and isinstance(activity.entry, ActivityEntry):
         fields |= add_prefix("activity", get_activity_fields(activity, activity.entry))
+    if casting.vehicle:
+        fields["vehicle"] = " ".join((*casting.vehicle.modifiers, casting.vehicle.noun))
     if casting.goal:
         fields |= add_prefix("goal", get_verb_fields(("", "did", "doing"), casting.goal))
     if casting.topic and casting.lost:

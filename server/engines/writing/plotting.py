@@ -1,12 +1,13 @@
 """The script of a book that follows one of the catalogue's plots."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from engines.writing.casting import Casting, build_default_subject, choose_local
 from engines.writing.catalogue import Catalogue
-from engines.writing.characters import Character, build_invented_character
+from engines.writing.characters import Character, build_invented_character, vary_hair
 from engines.writing.event_text import find_break_index, list_event_words, write_sentence
+from engines.writing.fields import build_fields
 from engines.writing.grammar import WORD_CLASSES, add_article, get_pronoun_forms, join_names
 from engines.writing.interface import StoryBrief
 from engines.writing.lexicon import CHARACTERS, TERMS, CharacterEntry
@@ -21,7 +22,7 @@ MAX_THOUGHT_COUNT = 3
 MASS_NOUN_SUFFIXES = ("ness", "ity", "ing", "ism", "ence", "ance", "ics", "ology", "esis")
 
 
-def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, seed: str) -> Character:
+def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, brief: StoryBrief) -> Character:
     kind = choose_local(casting) if extra.kind == "local" else extra.kind
     subject = replace(build_default_subject("friend", kind), pronouns=extra.pronouns)
     if kind == "baby" and idea.topic in CHARACTERS:
@@ -29,7 +30,8 @@ def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, seed: str) -> 
     taken_names = {character.name for character in casting.characters}
     names = [name for name in (extra.name, *SPARE_EXTRA_NAMES) if name not in taken_names]
     name = next(iter(names), None) or f"the {subject.noun}"
-    return build_invented_character(extra.id, name, subject, f"{seed}/{extra.id}")
+    character = build_invented_character(extra.id, name, subject, f"{brief.request_id}/{extra.id}")
+    return vary_hair(character, brief.cast)
 
 
 def select_pages(plot: Plot, page_count: int) -> list[PlotPage]:
@@ -46,6 +48,19 @@ def write_premise(idea: ParsedIdea, casting: Casting, max_word_count: int) -> li
             words[0] = "the"
         sentences.append(write_sentence(words[: find_break_index(words, max_word_count)]))
     return sentences
+
+
+def list_untold_facts(
+    plot: Plot, pages: Sequence[PlotPage], casting: Casting, premise_text: str
+) -> Iterator[str]:
+    """Yield the kinds of spare line that say what neither `pages` nor the premise will."""
+    if casting.vehicle and casting.vehicle.text not in premise_text:
+        yield "vehicle"
+    if casting.lost and not {"lost", "topic"} & plot.slots.keys():
+        yield "absence"
+    is_kind_told = any("{lost.kind}" in page.texts[0] for page in pages)
+    if casting.lost and casting.lost.entry.kind != "person" and not is_kind_told:
+        yield "lost_pet"
 
 
 def list_unused_subjects(idea: ParsedIdea, casting: Casting) -> list[Subject]:
@@ -102,16 +117,10 @@ def build_plot_script(
     variant_number: int,
 ) -> Script:
     premise = write_premise(idea, casting, catalogue.band.max_note_word_count)
-    if casting.vehicle and casting.vehicle.text not in " ".join(premise):
-        fields = {
-            "hero": casting.hero.name,
-            "subject": add_article(" ".join((*casting.vehicle.modifiers, casting.vehicle.noun))),
-        }
-        premise += fill_all(catalogue.spare_lines["vehicle"], fields, variant_number)[:1]
-    if casting.lost and not {"lost", "topic"} & plot.slots.keys():
-        fields = {"hero": casting.hero.name, "subject": casting.lost.name}
-        premise += fill_all(catalogue.spare_lines["absence"], fields, variant_number)[:1]
     pages = select_pages(plot, brief.page_count)
+    fields = build_fields(casting, {})
+    for kind in list_untold_facts(plot, pages, casting, " ".join(premise)):
+        premise += fill_all(catalogue.spare_lines[kind], fields, variant_number)[:1]
     told_text = " ".join((*premise, casting.goal or "", casting.topic or "")).lower()
     unused_subjects = list_unused_subjects(idea, casting)
     items = [subject for subject in unused_subjects if needs_line(subject, idea, told_text)]
@@ -127,6 +136,6 @@ def build_plot_script(
         variant_number=variant_number,
         premise=(*premise, *write_thought(abstractions, casting, catalogue, variant_number)),
         items=tuple(items),
-        extras={e.id: build_extra(e, casting, idea, brief.request_id) for e in plot.extras},
+        extras={e.id: build_extra(e, casting, idea, brief) for e in plot.extras},
         definitions=plot.definitions,
     )

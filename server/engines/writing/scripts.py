@@ -11,11 +11,15 @@ from engines.writing.plots import PlotPage
 
 @dataclass(frozen=True)
 class ScriptPage:
-    """`fields` adds placeholders. `figures` and `things` are what an event puts in the picture."""
+    """`fields` adds placeholders. `figures` and `things` are what an event puts in the picture.
+
+    `variant_offset` changes the wording of a frame that one book uses again.
+    """
 
     page: PlotPage
     casting: Casting
     fields: Mapping[str, str] = field(default_factory=dict)
+    variant_offset: int = 0
     figures: tuple[Character, ...] = ()
     things: tuple[Subject, ...] = ()
 

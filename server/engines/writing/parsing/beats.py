@@ -10,6 +10,7 @@ from engines.writing.parsing.tokens import Token, get_token
 from engines.writing.parsing.word_forms import get_verb_lemma
 
 BEAT_WORDS = read_word_lists(DATA_DIRECTORY / "parsing" / "beats.txt")
+SETBACK_WORDS = frozenset({"not", "no", "never", "only", "nobody", "didn't", "wasn't", "keep"})
 DEFAULT_BEAT = "other"
 
 
@@ -24,10 +25,13 @@ def is_incidental(clause: Sequence[Token], index: int) -> bool:
 def classify_beat(clause: Sequence[Token]) -> str:
     tokens = [token for index, token in enumerate(clause) if not is_incidental(clause, index)]
     words = {get_past_text(token).lower() for token in tokens} | {token.word for token in tokens}
-    words |= {get_verb_lemma(token.word) or "" for token in tokens if token.tag == "verb"}
+    words |= {get_verb_lemma(token.word) or "" for token in tokens if token.is_finite}
     if any(first.word == "too" and second.tag == "adjective" for first, second in pairwise(clause)):
         return "trouble"
-    default_beat = "trouble" if clause[0].word == "but" else DEFAULT_BEAT
+    main_verb = next((token for token in clause if token.is_finite), clause[0])
+    default_beat = "background" if main_verb.tag == "auxiliary" else DEFAULT_BEAT
+    if clause[0].word == "but" and words & SETBACK_WORDS:
+        return "trouble"
     return next((beat for beat, cues in BEAT_WORDS.items() if words & set(cues)), default_beat)
 
 

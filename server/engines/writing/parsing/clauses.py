@@ -143,11 +143,13 @@ def has_main_clause(clause: Sequence[Token], dependent_verb_index: int) -> bool:
 def find_stray_relative(clause: Sequence[Token]) -> list[int]:
     """Return the index of "who" in "a snail who delivers the post", which has no main verb."""
     verb_index = find_main_verb(clause) or 0
-    indexes = [i for i in range(1, verb_index) if clause[i].tag == "relative"]
-    is_subject = indexes and all(
-        token.tag == "adverb" for token in clause[indexes[0] + 1 : verb_index]
-    )
-    return indexes[:1] if is_subject and not has_main_clause(clause, verb_index) else []
+    tags = [token.tag for token in clause[:verb_index]]
+    if "relative" not in tags[1:] or has_main_clause(clause, verb_index):
+        return []
+    index = tags.index("relative", 1)
+    is_subject = set(tags[index + 1 :]) <= {"adverb"}
+    is_about_first_noun = tags[0] == "determiner" or "preposition" not in tags
+    return [index] if is_subject and is_about_first_noun else []
 
 
 def is_noun_phrase(clause: Sequence[Token]) -> bool:
@@ -157,5 +159,6 @@ def is_noun_phrase(clause: Sequence[Token]) -> bool:
         token.tag in {"relative", "subordinator"} or token.word == "whose"
         for token in clause[1:verb_index]
     )
-    is_indefinite = clause[0].word in {"a", "an"} and not find_stray_relative(clause)
-    return is_indefinite and is_modified and not has_main_clause(clause, verb_index)
+    is_indefinite = clause[0].word in {"a", "an"} or clause[0].tag in {"adjective", "noun"}
+    has_verb = has_main_clause(clause, verb_index) or bool(find_stray_relative(clause))
+    return is_indefinite and is_modified and not has_verb

@@ -98,8 +98,9 @@ class EventBuilder:
         if word == "but":
             self.resolver.release_new_agent()
         is_impersonal = get_verb_lemma(get_token(self.tokens, index + 1).word) in IMPERSONAL_VERBS
-        if word == "it" and is_agent and not is_impersonal and self.resolver.topic:
-            return [Reference(self.resolver.topic.key, f"the {self.resolver.topic.text}")]
+        topic = self.resolver.get_certain_topic()
+        if word == "it" and is_agent and topic and not is_impersonal:
+            return [Reference(topic.key, f"the {topic.text}")]
         has_group = len(self.resolver.antecedents) > (word == "us")
         if word in {"we", "us"} and not has_group:
             self.resolver.add_antecedent(self.resolver.hero, is_agent)

@@ -7,7 +7,6 @@ from dataclasses import replace
 from engines.writing.interface import CastProfile
 from engines.writing.lexicon import (
     CharacterEntry,
-    PlaceEntry,
 )
 from engines.writing.parsing.noun_phrases import Mention, read_name_phrase, read_noun_phrase
 from engines.writing.parsing.subjects import (
@@ -55,8 +54,7 @@ def link_mention(
     named = [m.subject for m in earlier if m.subject.name and m.subject.noun == subject.noun]
     if earlier and earlier[-1].end == mention.start and earlier[-1].is_descriptive:
         owner_phrase = earlier[-1].subject
-        is_setting = isinstance(owner_phrase.entry, PlaceEntry)
-        if owner_phrase.determiner and not (subject.modifiers or is_setting):
+        if owner_phrase.determiner and not subject.modifiers:
             modifiers = (*owner_phrase.modifiers[-1:], owner_phrase.text)
             subject = replace(subject, modifiers=modifiers, determiner=owner_phrase.determiner)
     if named and subject.determiner == "the":

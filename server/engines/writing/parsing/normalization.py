@@ -112,7 +112,7 @@ def correct_spelling(text: str, protected_words: Collection[str]) -> str:
         if previous_word in NAMING_WORDS:
             return word
         if word.islower():
-            return correct_word(word)
+            return correct_word(word, previous_word in {"a", "an", "the", "his", "my", "their"})
         # A keyboard capitalises the first word, which is a name if a verb or "and" follows.
         next_word = text[match.end() :].strip().partition(" ")[0].lower()
         is_subject = next_word in {"and", "is", "has"} or (

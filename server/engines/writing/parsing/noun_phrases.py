@@ -102,6 +102,10 @@ def is_animate(tokens: Sequence[Token], start: int, end: int) -> bool:
     )
     is_clause_subject = get_token(tokens, start - 1).tag in {"punctuation", "conjunction"}
     is_acting = is_clause_subject and find_next_verb(tokens, end) in WORD_CLASSES["animate_verb"]
+    has_feeling = following.tag == "auxiliary" and any(
+        token.word in WORD_CLASSES["animate_adjective"] for token in tokens[end + 1 : end + 3]
+    )
+    is_feeling = is_feeling or (has_feeling and is_clause_subject)
     is_known = find_curated_entry(get_singular(tokens[end - 1].word)) is not None
     return (is_feeling and is_known) or is_acting or following.word == "who"
 

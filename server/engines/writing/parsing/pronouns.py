@@ -69,3 +69,8 @@ class PronounResolver:
         """Return whether two of the characters so far are known to take the pronoun `word`."""
         keys = {subject.key for subject in self.antecedents}
         return sum(self.pronouns_by_key.get(key) == PRONOUNS_BY_WORD[word] for key in keys) > 1
+
+    def get_certain_topic(self) -> Subject | None:
+        """Return what "it" means, or None if the text has had two creatures that it could be."""
+        keys = {s.key for s in self.antecedents if getattr(s.entry, "kind", "person") != "person"}
+        return self.topic if len(keys - self.pronouns_by_key.keys()) < 2 else None

@@ -57,8 +57,11 @@ def score_candidate(word: str, candidate: str, distance: int) -> float | None:
 
 
 @lru_cache(CACHE_SIZE)
-def correct_word(word: str) -> str:
-    """Return the lower-case `word` itself if it is known or nothing is near it."""
+def correct_word(word: str, is_nominal: bool = False) -> str:
+    """Return the lower-case `word` itself if it is known or nothing is near it.
+
+    `is_nominal` limits the correction to nouns and adjectives.
+    """
     if (
         len(word) < MIN_WORD_LENGTH
         or not (word.isascii() and word.isalpha())
@@ -80,5 +83,6 @@ def correct_word(word: str) -> str:
         (score, candidate)
         for candidate, distance, _ in matches
         if (score := score_candidate(word, candidate, distance)) is not None
+        and (not is_nominal or candidate in TERMS or {"NOUN", "ADJ"} & get_lemmas(candidate).keys())
     ]
     return max(scored)[1] if scored else word

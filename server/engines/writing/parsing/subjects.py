@@ -84,7 +84,9 @@ def find_relative(subject: Subject, cast: Sequence[CastProfile]) -> CastProfile 
         )
         is_same_person = is_same_role and member.pronouns in look and "baby" not in look
         is_same_pet = subject.is_pet and member.appearance.species == subject.entry.artwork
-        if (is_same_person or is_same_pet) and subject.name is None:
+        if (is_same_person or is_same_pet) and (
+            subject.name or subject.noun
+        ).lower() == subject.noun:
             return member
     return None
 

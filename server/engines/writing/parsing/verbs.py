@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from engines.writing.grammar import get_lemmas
 from engines.writing.lexicon import ACTIVITIES, DOMINANT_PARTS_OF_SPEECH, PLACES
 from engines.writing.parsing.tokens import Token, is_term
-from engines.writing.parsing.word_forms import get_closed_class, get_verb_form, is_mostly_verb
+from engines.writing.parsing.word_forms import (
+    get_closed_class,
+    get_verb_form,
+    get_verb_lemma,
+    is_mostly_verb,
+)
 
 NOUN_PHRASE_OPENERS = frozenset({"determiner", "possessive", "genitive"})
 NOMINAL_TAGS = frozenset({"noun", "name"})
@@ -44,7 +49,8 @@ class Candidate:
 
     @property
     def takes_complement(self) -> bool:
-        return self.next_tag in {"preposition", "to", "adverb"} and not is_term(self.word)
+        is_object = is_term(self.word) and get_verb_lemma(self.word) not in PLACES
+        return self.next_tag in {"preposition", "to", "adverb"} and not is_object
 
 
 def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState) -> bool:

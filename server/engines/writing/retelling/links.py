@@ -30,6 +30,7 @@ STAGE_COSTS = {
 REPEAT_COST = 3
 CROWDING_COST = 1.5
 PROBLEM_BEATS = frozenset({"trouble", "wish"})
+HELPFUL_BEATS = frozenset({"help", "make", "talk"})
 UNPLANNED_BEATS = frozenset({"find", "sleep", *PROBLEM_BEATS})
 MIN_RECAP_SUBJECT_COUNT = 3
 
@@ -46,7 +47,7 @@ class Link:
 
 def get_subject_stage(subject: Subject, casting: Casting) -> str | None:
     if isinstance(subject.entry, PlaceEntry):
-        return "place"
+        return None if subject.is_plural else "place"
     if isinstance(subject.entry, ThingEntry):
         return "thing" if subject.noun in TERMS else None
     if isinstance(subject.entry, CharacterEntry):
@@ -80,7 +81,7 @@ def list_event_links(passages: Sequence[Passage]) -> Iterator[Link]:
     for index, passage in enumerate(passages):
         is_last = index == len(passages) - 1
         is_planned = passage.action is not None and passage.beat not in UNPLANNED_BEATS
-        is_late_help = index >= len(passages) - 2 and passage.beat != "travel"
+        is_late_help = index >= len(passages) - 2 and passage.beat in HELPFUL_BEATS
         if has_problem and is_planned and (passage.is_heros_action or is_late_help):
             yield Link(index, "idea")
             has_problem = False

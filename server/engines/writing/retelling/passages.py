@@ -8,6 +8,7 @@ from engines.writing.event_text import list_event_words, split_sentence
 from engines.writing.grammar import count_words
 from engines.writing.parsing.idea import Event, ParsedIdea, Reference, Subject
 
+DEED_BEAT = "deed"
 FINAL_BEAT = "final"
 LINKING_WORDS = frozenset({"but", "so", "then"})
 SUBJECT_PRONOUNS = frozenset({"he", "she", "it"})
@@ -37,13 +38,12 @@ def build_passages(events: Sequence[Event], casting: Casting, max_word_count: in
         words = words[words[0] in LINKING_WORDS :]
         keys = tuple(part.key for part in event.parts if isinstance(part, Reference))
         is_heros_action = keys[:1] == (casting.hero.key,) or words[0] == "they"
+        beat = DEED_BEAT if is_heros_action and event.beat in {"other", "talk"} else event.beat
         for index, piece in enumerate(split_sentence(words, max_word_count)):
             is_attached = index > 0 or words[0] in SUBJECT_PRONOUNS
             action = None if index else event.action
             passages.append(
-                Passage(
-                    piece, event.beat, event.subjects, keys, action, is_heros_action, is_attached
-                )
+                Passage(piece, beat, event.subjects, keys, action, is_heros_action, is_attached)
             )
     return passages
 

@@ -3,7 +3,12 @@
 from collections import Counter
 from dataclasses import replace
 
-from engines.writing.casting import Casting, build_default_subject, find_implied_place
+from engines.writing.casting import (
+    Casting,
+    build_default_subject,
+    find_implied_place,
+    singularize_place,
+)
 from engines.writing.catalogue import Catalogue, Frame
 from engines.writing.characters import Character, build_invented_character
 from engines.writing.conditions import apply_conditions
@@ -74,7 +79,7 @@ class Reteller:
             else find_implied_place(passage.subjects if is_travel else still_things)
         )
         if place and passage.beat not in {"wish", "make"}:
-            self.current = replace(self.current, place=place)
+            self.current = replace(self.current, place=singularize_place(place))
         for subject in passage.subjects:
             stage = get_subject_stage(subject, self.current)
             character = self.find_character(subject)
@@ -119,7 +124,7 @@ class Reteller:
             ),
         )
         self.used_frames.append(frame)
-        return ScriptPage(frame.page, casting, fields)
+        return ScriptPage(frame.page, casting, fields, self.used_frames.count(frame) - 1)
 
     def build_event_page(self, passage: Passage) -> ScriptPage:
         self.advance(passage)

@@ -40,7 +40,9 @@ def test_subjects_are_read_as_the_parent_meant(text, expected_labels):
     assert list_labels(text) == expected_labels
 
 
-@pytest.mark.parametrize("text", ["mia and a fox", "me and daddy see a fox", "our dog and a fox"])
+@pytest.mark.parametrize(
+    "text", ["Daddy and a fox", "mia and a fox", "me and daddy see a fox", "our dog and a fox"]
+)
 def test_cast_members_are_found_by_name_or_relation(text):
     assert parse_idea(text, CAST).subjects[0].cast_id is not None
 

@@ -53,3 +53,11 @@ def test_plot_too_long_for_the_book_keeps_its_first_and_last_events(write_text):
     text = write_text(f"Mia plants a seed. {middle} Mia picks a flower.", 3, page_count=6)
 
     assert text.index("planted a seed") < text.index("picked a flower")
+
+
+@each_age
+def test_no_page_is_worded_like_another(write_book, age):
+    idea_text = "A yak sneezes. A hen gasps. A bell rings. A pig wobbles. A fox bows. A bat nods."
+    endings = [page.text[-40:] for page in write_book(idea_text, age).pages]
+
+    assert len(set(endings)) == len(endings)

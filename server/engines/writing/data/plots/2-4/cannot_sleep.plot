@@ -15,7 +15,7 @@ text: It was bedtime {place.in}. {hero} met {friend.intro}. {premise} [What a bi
 
 page: 7
 scene: place sunset close | friend stand sad | hero think curious
-text: "I am so tired," said {friend}. "But I can't get to sleep." {aside} "I will help," said {hero}. ["I am good at beds."]
+text: "I am so tired," said {friend}. "But I can't get to sleep." "I will help," said {hero}. ["I am good at beds."] {aside}
 helper: {helper} came to help, too.
 
 page: 6
@@ -27,7 +27,7 @@ pet: {pet} hid under it.
 page: 6
 scene: place night close | hero hold happy +cup | friend sit surprised
 text: {hero} got some {friend.food}. Yum, yum. {aside} {awake}
-helper: {helper} had some, too.
+helper: {helper} brought more.
 item: Next they {item.used}.
 
 page: 8
