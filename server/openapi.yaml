@@ -1229,6 +1229,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: '`service_unavailable`'
+    delete:
+      operationId: removePhoto
+      description: Delete a member's photo. Their appearance and portrait stay as
+        they are.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cast
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CastMember'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`validation_error`'
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`not_authenticated`'
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`not_found`'
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`service_unavailable`'
   /cast/{memberId}/portrait:
     post:
       operationId: redrawPortrait
@@ -1984,6 +2036,8 @@ components:
           x-spec-enum-id: cd1a78504ab19299
         isFaceMissing:
           type: boolean
+          description: No face was found in the photo. Any PATCH with `appearance`
+            clears it.
         canBeHero:
           type: boolean
         defaultPageCount:
@@ -2500,10 +2554,14 @@ components:
           format: double
         bookCount:
           type: integer
+        creditsPerPage:
+          type: integer
+          readOnly: true
       required:
       - bookCount
       - createdAt
       - creditBalance
+      - creditsPerPage
       - email
       - id
       - narrationSpeed

@@ -9,6 +9,7 @@ from rest_framework import serializers
 from accounts.models import NARRATION_SPEEDS, SubscriptionStatus, User
 from accounts.voice_samples import build_sample_url
 from common.fields import SingleLineField
+from credits.pricing import CREDITS_PER_PAGE
 from engines.narration.interface import VOICES, Voice
 
 CODE_SEPARATORS = re.compile(r"[\s-]")
@@ -56,6 +57,10 @@ class UserSerializer(serializers.Serializer[User]):
     voice_id = serializers.CharField()
     narration_speed = serializers.FloatField()
     book_count = serializers.IntegerField(source="books.count")
+    credits_per_page = serializers.SerializerMethodField()
+
+    def get_credits_per_page(self, user: User) -> int:
+        return CREDITS_PER_PAGE
 
 
 class AccountSettingsSerializer(serializers.Serializer[Any]):

@@ -5,8 +5,8 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from common.storage import get_account_directory
+from credits.pricing import CREDITS_PER_PAGE
 
-CREDITS_PER_PAGE = 1
 MAX_REGENERATION_COUNT = 3
 MAX_TITLE_LENGTH = 80
 

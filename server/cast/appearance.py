@@ -1,7 +1,7 @@
 """A member's appearance: the choices that a parent has, and what the photo and note imply."""
 
 from collections.abc import Collection
-from dataclasses import asdict
+from dataclasses import asdict, replace
 
 from cast.models import CastMember, Pronouns, Role
 from common.engines import get_appearance_analyzer
@@ -39,10 +39,17 @@ def get_appearance_choices(member: CastMember) -> dict[str, Collection[str]]:
 
 def derive_appearance(member: CastMember, *, photo: bytes | None) -> None:
     """Set `derived_appearance` and `is_face_missing` on `member` without saving it."""
-    request = AppearanceRequest(_get_defaults(member), member.appearance_note, photo)
+    defaults = replace(_get_defaults(member), **member.retained_appearance)
+    request = AppearanceRequest(defaults, member.appearance_note, photo)
     result = get_appearance_analyzer().derive_appearance(request)
     member.derived_appearance = asdict(result.appearance)
     member.is_face_missing = result.is_face_missing
+
+
+def get_photo_colors(member: CastMember) -> dict[str, str | None]:
+    """Return the fields of `derived_appearance` that a photo can determine."""
+    names = ("coat_color",) if member.role == Role.PET else ("skin_tone", "hair_color")
+    return {name: member.derived_appearance[name] for name in names}
 
 
 def _get_defaults(member: CastMember) -> Appearance:

@@ -38,6 +38,8 @@ class CastMember(models.Model):
 
     `derived_appearance` holds the `Appearance` fields read from the photo and the note.
     `chosen_appearance` holds only those that the parent set, and takes precedence.
+    `retained_appearance` holds the colours of a removed photo, which replace the defaults.
+    `is_look_reviewed` is True once the parent has adjusted the look after the latest photo.
     `portrait_request_id` identifies the latest request, and `portrait_id` the stored portrait.
     """
 
@@ -51,7 +53,9 @@ class CastMember(models.Model):
     default_outfit_color = models.TextField()
     derived_appearance = models.JSONField(default=dict)
     chosen_appearance = models.JSONField(default=dict)
+    retained_appearance = models.JSONField(default=dict)
     is_face_missing = models.BooleanField(default=False)
+    is_look_reviewed = models.BooleanField(default=False)
     photo_id = models.UUIDField(null=True)
     portrait_id = models.UUIDField(null=True)
     portrait_status = models.TextField(
@@ -70,6 +74,10 @@ class CastMember(models.Model):
     @property
     def appearance(self) -> Appearance:
         return Appearance(**{**self.derived_appearance, **self.chosen_appearance})
+
+    @property
+    def needs_look_review(self) -> bool:
+        return self.is_face_missing and not self.is_look_reviewed
 
     @property
     def can_be_hero(self) -> bool:

@@ -76,7 +76,10 @@ class CastMemberSerializer(serializers.Serializer[CastMember]):
     reference_portrait_url = MediaUrlField(source="portrait_path", allow_null=True)
     portrait_id = serializers.UUIDField(allow_null=True)
     portrait_status = serializers.ChoiceField(PortraitStatus.choices)
-    is_face_missing = serializers.BooleanField()
+    is_face_missing = serializers.BooleanField(
+        source="needs_look_review",
+        help_text="No face was found in the photo. Any PATCH with `appearance` clears it.",
+    )
     can_be_hero = serializers.BooleanField()
     default_page_count = serializers.IntegerField(
         source="book_length.default_page_count", allow_null=True

@@ -8,9 +8,9 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from cast.ages import HERO_AGES, SIBLING_AGES
-from cast.appearance import PET_CHOICES, derive_appearance
+from cast.appearance import PET_CHOICES, derive_appearance, get_photo_colors
 from cast.errors import CastLimitError
-from cast.models import CastMember, Role
+from cast.models import CastMember, PortraitStatus, Role
 from cast.photos import normalize_photo
 from cast.portraits import request_portrait
 from common.database import release_connection
@@ -70,14 +70,13 @@ def update_member(*, user_id: UUID, member_id: UUID, changes: dict[str, Any]) ->
     member.chosen_appearance = {
         name: value for name, value in choices.items() if (name in PET_CHOICES) == is_pet
     }
+    if "appearance" in changes:
+        member.is_look_reviewed = True
     if is_pet != was_pet:
+        member.retained_appearance = {}
         derive_appearance(member, photo=None)
 
-    if _get_portrait_inputs(member) == previous_inputs:
-        member.save()
-        publish_cast_update(user_id=user_id, cast_id=member.id)
-    else:
-        request_portrait(member)
+    _save_member(member, is_portrait_outdated=_get_portrait_inputs(member) != previous_inputs)
     return member
 
 
@@ -89,8 +88,24 @@ def replace_photo(*, user_id: UUID, member_id: UUID, upload: IO[bytes]) -> CastM
         if member.photo_id:
             schedule_removal(f"{member.directory}/{member.photo_id}")
         member.photo_id = uuid4()
+        member.retained_appearance = {}
+        member.is_look_reviewed = False
         save_file(member.get_photo_path(member.photo_id), photo)
         request_portrait(member)
+    return member
+
+
+@transaction.atomic
+def remove_photo(*, user_id: UUID, member_id: UUID) -> CastMember:
+    """Delete the photo, if there is one, and keep the appearance that was derived from it."""
+    member = _lock_member(user_id, member_id)
+    if member.photo_id:
+        schedule_removal(f"{member.directory}/{member.photo_id}")
+        member.photo_id = None
+        member.retained_appearance = get_photo_colors(member)
+        member.is_face_missing = False
+        # A running portrait task would fail to read the deleted photo.
+        _save_member(member, is_portrait_outdated=member.portrait_status == PortraitStatus.PENDING)
     return member
 
 
@@ -111,6 +126,14 @@ def delete_member(*, user_id: UUID, member_id: UUID) -> None:
 
 def _lock_member(user_id: UUID, member_id: UUID) -> CastMember:
     return get_object_or_404(list_members(user_id=user_id).select_for_update(), id=member_id)
+
+
+def _save_member(member: CastMember, *, is_portrait_outdated: bool) -> None:
+    if is_portrait_outdated:
+        request_portrait(member)
+    else:
+        member.save()
+        publish_cast_update(user_id=member.user_id, cast_id=member.id)
 
 
 def _validate_member(member: CastMember) -> None:

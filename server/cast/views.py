@@ -76,6 +76,11 @@ class PhotoView(ApiView):
         member = services.replace_photo(user_id=self.user_id, member_id=member_id, upload=upload)
         return self.build_response(member, status=202)
 
+    @extend_schema(operation_id="remove_photo", responses={200: serializer_class})
+    def delete(self, request: Request, member_id: UUID) -> Response:
+        """Delete a member's photo. Their appearance and portrait stay as they are."""
+        return self.build_response(services.remove_photo(user_id=self.user_id, member_id=member_id))
+
 
 class PortraitView(ApiView):
     serializer_class = serializers.CastMemberSerializer

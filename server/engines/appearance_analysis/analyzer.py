@@ -54,6 +54,7 @@ def _derive_pet_appearance(
     if photo:
         coat_color: str | None = classify_coat_color(photo, traits["species"])
     else:
-        coat_color = find_breed_color(request.note, traits["species"])
+        breed_color = find_breed_color(request.note, traits["species"])
+        coat_color = request.defaults.coat_color or breed_color
     appearance = replace(request.defaults, coat_color=coat_color or request.defaults.coat_color)
     return AppearanceResult(replace(appearance, **traits))

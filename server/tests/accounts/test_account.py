@@ -154,3 +154,7 @@ def test_book_that_is_generating_leaves_no_file(parent, worker, media_root, monk
     worker.run_all()
 
     assert list_files(media_root) == []
+
+
+def test_account_states_the_price_of_a_page(parent):
+    assert parent.get("/account").json()["creditsPerPage"] == 1

@@ -4,7 +4,8 @@ from unittest.mock import patch
 import pytest
 
 from cast.tasks import recover_stalled_portraits
-from dev.fixture_engines import FixtureIllustrator
+from dev.fixture_engines import FixtureAppearanceAnalyzer, FixtureIllustrator
+from engines.appearance_analysis.interface import AppearanceResult
 from tests.support.images import encode_image
 from tests.support.inspection import get_error, list_files
 
@@ -12,6 +13,19 @@ from tests.support.inspection import get_error, list_files
 @pytest.fixture
 def member(parent, worker):
     member = parent.create_member()
+    worker.run_all()
+    return parent.get_member(member)
+
+
+@pytest.fixture
+def faceless_member(parent, member, worker, monkeypatch):
+    """A member whose photo, like any later one, shows no face."""
+    monkeypatch.setattr(
+        FixtureAppearanceAnalyzer,
+        "derive_appearance",
+        lambda _, request: AppearanceResult(request.defaults, request.photo is not None),
+    )
+    upload_photo(parent, member)
     worker.run_all()
     return parent.get_member(member)
 
@@ -66,6 +80,30 @@ def test_adjusting_the_look_redraws_the_portrait(parent, member, worker):
     worker.run_all()
 
     assert parent.get_member(member)["portraitId"] != member["portraitId"]
+
+
+def test_photo_without_a_face_is_reported(faceless_member):
+    assert faceless_member["isFaceMissing"]
+
+
+@pytest.mark.parametrize("appearance", [{"hairColor": "black"}, {}])
+def test_reviewing_the_look_clears_the_missing_face(parent, faceless_member, worker, appearance):
+    adjust_look(parent, faceless_member, **appearance)
+    worker.run_all()
+
+    assert not parent.get_member(faceless_member)["isFaceMissing"]
+
+
+def test_new_photo_without_a_face_is_reported_again(parent, faceless_member, worker):
+    adjust_look(parent, faceless_member, hairColor="black")
+    upload_photo(parent, faceless_member)
+    worker.run_all()
+
+    assert parent.get_member(faceless_member)["isFaceMissing"]
+
+
+def test_removing_the_photo_clears_the_missing_face(parent, faceless_member):
+    assert not parent.delete(f"/cast/{faceless_member['id']}/photo").json()["isFaceMissing"]
 
 
 def test_renaming_keeps_the_portrait(parent, member):
@@ -141,6 +179,15 @@ def test_portrait_is_discarded_if_the_photo_changes_meanwhile(parent, member, wo
     worker.run_next()
 
     assert parent.get_member(member)["portraitId"] == member["portraitId"]
+
+
+def test_photo_removed_during_drawing_does_not_change_the_look(parent, member, worker, monkeypatch):
+    upload_photo(parent, member)
+    run_during_drawing(monkeypatch, lambda: parent.delete(f"/cast/{member['id']}/photo"))
+
+    worker.run_all()
+
+    assert parent.get_member(member)["appearance"] == member["appearance"]
 
 
 def test_engine_error_marks_the_portrait_failed(parent, worker):

@@ -132,5 +132,11 @@ def test_breed_color_applies_without_a_photo():
     assert derive_appearance(PET, "a westie").appearance.coat_color == "white"
 
 
+def test_known_coat_colour_overrides_the_breeds_colour():
+    black_dog = Appearance(species="dog", coat_color="black")
+
+    assert derive_appearance(black_dog, "a pug").appearance.coat_color == "black"
+
+
 def test_photo_overrides_the_breed_color():
     assert derive_appearance(PET, "a pug", draw_pet((30, 28, 30))).appearance.coat_color == "black"

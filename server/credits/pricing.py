@@ -1,0 +1,3 @@
+"""The price of a book."""
+
+CREDITS_PER_PAGE = 1
