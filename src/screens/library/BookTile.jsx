@@ -4,7 +4,6 @@ import AppText from '../../ui/components/AppText';
 import Icon from '../../ui/components/Icon';
 import Touchable from '../../ui/components/Touchable';
 import { colors, radii, spacing } from '../../ui/stylesheets/theme';
-
 import BookCover from './BookCover';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -100,8 +99,8 @@ const styles = StyleSheet.create({
   cover: { marginBottom: 10 },
   badgeArea: {
     position: 'absolute',
-    left: 6,
-    right: 6,
+    left: 2,
+    right: 2,
     bottom: 10,
     alignItems: 'center',
   },
@@ -110,7 +109,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 5,
     borderRadius: radii.input,
     backgroundColor: colors.badge,
