@@ -19,6 +19,8 @@ from engines.writing.parsing.subjects import get_singular
 
 Fields = dict[str, str]
 
+IDIOMATIC_PHRASES = {"on the sea": "out at sea"}
+
 
 def add_prefix(prefix: str, fields: Mapping[str, str]) -> Fields:
     """Name `fields` as placeholders. The field "" is the bare `{prefix}`."""
@@ -117,7 +119,7 @@ def get_place_fields(place: Subject, entry: PlaceEntry) -> Fields:
     spots = split_list(entry.spots)
     return {
         "": name,
-        "in": phrase,
+        "in": IDIOMATIC_PHRASES.get(phrase, phrase),
         "to": f"to {name}",
         "label": "deep blue sea" if is_phrase_fixed else place.label,
         "high": entry.high.replace("*", place.text),

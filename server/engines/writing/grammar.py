@@ -114,8 +114,8 @@ def join_words(words: Sequence[str]) -> str:
     """Join `words` with spaces, except around punctuation, and curl the quotation marks."""
     text, is_quote_open = "", False
     for word in filter(None, words):
-        word = "’s" if word == "'s" else word
-        is_closing = word in {",", ".", "!", "?", ":", "’s"} or (word == '"' and is_quote_open)
+        word = word.replace("'", "’") if word.startswith("'") else word
+        is_closing = word in {",", ".", "!", "?", ":", "’s", "’"} or (word == '"' and is_quote_open)
         separator = "" if is_closing or text.endswith("“") or not text else " "
         if word == '"':
             is_quote_open = not is_quote_open

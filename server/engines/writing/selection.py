@@ -94,7 +94,8 @@ def score_slots(plot: Plot, idea: ParsedIdea) -> float:
                 usage = 0 if name == "friend" else plot.usage_by_slot[name]
                 score += SLOT_SCORES[name] + USAGE_SCORE * usage
             elif name != "place":
-                score -= UNFILLED_SLOT_PENALTY + SLOT_SCORES[name] * bool(subjects)
+                is_distracting = subjects or (name == "activity" and idea.subjects)
+                score -= UNFILLED_SLOT_PENALTY + SLOT_SCORES[name] * bool(is_distracting)
     if "goal" in plot.slots:
         score += GOAL_SCORE if idea.goal else -UNFILLED_SLOT_PENALTY * (1 + 3 * bool(idea.events))
     return score

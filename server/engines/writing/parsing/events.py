@@ -148,7 +148,8 @@ class EventBuilder:
             if self.tokens[index].is_quoted:
                 self.parts.append(self.tokens[index].text)
             elif mention := self.mentions_by_start.get(index):
-                subjects.append(mention.subject)
+                is_description = mention.is_descriptive and is_character(mention.subject)
+                subjects += [] if is_description else [mention.subject]
                 if get_token(self.tokens, index - 1).tag not in {"preposition", "to"}:
                     core_subjects.append(mention.subject)
                 self.parts += self.retell_mention(mention, index < verb_index)

@@ -46,7 +46,8 @@ def apply_rewrites(text: str, step: str) -> str:
 def get_emoji_word(emoji: str) -> str:
     """Return the lexicon term in the Unicode name of `emoji`, or "" if it has none."""
     name = unicodedata.name(emoji, "").lower()
-    candidates = [name, *reversed(name.split())]
+    head = name.partition(" with")[0]
+    candidates = [head, *reversed(head.split())]
     term = next((word for word in candidates if word in TERMS or word in EMOJI_ALIASES), "")
     is_smiley = "face with" in name or "smiling" in name or "hand" in name
     return "" if is_smiley else EMOJI_ALIASES.get(term, term)

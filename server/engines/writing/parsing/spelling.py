@@ -8,7 +8,13 @@ from rapidfuzz.distance import OSA
 from wordfreq import top_n_list, zipf_frequency
 
 from engines.writing.grammar import CACHE_SIZE, get_lemmas, list_singular_candidates
-from engines.writing.lexicon import BRANDS, DOMINANT_PARTS_OF_SPEECH, NOUN_CATEGORIES, TERMS
+from engines.writing.lexicon import (
+    BRANDS,
+    CHARACTERS,
+    DOMINANT_PARTS_OF_SPEECH,
+    NOUN_CATEGORIES,
+    TERMS,
+)
 
 COMMON_WORD_COUNT = 6000
 KNOWN_WORD_ZIPF_FREQUENCY = 4.0
@@ -23,6 +29,7 @@ EDIT_PENALTY = 2.0
 
 SINGLE_WORD_TERMS = {term for term in TERMS if term.isalpha()}
 TERMS_BY_JOINED_FORM = {term.replace(" ", ""): term for term in sorted(TERMS) if " " in term}
+SOUND_WORDS = {word for entry in CHARACTERS.values() for word in entry.sound.lower().split("-")}
 CANDIDATES = sorted(
     SINGLE_WORD_TERMS
     | {term + "s" for term in SINGLE_WORD_TERMS if not term.endswith("s")}
@@ -66,6 +73,7 @@ def correct_word(word: str, is_nominal: bool = False) -> str:
         len(word) < MIN_WORD_LENGTH
         or not (word.isascii() and word.isalpha())
         or word in BRANDS
+        or word in SOUND_WORDS
         or word in DOMINANT_PARTS_OF_SPEECH
         or is_dictionary_word(word)
         or zipf_frequency(word, "en") >= KNOWN_WORD_ZIPF_FREQUENCY

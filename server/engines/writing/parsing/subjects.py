@@ -110,7 +110,7 @@ def resolve_name(name: str, preposition: str) -> Subject:
     if brand := BRANDS.get(lower_name):
         entry = CHARACTERS[brand.kind]
         return Subject(brand.kind, brand.kind, entry, name=name, pronouns=brand.pronouns)
-    if first_word in OCCASIONS or last_word in OCCASIONS:
+    if {first_word, last_word, last_word.removesuffix("s")} & OCCASIONS:
         return Subject(lower_name, name)
     kind = KIND_BY_HONORIFIC.get(first_word)
     kind = kind or next((word for word in (last_word, first_word) if word in CHARACTERS), None)

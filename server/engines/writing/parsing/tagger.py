@@ -2,7 +2,7 @@
 
 from engines.writing.grammar import WORD_CLASSES, get_lemmas
 from engines.writing.lexicon import DOMINANT_PARTS_OF_SPEECH, NOUN_CATEGORIES
-from engines.writing.parsing.tokens import SENTENCE_ENDS, Token, is_term
+from engines.writing.parsing.tokens import SENTENCE_ENDS, Token, get_token, is_term
 from engines.writing.parsing.verbs import NOMINAL_TAGS, Candidate, ClauseState, is_verb
 from engines.writing.parsing.word_forms import (
     get_closed_class,
@@ -29,6 +29,8 @@ def get_open_class(token: Token, next_tag: str) -> str:
     if token.word.endswith("ly") and "ADV" in lemmas and dominant != "adjective":
         return "adverb"
     is_participle = get_verb_form(token.word) in {"gerund", "past", "participle"}
+    if next_tag == "verb" and "NOUN" in lemmas:
+        return "noun"
     if dominant == "adjective" or ("ADJ" in lemmas and "NOUN" not in lemmas):
         return "adjective"
     is_unlisted = not lemmas and token.word not in NOUN_CATEGORIES
@@ -92,12 +94,19 @@ def update_state(state: ClauseState, token: Token) -> ClauseState:
     return state
 
 
+def is_transitive_verb(tokens: list[Token], index: int) -> bool:
+    """Return whether the word is like "SWAPS the sugar", which makes the word before it a noun."""
+    has_object = get_closed_class(get_token(tokens, index + 1)) in {"determiner", "possessive"}
+    return has_object and get_verb_form(get_token(tokens, index).word) == "present"
+
+
 def tag_tokens(tokens: list[Token]) -> None:
     """Set `tag` and `is_finite` on each of `tokens`."""
     state = ClauseState()
-    previous = boundary = Token(".", "punctuation")
-    for token, following in zip(tokens, [*tokens[1:], boundary], strict=False):
-        next_tag = get_closed_class(following)
+    previous = get_token(tokens, -1)
+    for index, token in enumerate(tokens):
+        following = get_token(tokens, index + 1)
+        next_tag = "verb" if is_transitive_verb(tokens, index + 1) else get_closed_class(following)
         token.tag = resolve_closed_class(token, previous, following, get_closed_class(token))
         if not token.tag:
             form = get_verb_form(token.word)

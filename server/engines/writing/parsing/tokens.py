@@ -16,7 +16,9 @@ from engines.writing.parsing.normalization import (
 )
 from engines.writing.parsing.spelling import is_dictionary_word
 
-TOKEN_PATTERN = regex.compile(rf"(?i:\b(?:mrs?|ms|dr)\b\.?)|{WORD_PATTERN.pattern}|[.,!?:\"]")
+TOKEN_PATTERN = regex.compile(
+    rf"(?i:\b(?:mrs?|ms|dr)\b\.?)|{WORD_PATTERN.pattern}|[.,!?:\"]|(?<=s)'(?= )"
+)
 MAX_TERM_WORD_COUNT = 6
 MAX_WORD_LENGTH = 30
 HONORIFICS = frozenset({"mr", "mrs", "ms", "miss", "dr"})

@@ -36,7 +36,7 @@ def get_closed_class(token: Token) -> str:
     """Return the tag that `token` has in any context, or "" for an open-class word."""
     if token.tag:
         return token.tag
-    fixed_tags = {"to": "to", "'s": "genitive", "her": "possessive"}
+    fixed_tags = {"to": "to", "'s": "genitive", "'": "genitive", "her": "possessive"}
     if token.word in fixed_tags:
         return fixed_tags[token.word]
     if not token.word[0].isalnum():

@@ -11,6 +11,7 @@ from engines.writing.parsing.idea import Event, ParsedIdea, Reference, Subject
 DEED_BEAT = "deed"
 FINAL_BEAT = "final"
 LINKING_WORDS = frozenset({"but", "so", "then"})
+STANDALONE_POSSESSIVES = frozenset({"his", "hers", "theirs", "one"})
 SUBJECT_PRONOUNS = frozenset({"he", "she", "it"})
 
 
@@ -40,7 +41,9 @@ def build_passages(events: Sequence[Event], casting: Casting, max_word_count: in
         is_heros_action = keys[:1] == (casting.hero.key,) or words[0] == "they"
         beat = DEED_BEAT if is_heros_action and event.beat in {"other", "talk"} else event.beat
         for index, piece in enumerate(split_sentence(words, max_word_count)):
-            is_attached = index > 0 or words[0] in SUBJECT_PRONOUNS
+            is_attached = (
+                index > 0 or words[0] in SUBJECT_PRONOUNS or words[-1] in STANDALONE_POSSESSIVES
+            )
             action = None if index else event.action
             passages.append(
                 Passage(piece, beat, event.subjects, keys, action, is_heros_action, is_attached)

@@ -5,7 +5,7 @@ import pytest
 from dev.plot_validation import find_plot_problems, find_template_problems
 from dev.sample_briefs import FAMILY_CAST, build_brief
 from engines.appearance import HUMAN_SPECIES, PET_SPECIES
-from engines.illustration.creatures.drawing import list_species
+from engines.illustration.creatures.species import list_species
 from engines.illustration.props.drawing import list_props
 from engines.illustration.scenery.drawing import list_locations
 from engines.illustration.vehicles.drawing import list_vehicles

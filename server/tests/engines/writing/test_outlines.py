@@ -91,3 +91,12 @@ def test_creature_with_no_near_artwork_is_not_drawn(writer):
 
 def test_vocabulary_has_single_lower_case_words(writer):
     assert {"narwhal", "trampoline", "guinea", "elsa"} <= writer.get_vocabulary()
+
+
+@each_age
+def test_lesson_asked_for_twice_gives_another_plot(writer, age):
+    brief = build_brief("she won't share her toys", age)
+    first_id = writer.write_outline(brief).plot_id
+    second_id = writer.write_outline(replace(brief, recent_plot_ids=(first_id,))).plot_id
+
+    assert split_plot_id(first_id)[0] != split_plot_id(second_id)[0]

@@ -27,7 +27,7 @@ def retell(text):
         ("a elefant and a jiraf", ["elephant", "giraffe"]),
         ("A PENGWIN ON A SCOOTER", ["penguin", "scooter"]),
         ("The Fox And The Kite", ["fox", "kite"]),
-        ("🦄🌈", ["unicorn", "rainbow"]),
+        ("🦄⛄🌈", ["unicorn", "snowman", "rainbow"]),
         ("a dragon 🐉", ["dragon"]),
         ("Tell me a story about a yak please", ["yak"]),
         ("um a a bunny no wait a kitten", ["kitten"]),
@@ -61,6 +61,7 @@ def test_cast_members_are_found_by_name_or_relation(text):
         ("Mia finds an egg. It hatches.", "Mia found an egg. The egg hatched."),
         ("Mia wins. End with everyone dancing.", "Mia won. At last, everyone danced."),
         ("a shop where the toys talk", "There was a shop where the toys talked."),
+        ("A rival swaps the kids' hats", "A rival swapped the kids’ hats."),
         ("why do cats purr?", "Mia wondered why cats purred."),
     ],
 )
