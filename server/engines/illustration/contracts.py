@@ -90,6 +90,7 @@ class Stage:
     """`seed` is constant within a book and `variant` increases by one on each page.
 
     `subjects` lists the scene's species and props, which the scenery does not duplicate.
+    `is_flipped` reverses the mirroring that `variant` selects.
     """
 
     location: str
@@ -101,3 +102,4 @@ class Stage:
     variant: int = 0
     vehicle: str | None = None
     subjects: tuple[str, ...] = ()
+    is_flipped: bool = False

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import lru_cache
 
 import cairocffi as cairo
 import numpy as np
@@ -10,7 +11,12 @@ from fontTools.misc.transform import Transform
 from numpy.typing import NDArray
 from PIL import Image
 
-from engines.illustration.graphics.colors import darken_color, mix_colors, screen_colors
+from engines.illustration.graphics.colors import (
+    darken_color,
+    mix_colors,
+    parse_color,
+    screen_colors,
+)
 from engines.illustration.graphics.geometry import Box, Circle, Point
 from engines.illustration.graphics.paints import (
     ColorFilter,
@@ -21,7 +27,7 @@ from engines.illustration.graphics.paints import (
     Stop,
     filter_paint,
 )
-from engines.illustration.graphics.patterns import create_glow_pattern, create_pattern
+from engines.illustration.graphics.patterns import create_glow_pattern, create_gradient_pattern
 from engines.illustration.graphics.shapes import Shape
 
 CURVE_TOLERANCE_PX = 0.25
@@ -33,6 +39,11 @@ UNBOUNDED_BOX = Box(-math.inf, -math.inf, math.inf, math.inf)
 def convert_to_image(pixels: NDArray[np.uint32]) -> Image.Image:
     height, width = pixels.shape
     return Image.frombytes("RGB", (width, height), pixels.data, "raw", "BGRX")
+
+
+@lru_cache(maxsize=64)
+def _create_matrix(transform: Transform, scale: float) -> cairo.Matrix:
+    return cairo.Matrix(*(value * scale for value in transform))
 
 
 class Canvas:
@@ -91,7 +102,7 @@ class Canvas:
         with self._context:
             if self._is_on_page(self._clip_box):
                 self._sync_matrix()
-                self._context.append_path(shape.segments)
+                shape.append_to(self._context)
             self._context.set_fill_rule(cairo.FILL_RULE_WINDING)
             self._context.clip()
             yield
@@ -108,6 +119,15 @@ class Canvas:
         xx, yx, xy, yy, offset_x, offset_y = self._matrix
         return xx * x + xy * y + offset_x, yx * x + yy * y + offset_y
 
+    def map_box(self, box: Box, margin: float = 0) -> Box:
+        left, top, right, bottom = box
+        xx, yx, xy, yy, _, _ = self._matrix
+        x, y = self.map_to_page((left + right) / 2, (top + bottom) / 2)
+        radius_x, radius_y = (right - left) / 2 + margin, (bottom - top) / 2 + margin
+        half_width = abs(xx) * radius_x + abs(xy) * radius_y
+        half_height = abs(yx) * radius_x + abs(yy) * radius_y
+        return Box(x - half_width, y - half_height, x + half_width, y + half_height)
+
     def mark_face(self, x: float, y: float, radius: float) -> None:
         """Record the circle around the eyes and mouth, which nothing may cover or crop."""
         self.faces.append(self._map_circle(x, y, radius))
@@ -121,14 +141,14 @@ class Canvas:
     ) -> None:
         if self._record_shape(shape):
             self._set_paint(paint, shape.bounds, opacity)
-            self._context.append_path(shape.segments)
+            shape.append_to(self._context)
             self._fill_path(is_even_odd=is_even_odd)
 
     def stroke_shape(self, shape: Shape, paint: Paint, width: float, opacity: float = 1) -> None:
         if self._record_shape(shape, width / 2):
             self._set_paint(paint, shape.bounds, opacity)
             self._context.set_line_width(width)
-            self._context.append_path(shape.segments)
+            shape.append_to(self._context)
             self._context.stroke()
 
     def fill_form(self, shape: Shape, color: str, shading: Shading | None = None) -> None:
@@ -174,7 +194,7 @@ class Canvas:
         with self.apply_transform(
             x, y, radius, is_flipped=is_flipped, scale_y=radius * aspect_ratio
         ):
-            if self._is_on_page(self._map_box(UNIT_BOX)):
+            if self._is_on_page(self.map_box(UNIT_BOX)):
                 color = self._color_filter(color) if self._color_filter else color
                 self._sync_matrix()
                 self._context.set_source(create_glow_pattern(color, opacity))
@@ -197,7 +217,7 @@ class Canvas:
         with self.apply_matrix((1, 0, 0, 1, *offset)):
             self._set_paint(color, box, opacity)
             self._context.rectangle(box.left, box.top, box.width, box.height)
-            self._context.append_path(shape.segments)
+            shape.append_to(self._context)
             self._fill_path(is_even_odd=True)
 
     def _fill_path(self, *, is_even_odd: bool) -> None:
@@ -208,12 +228,14 @@ class Canvas:
     def _set_paint(self, paint: Paint, bounds: Box, opacity: float) -> None:
         paint = filter_paint(paint, self._color_filter) if self._color_filter else paint
         self._sync_matrix()
-        self._context.set_source(create_pattern(paint, bounds, opacity))
+        if isinstance(paint, str):
+            self._context.set_source_rgba(*parse_color(paint), opacity)
+        else:
+            self._context.set_source(create_gradient_pattern(paint, bounds, opacity))
 
     def _sync_matrix(self) -> None:
         """Calls into Cairo are slow, so it receives the matrix only when something is drawn."""
-        scale = self.pixel_scale
-        self._context.set_matrix(cairo.Matrix(*(value * scale for value in self._matrix)))
+        self._context.set_matrix(_create_matrix(self._matrix, self.pixel_scale))
 
     def _get_light_side(self) -> int:
         """Return 1 when the light is on the local +x side, otherwise -1."""
@@ -223,22 +245,15 @@ class Canvas:
     def _map_circle(self, x: float, y: float, radius: float) -> Circle:
         return Circle(*self.map_to_page(x, y), radius * math.hypot(*self._matrix[:2]))
 
-    def _map_box(self, box: Box) -> Box:
-        xx, yx, xy, yy = (abs(value) / 2 for value in self._matrix[:4])
-        x, y = self.map_to_page(*box.center)
-        width, height = box.width, box.height
-        half_width, half_height = xx * width + xy * height, yx * width + yy * height
-        return Box(x - half_width, y - half_height, x + half_width, y + half_height)
-
     def _is_on_page(self, page_box: Box) -> bool:
         return self.width > 0 and page_box.intersects(self._page_box)
 
     def _measure_shape(self, shape: Shape, margin: float) -> Box:
         """The mapped box of a rotated shape is too large, so an empty page measures its outline."""
         if self.width > 0 or self._matrix[1] == 0:
-            return self._map_box(shape.bounds.expand(margin))
+            return self.map_box(shape.bounds, margin)
         self._sync_matrix()
-        self._context.append_path(shape.segments)
+        shape.append_to(self._context)
         self._context.identity_matrix()
         extents = self._context.path_extents()
         self._context.new_path()

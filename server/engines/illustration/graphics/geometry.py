@@ -22,12 +22,13 @@ class Box(NamedTuple):
         return self.bottom - self.top
 
     @property
-    def center(self) -> Point:
-        return (self.left + self.right) / 2, (self.top + self.bottom) / 2
+    def area(self) -> float:
+        """0 for the intersection of disjoint boxes."""
+        return max(0, self.width) * max(0, self.height)
 
     @property
-    def corners(self) -> tuple[Point, ...]:
-        return tuple((x, y) for x in (self.left, self.right) for y in (self.top, self.bottom))
+    def center(self) -> Point:
+        return (self.left + self.right) / 2, (self.top + self.bottom) / 2
 
     def expand(self, margin: float) -> "Box":
         return Box(self.left - margin, self.top - margin, self.right + margin, self.bottom + margin)
@@ -74,11 +75,6 @@ class Circle(NamedTuple):
 
 def clamp(value: float, minimum: float, maximum: float) -> float:
     return max(minimum, min(maximum, value))
-
-
-def enclose_points(points: Iterable[Point]) -> Box:
-    x_values, y_values = zip(*points, strict=True)
-    return Box(min(x_values), min(y_values), max(x_values), max(y_values))
 
 
 def enclose_boxes(boxes: Iterable[Box]) -> Box:

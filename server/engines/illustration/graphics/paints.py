@@ -1,7 +1,7 @@
 """What fills a shape, and the light that shades it."""
 
 from collections.abc import Callable
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import NamedTuple
 
 from engines.illustration.graphics.geometry import Point
@@ -64,5 +64,5 @@ def build_vertical_gradient(
 def filter_paint(paint: Paint, color_filter: ColorFilter) -> Paint:
     if isinstance(paint, str):
         return color_filter(paint)
-    stops = tuple(stop._replace(color=color_filter(stop.color)) for stop in paint.stops)
-    return replace(paint, stops=stops)
+    stops = tuple(Stop(offset, color_filter(color), alpha) for offset, color, alpha in paint.stops)
+    return Gradient(stops, paint.start, paint.end, paint.is_relative, paint.is_radial)

@@ -7,25 +7,24 @@ import cairocffi as cairo
 
 from engines.illustration.graphics.colors import parse_color
 from engines.illustration.graphics.geometry import Box
-from engines.illustration.graphics.paints import Paint
+from engines.illustration.graphics.paints import Gradient
 
 GLOW_SPRITE_RADIUS_PX = 64
 GLOW_FALLOFF = (1, 0.86, 0.6, 0.34, 0.16, 0.05, 0)
 
 
-def create_pattern(paint: Paint, bounds: Box, opacity: float) -> cairo.Pattern:
-    if isinstance(paint, str):
-        return cairo.SolidPattern(*parse_color(paint), opacity)
-    if paint.is_radial:
-        radius = math.dist(paint.start, paint.end)
-        pattern = cairo.RadialGradient(*paint.start, 0, *paint.start, radius)
+def create_gradient_pattern(gradient: Gradient, bounds: Box, opacity: float) -> cairo.Pattern:
+    if gradient.is_radial:
+        radius = math.dist(gradient.start, gradient.end)
+        pattern = cairo.RadialGradient(*gradient.start, 0, *gradient.start, radius)
     else:
-        pattern = cairo.LinearGradient(*paint.start, *paint.end)
-    for stop in paint.stops:
+        pattern = cairo.LinearGradient(*gradient.start, *gradient.end)
+    for stop in gradient.stops:
         pattern.add_color_stop_rgba(stop.offset, *parse_color(stop.color), stop.opacity * opacity)
-    if paint.is_relative:
+    if gradient.is_relative:
         width, height = max(bounds.width, 1), max(bounds.height, 1)
-        pattern.set_matrix(cairo.Matrix(width, 0, 0, height, bounds.left, bounds.top).inverted())
+        x, y = bounds.left / width, bounds.top / height
+        pattern.set_matrix(cairo.Matrix(1 / width, 0, 0, 1 / height, -x, -y))
     return pattern
 
 

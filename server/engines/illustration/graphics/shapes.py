@@ -2,10 +2,12 @@
 
 import math
 import random
+import struct
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import pairwise
+from typing import Any
 
 import cairocffi as cairo
 from fontTools.pens.basePen import BasePen
@@ -16,6 +18,9 @@ from engines.illustration.graphics.geometry import Box, Point
 Segment = tuple[int, tuple[float, ...]]
 """A Cairo path operation and its coordinates."""
 
+# The layout of `cairo_path_data_t`, by coordinate count: a header, then one entry for each point.
+SEGMENT_STRUCTS = {count: struct.Struct(f"ii8x{count}d") for count in (0, 2, 6)}
+
 
 @dataclass(frozen=True)
 class Shape:
@@ -24,8 +29,23 @@ class Shape:
     @cached_property
     def bounds(self) -> Box:
         context = cairo.Context(cairo.ImageSurface(cairo.FORMAT_A8, 1, 1))
-        context.append_path(self.segments)
+        self.append_to(context)
         return Box(*context.path_extents())
+
+    def append_to(self, context: cairo.Context) -> None:
+        """Use cairocffi's CFFI API, because `Context.append_path` encodes a path on every call."""
+        path, _data = self._encoded_path
+        cairo.cairo.cairo_append_path(context._pointer, path)
+
+    @cached_property
+    def _encoded_path(self) -> tuple[Any, Any]:
+        """A `cairo_path_t` pointer, and the array that must live as long as it does."""
+        buffer = b"".join(
+            SEGMENT_STRUCTS[len(values)].pack(operation, 1 + len(values) // 2, *values)
+            for operation, values in self.segments
+        )
+        data = cairo.ffi.from_buffer("cairo_path_data_t[]", buffer)
+        return cairo.ffi.new("cairo_path_t *", {"data": data, "num_data": len(data)}), data
 
 
 class _SegmentPen(BasePen):  # type: ignore[misc]

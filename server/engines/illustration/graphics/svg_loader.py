@@ -60,9 +60,12 @@ class Node:
 
 @dataclass(frozen=True)
 class Artwork:
-    """`colors` maps each token of the root's `data-colors` to its colour in the file."""
+    """`colors` maps each token of the root's `data-colors` to its colour in the file.
 
-    path: Path
+    `path` is relative to `ARTWORK_DIRECTORY`.
+    """
+
+    path: str
     root: Node
     parts: Mapping[str, Node]
     colors: Mapping[str, str]
@@ -77,10 +80,9 @@ def list_artwork_ids(directory_name: str) -> list[str]:
 
 
 @cache
-def load_artwork(relative_path: str | Path) -> Artwork:
+def load_artwork(path: str) -> Artwork:
     """Load an SVG file by its path within `ARTWORK_DIRECTORY`."""
-    path = ARTWORK_DIRECTORY / relative_path
-    element = ElementTree.parse(path).getroot()
+    element = ElementTree.parse(ARTWORK_DIRECTORY / path).getroot()
     gradients = {
         f"url(#{child.attrib['id']})": _parse_gradient(child)
         for child in element.iter()
@@ -92,6 +94,11 @@ def load_artwork(relative_path: str | Path) -> Artwork:
     }
     colors = dict(token.split(":") for token in root.attributes.get("data-colors", "").split())
     return Artwork(path, root, parts, {name: _normalize_color(c) for name, c in colors.items()})
+
+
+def preload_artwork() -> None:
+    for path in ARTWORK_DIRECTORY.rglob("*.svg"):
+        load_artwork(path.relative_to(ARTWORK_DIRECTORY).as_posix())
 
 
 def parse_numbers(text: str) -> list[float]:

@@ -49,20 +49,26 @@ class _Renderer:
             return
         opacity *= node.opacity
         tone += node.tone
-        with ExitStack() as stack:
-            self._enter_node(node, stack)
-            if node.tag == "use":
-                self._draw_reference(node.attributes["href"], opacity, tone)
-            elif node.shape:
-                self._draw_shape(node, node.shape, opacity, tone)
-                self._draw_crescents(node, node.shape, tone)
-            elif "clip" in node.classes:
-                self._draw_clip_group(node, opacity, tone)
-            else:
-                for child in node.children:
-                    self.draw_node(child, opacity, tone)
-            if draw_slot := self.options.slots.get(node.attributes.get("data-slot", "")):
-                draw_slot(self.canvas)
+        if node.matrix or "data-joint" in node.attributes or "emissive" in node.classes:
+            with ExitStack() as stack:
+                self._enter_node(node, stack)
+                self._draw_content(node, opacity, tone)
+        else:
+            self._draw_content(node, opacity, tone)
+
+    def _draw_content(self, node: Node, opacity: float, tone: float) -> None:
+        if node.tag == "use":
+            self._draw_reference(node.attributes["href"], opacity, tone)
+        elif node.shape:
+            self._draw_shape(node, node.shape, opacity, tone)
+            self._draw_crescents(node, node.shape, tone)
+        elif "clip" in node.classes:
+            self._draw_clip_group(node, opacity, tone)
+        else:
+            for child in node.children:
+                self.draw_node(child, opacity, tone)
+        if draw_slot := self.options.slots.get(node.attributes.get("data-slot", "")):
+            draw_slot(self.canvas)
 
     def _is_visible(self, node: Node) -> bool:
         if node.tag == "defs" or "marker" in node.classes:
@@ -90,7 +96,7 @@ class _Renderer:
         if not file_name:
             self.draw_node(self.artwork.parts[part_id], opacity, tone)
             return
-        artwork = load_artwork(normpath(self.artwork.path.parent / file_name))
+        artwork = load_artwork(normpath(f"{self.artwork.path}/../{file_name}"))
         colors = {**self.artwork.colors, **self.options.colors}
         options = replace(self.options, colors=colors, opacity=opacity, tone=tone)
         draw_artwork(self.canvas, artwork, part_id, options)
@@ -100,7 +106,7 @@ class _Renderer:
         form, *markings = group.children
         if not form.shape or form.matrix:
             raise ValueError(
-                f"{self.artwork.path.name}: the first child of a clip group must be a shape "
+                f"{self.artwork.path}: the first child of a clip group must be a shape "
                 "without a transform"
             )
         form_tone = tone + form.tone
@@ -140,6 +146,8 @@ class _Renderer:
             self.canvas.draw_crescents(shape, color, Shading(*values) if values else None)
 
     def _resolve_paint(self, paint: Paint, tone: float) -> Paint:
+        if not tone and not self.replacements:
+            return paint
         return filter_paint(
             paint, lambda color: apply_tone(self.replacements.get(color, color), tone)
         )

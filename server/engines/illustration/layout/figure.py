@@ -127,11 +127,7 @@ def get_hidden_ratio(back: Placement, front: Placement) -> float:
         for front_box in front.silhouette
         if back_box.intersects(front_box)
     ]
-    return _sum_areas(overlaps) / _sum_areas(back.silhouette)
-
-
-def _sum_areas(boxes: Iterable[Box]) -> float:
-    return sum(box.width * box.height for box in boxes)
+    return sum(box.area for box in overlaps) / sum(box.area for box in back.silhouette)
 
 
 def _build_silhouette(boxes: Iterable[Box]) -> tuple[Box, ...]:

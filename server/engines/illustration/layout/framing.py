@@ -26,6 +26,9 @@ CROP_RATIOS: dict[Shot, float] = {"wide": 0.08, "medium": 0.55, "close": 1}
 COVER_CROP_RATIO = 0.85
 COVER_DROP_RATIO = 0.035
 HEADROOM = 16
+MAX_SHIFT_RATIO = 0.12
+ALTERNATIVE_PAN_RATIOS = (0.5, 0.25, 0.75, 0, 1)
+AFLOAT_WIDE_SCALES = {"portrait": 0.8, "landscape": 0.86, "cover": 1}
 SKY_ZOOM = 1.45
 GROUND_OFFSET = 40
 HAIR_CROP_RATIO = 0.08
@@ -44,6 +47,10 @@ class View:
     y: float
     scale: float
 
+    def map_box(self, box: Box) -> Box:
+        left, top, right, bottom = (edge * self.scale for edge in box)
+        return Box(self.x + left, self.y + top, self.x + right, self.y + bottom)
+
 
 def get_face_area(page_format: PageFormat) -> Box:
     """Return the area that a 16:9 screen shows above the text band, at the Reader's full zoom."""
@@ -61,7 +68,7 @@ def get_cast_scale(placements: Sequence[Placement], page_format: PageFormat, sho
     area, subject = get_face_area(page_format), _get_subject_box(placements, page_format, shot)
     tallest_height = max(placement.bounds.height for placement in placements)
     magnification = clamp(MIN_CAST_HEIGHT / tallest_height, 1, 1.5)
-    return min(
+    scale = min(
         CAST_SCALES[page_format.name][shot] * magnification,
         area.width / subject.width,
         *(
@@ -69,56 +76,76 @@ def get_cast_scale(placements: Sequence[Placement], page_format: PageFormat, sho
             for y, limit in _list_lower_limits(placements, page_format, shot)
         ),
     )
+    # A boat fills the page in any shot, so a wide one leaves room for the sea around it.
+    is_afloat = {placement.figure.footing for placement in placements} - {"air"} == {"water"}
+    return scale * (AFLOAT_WIDE_SCALES[page_format.name] if is_afloat and shot == "wide" else 1)
 
 
-def frame_cast(
+def list_cast_views(
     placements: Sequence[Placement], page_format: PageFormat, shot: Shot, generator: random.Random
-) -> View:
+) -> list[View]:
+    """Return the preferred view, then alternatives that differ only in `x`."""
     area, subject = get_face_area(page_format), _get_subject_box(placements, page_format, shot)
     scale = get_cast_scale(placements, page_format, shot)
     spare_width = area.width - subject.width * scale
     # A lone figure stands off centre and looks into the empty side of the page.
-    offset_ratio = generator.uniform(*((-0.26, -0.1) if len(placements) == 1 else (-0.16, 0.16)))
-    x = area.center[0] - subject.center[0] * scale + spare_width * offset_ratio
+    low, high = (-0.26, -0.1) if len(placements) == 1 else (-0.16, 0.16)
+    offset_ratios = (
+        generator.uniform(low, high),
+        low - MAX_SHIFT_RATIO,
+        high + MAX_SHIFT_RATIO,
+    )
+    centered_x = area.center[0] - subject.center[0] * scale
     limits = _list_lower_limits(placements, page_format, shot)
     lowest_y = min(limit - y * scale for y, limit in limits)
     top_margin = area.height * (0.4 if page_format.name == "portrait" else 0.07)
     preferred_y = area.top + top_margin - subject.top * scale
     y = min(lowest_y, max(preferred_y, page_format.ground_y + GROUND_OFFSET))
-    return View(x, y, scale)
+    return [View(centered_x + spare_width * ratio, y, scale) for ratio in offset_ratios]
 
 
-def frame_background(
+def list_background_views(
     page_format: PageFormat, shot: Shot, back_feet_y: float, generator: random.Random
-) -> View:
+) -> list[View]:
     """Zoom and pan within the location, keeping its floor line behind `back_feet_y`."""
-    width, height, floor_y = page_format.width, page_format.height, page_format.floor_y
+    height, floor_y = page_format.height, page_format.floor_y
     shot = "wide" if page_format.name == "cover" else shot
     floor_limit = back_feet_y - FLOOR_MARGINS[page_format.name]
     zoom = max(BACKGROUND_ZOOMS[shot], (height - floor_limit) / (height - floor_y))
     y = min(page_format.horizon_y * (1 - zoom), floor_limit - floor_y * zoom)
-    return View(width * (1 - zoom) * generator.uniform(0.15, 0.85), y, zoom)
+    return _list_panned_views(page_format, y, zoom, generator)
 
 
-def frame_sky(page_format: PageFormat, generator: random.Random) -> View:
+def list_sky_views(page_format: PageFormat, generator: random.Random) -> list[View]:
     """Look up, so that the ground is far below a cast that flies."""
-    return View(page_format.width * (1 - SKY_ZOOM) * generator.uniform(0.15, 0.85), 0, SKY_ZOOM)
+    return _list_panned_views(page_format, 0, SKY_ZOOM, generator)
+
+
+def _list_panned_views(
+    page_format: PageFormat, y: float, zoom: float, generator: random.Random
+) -> list[View]:
+    """Return the preferred view, then alternatives that differ only in `x`."""
+    pan_ratios = generator.uniform(0.15, 0.85), *ALTERNATIVE_PAN_RATIOS
+    return [View(page_format.width * (1 - zoom) * ratio, y, zoom) for ratio in pan_ratios]
 
 
 def _get_subject_box(placements: Sequence[Placement], page_format: PageFormat, shot: Shot) -> Box:
     """Return the box that must be visible. The closer the shot, the more it crops to each focus."""
     ratio = COVER_CROP_RATIO if page_format.name == "cover" else CROP_RATIOS[shot]
-    is_close_up = shot == "close" and page_format.name == "portrait"
+    is_close = shot == "close" and page_format.name != "cover"
+    is_cropped_to_heads = is_close and page_format.name == "portrait"
     boxes = []
     for placement in placements:
         boxes += placement.face_boxes
-        if is_close_up and placement.figure.heads and not placement.figure.holds_prop:
+        if is_cropped_to_heads and placement.figure.heads and not placement.figure.holds_prop:
             boxes += [box.expand(-box.width * HAIR_CROP_RATIO) for box in placement.head_boxes]
             continue
         boxes += placement.head_boxes
         focus = placement.map_box(placement.figure.focus or placement.figure.bounds)
         edges = zip(placement.bounds, focus, strict=True)
-        boxes.append(Box(*(outer + (inner - outer) * ratio for outer, inner in edges)))
+        box = Box(*(outer + (inner - outer) * ratio for outer, inner in edges))
+        # The top of a sail, a rocket or a balloon identifies it, so only a close shot crops it.
+        boxes.append(box if is_close else box._replace(top=placement.bounds.top))
     subject = enclose_boxes(boxes)
     return subject._replace(top=subject.top - HEADROOM)
 

@@ -67,9 +67,10 @@ def _list_candidates(
     figure: Figure, placements: Sequence[Placement], page_format: PageFormat, is_travelling: bool
 ) -> Iterator[Placement]:
     positions = [(y, 0) for y in ROW_OFFSETS[page_format.name]]
+    is_on_open_water = figure.footing == "water" and placements[0].figure.footing != "ground"
     if figure.footing == "air":
         positions = [(0, elevation) for elevation in ELEVATIONS]
-    elif figure.footing == "water" and page_format.name == "portrait":
+    elif is_on_open_water and page_format.name == "portrait":
         positions += [(y, 0) for y in WATER_ROW_OFFSETS]
     elif placements[0].bounds.width > WIDE_FIGURE_WIDTH and page_format.name != "landscape":
         positions.append((FAR_ROW_OFFSET, 0))

@@ -2,8 +2,8 @@
 
 import random
 from collections.abc import Collection, Iterator
-from dataclasses import dataclass
 from itertools import product
+from typing import NamedTuple
 
 import numpy as np
 
@@ -16,8 +16,7 @@ COVER_FOREGROUND_SCALE = 0.5
 Y_LEVELS = (0, 1, 2, 2.25, 3)
 
 
-@dataclass(frozen=True)
-class Instance:
+class Instance(NamedTuple):
     """One piece to draw. `x` and `y` are in page units."""
 
     piece: str

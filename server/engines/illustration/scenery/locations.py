@@ -92,6 +92,14 @@ class Layer:
     haze: float = 0
     is_foreground: bool = False
 
+    @property
+    def pieces(self) -> set[str]:
+        return {
+            piece
+            for element in self.elements
+            for piece in (element.pieces if isinstance(element, Scatter) else [element.piece])
+        }
+
 
 @dataclass(frozen=True)
 class Composition:
@@ -113,10 +121,6 @@ class Location:
     is_indoors: bool = False
     can_mirror: bool = True
     color_schemes: Sequence[Mapping[str, str]] = ({},)
-
-
-def list_location_ids() -> list[str]:
-    return sorted(path.stem for path in LOCATION_DIRECTORY.glob("*.toml"))
 
 
 @cache

@@ -60,7 +60,7 @@ class Palette:
 @cache
 def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette:
     """Override the base palette with the tables for `name` and then for `weather`."""
-    tables = tomllib.loads(PALETTES_PATH.read_text())
+    tables = _load_palette_tables()
     weather_table = tables["weather"].get(weather, {}).get(time_of_day, {})
     if name in INDOOR_PALETTES:
         weather_table = {"swatches": weather_table.get("swatches", {})}
@@ -70,6 +70,11 @@ def load_palette(name: str, time_of_day: TimeOfDay, weather: Weather) -> Palette
             fields[key] = fields[key] | value if isinstance(value, dict) else value
     land, objects = Grade(**fields.pop("land")), Grade(**fields.pop("objects"))
     return Palette(land=land, objects=objects, **fields)
+
+
+@cache
+def _load_palette_tables() -> dict[str, Any]:
+    return tomllib.loads(PALETTES_PATH.read_text())
 
 
 def _get_greenness(color: str) -> float:

@@ -7,8 +7,10 @@ from dataclasses import dataclass
 from engines.illustration.contracts import Stage
 from engines.illustration.scenery.locations import Composition, load_location
 from engines.illustration.scenery.palettes import Palette, load_palette
+from engines.illustration.vehicles.drawing import get_vehicle_info
 
 MEDIA_WITH_WEATHER = ("land", "water")
+SEASONS = ("spring", "autumn")
 
 
 @dataclass(frozen=True)
@@ -26,9 +28,12 @@ def select_view(stage: Stage) -> View:
     """Consecutive values of `stage.variant` cycle through the compositions, then mirror them."""
     location = load_location(stage.location)
     weather = stage.weather if location.medium in MEDIA_WITH_WEATHER else "clear"
-    flags = {stage.time_of_day, weather, stage.page_format.name, *stage.subjects}
+    season = random.Random(f"{stage.seed}:season").choice(SEASONS)
+    flags = {stage.time_of_day, weather, season, stage.page_format.name, *stage.subjects}
     if stage.vehicle:
         flags |= {stage.vehicle, "vehicle"}
+        if get_vehicle_info(stage.vehicle).locomotion == "fly":
+            flags.add("flight")
     book_generator = random.Random(f"{stage.seed}:{stage.location}")
     color_scheme = book_generator.choice(location.color_schemes)
     compositions = [item for item in location.compositions if flags.isdisjoint(item.unless)]
@@ -37,7 +42,7 @@ def select_view(stage: Stage) -> View:
     composition = compositions[composition_index]
     return View(
         composition=composition,
-        is_mirrored=location.can_mirror and cycle_index % 2 == 1,
+        is_mirrored=location.can_mirror and (cycle_index + stage.is_flipped) % 2 == 1,
         color_scheme=color_scheme,
         palette=load_palette(composition.palette, stage.time_of_day, weather),
         flags=frozenset(flags),

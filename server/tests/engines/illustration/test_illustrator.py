@@ -52,6 +52,13 @@ def test_a_page_fits_the_size_budget(page):
     assert max(len(page.portrait), len(page.landscape)) <= 170_000
 
 
+def test_a_page_over_the_size_budget_is_encoded_at_a_lower_quality():
+    page = illustrator.draw_page(
+        IllustrationPrompt(Scene("fair", "day", "wide", CAST * 3, weather="rain"), "seed")
+    )
+    assert max(len(page.portrait), len(page.landscape)) <= 170_000
+
+
 def test_a_cover_and_its_thumbnail_are_three_by_four(cover):
     assert get_format_and_size(cover.full) == ("WEBP", (1080, 1440))
     assert get_format_and_size(cover.thumbnail) == ("WEBP", (540, 720))
@@ -82,6 +89,12 @@ def test_a_scene_with_no_drawable_character_shows_its_location():
     scene = Scene("park", "day", "close", (SceneCharacter(Appearance("axolotl")),))
     expected = illustrator.draw_cover(IllustrationPrompt(replace(scene, characters=()), "seed"))
     assert illustrator.draw_cover(IllustrationPrompt(scene, "seed")) == expected
+
+
+def test_a_blue_creature_has_a_warm_portrait_background():
+    portrait = Image.open(io.BytesIO(illustrator.draw_portrait(Appearance("dolphin"), 64)))
+    red, _, blue = portrait.getpixel((62, 62))
+    assert red > blue
 
 
 @pytest.mark.parametrize("species", ["human", "cat", "axolotl"])

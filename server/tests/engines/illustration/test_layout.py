@@ -11,11 +11,12 @@ from engines.illustration.creatures.drawing import list_species
 from engines.illustration.graphics.canvas import Canvas
 from engines.illustration.graphics.geometry import Box
 from engines.illustration.layout.framing import get_face_area
-from engines.illustration.layout.page import lay_out_scene
+from engines.illustration.layout.packing import ROW_OFFSETS
+from engines.illustration.layout.page import get_landmark_overlap, lay_out_scene
 from engines.illustration.layout.pairs import arrange_pair
 from engines.illustration.layout.riders import arrange_riders
 from engines.illustration.props.drawing import list_props
-from engines.illustration.scenery.drawing import list_locations
+from engines.illustration.scenery.drawing import list_landmarks, list_locations
 from engines.illustration.vehicles.drawing import get_vehicle_info, list_vehicles
 from engines.scene import Pose, Scene, SceneCharacter, Shot
 
@@ -146,6 +147,35 @@ def test_a_closer_shot_draws_a_larger_face(page_format):
     ]
     radii = [list_page_faces(layout)[0].radius for layout in layouts]
     assert all(closer > wider * 1.2 for wider, closer in pairwise(radii))
+
+
+@pytest.mark.parametrize("shot", get_args(Shot))
+def test_the_setting_sun_is_not_behind_a_head(shot):
+    scene = Scene("desert", "sunset", shot, (CHILD, CHILD))
+    for page_index in range(6):
+        [layout] = lay_out_scene(scene, "seed", page_index, [LANDSCAPE])
+        assert get_landmark_overlap(layout, list_landmarks(layout.stage)) == 0
+
+
+@pytest.mark.parametrize("vehicle", ["boat", "hot_air_balloon", "rocket"])
+def test_a_medium_shot_shows_the_top_of_a_vehicle(vehicle):
+    scene = Scene("sea", "day", "medium", (CHILD,), vehicle=vehicle)
+    for layout in lay_out_scene(scene, "seed", 0, PAGE_FORMATS):
+        assert layout.cast_view.map_box(layout.placements[0].bounds).top > 0
+
+
+def test_a_portrait_wide_shot_of_a_boat_is_much_wider_than_a_medium_shot():
+    wide, medium = (
+        lay_out_scene(Scene("sea", "day", shot, (CHILD,)), "seed", 0, [PORTRAIT])[0]
+        for shot in ("wide", "medium")
+    )
+    assert medium.cast_view.scale > wide.cast_view.scale * 1.35
+
+
+def test_a_swimmer_on_land_stays_in_the_rows_of_the_cast():
+    cast = (CHILD, DOG, SceneCharacter(Appearance("mermaid")))
+    [layout] = lay_out_scene(Scene("bedroom", "day", "wide", cast), "seed", 0, [PORTRAIT])
+    assert layout.placements[-1].y <= max(ROW_OFFSETS["portrait"])
 
 
 def test_two_characters_face_each_other():

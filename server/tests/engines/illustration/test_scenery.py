@@ -14,9 +14,10 @@ from engines.illustration.scenery.drawing import (
     draw_background,
     draw_foreground,
     get_location_info,
+    list_landmarks,
     list_locations,
 )
-from engines.illustration.scenery.locations import Scatter, load_location
+from engines.illustration.scenery.locations import load_location
 from engines.illustration.scenery.palettes import load_palette
 from engines.illustration.scenery.pieces import get_piece_paths
 from engines.illustration.scenery.views import select_view
@@ -48,16 +49,6 @@ def list_stages(location, page_format=LANDSCAPE):
     return [Stage(location, page_format, variant=index) for index in range(composition_count)]
 
 
-def list_elements():
-    return [
-        element
-        for location in LOCATIONS
-        for composition in load_location(location).compositions
-        for layer in composition.layers
-        for element in layer.elements
-    ]
-
-
 @pytest.mark.parametrize("location", LOCATIONS)
 def test_location_has_at_least_three_compositions(location):
     assert len(load_location(location).compositions) >= 3
@@ -66,8 +57,10 @@ def test_location_has_at_least_three_compositions(location):
 def test_locations_refer_to_exactly_the_pieces_on_disk():
     referenced_pieces = {
         piece
-        for element in list_elements()
-        for piece in (element.pieces if isinstance(element, Scatter) else [element.piece])
+        for location in LOCATIONS
+        for composition in load_location(location).compositions
+        for layer in composition.layers
+        for piece in layer.pieces
     }
 
     assert referenced_pieces == set(get_piece_paths())
@@ -207,6 +200,28 @@ def test_bedroom_omits_its_bed_when_the_cast_is_in_one():
         draw_background(occupied_canvas, replace(stage, vehicle="bed"))
 
         assert len(occupied_canvas.drawn_boxes) < len(canvas.drawn_boxes)
+
+
+@pytest.mark.parametrize(("location", "composition"), [("jungle", "vines"), ("forest", "glade")])
+def test_balloon_does_not_fly_under_a_closed_canopy(location, composition):
+    stages = [replace(stage, vehicle="hot_air_balloon") for stage in list_stages(location)]
+
+    assert composition not in {select_view(stage).composition.name for stage in stages}
+
+
+def test_season_is_constant_within_a_book():
+    stages = [Stage("park", PORTRAIT, seed="book", variant=index) for index in range(6)]
+
+    assert len({select_view(stage).flags & {"spring", "autumn"} for stage in stages}) == 1
+
+
+def test_landmark_is_where_the_moon_is_drawn():
+    stage = Stage("desert", LANDSCAPE, "night")
+
+    [landmark] = list_landmarks(stage)
+
+    column, row = (round(value * PIXEL_SCALE) for value in landmark.center)
+    assert render_scenery(stage)[row, column].min() > 160
 
 
 def test_composition_that_hides_the_sky_is_not_selected_for_a_rainbow():

@@ -13,7 +13,7 @@ def write_svg(tmp_path):
     def write(content, name="drawing.svg"):
         root = '<svg xmlns="http://www.w3.org/2000/svg" data-colors="coat:#ff0000">'
         (tmp_path / name).write_text(f"{root}{content}</svg>")
-        return tmp_path / name
+        return str(tmp_path / name)
 
     return write
 
@@ -30,7 +30,7 @@ def render_halves(path, color_filter=None, **options):
 def test_every_artwork_file_loads():
     paths = list(ARTWORK_DIRECTORY.rglob("*.svg"))
     assert paths
-    assert all(load_artwork(path).root.children for path in paths)
+    assert all(load_artwork(str(path)).root.children for path in paths)
 
 
 def test_a_token_replaces_its_colour(write_svg):
