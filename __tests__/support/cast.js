@@ -22,12 +22,16 @@ export const createCastServer = (cast = [buildCastMember()]) => {
     Object.assign(findMember(request), { portraitStatus: 'pending' });
 
   server.setHandler('POST /cast/:id/photo', requestPortrait);
+  server.setHandler('DELETE /cast/:id/photo', request =>
+    Object.assign(findMember(request), { photoUrl: null }),
+  );
   server.setHandler('POST /cast/:id/portrait', requestPortrait);
   server.setHandler('GET /cast/:id/appearance-options', APPEARANCE_OPTIONS);
   server.setHandler('PATCH /cast/:id', request => {
     const member = findMember(request);
     const appearance = { ...member.appearance, ...request.body.appearance };
-    return Object.assign(member, request.body, { appearance });
+    const isFaceMissing = member.isFaceMissing && !request.body.appearance;
+    return Object.assign(member, request.body, { appearance, isFaceMissing });
   });
   server.setHandler('DELETE /cast/:id', ({ params }) => {
     state.cast = state.cast.filter(({ id }) => id !== params.id);

@@ -56,7 +56,10 @@ const createDefaultHandlers = state => ({
     if (!state.cast.some(({ id }) => id === body.id)) {
       state.cast.push(buildCastMember(body));
     }
-    return state.cast.find(({ id }) => id === body.id);
+    return Object.assign(
+      state.cast.find(({ id }) => id === body.id),
+      body,
+    );
   },
   'PATCH /cast/:id': ({ params, body }) =>
     Object.assign(

@@ -9,6 +9,7 @@ export const buildAccount = overrides => ({
   voiceId: 'willow',
   narrationSpeed: 1,
   bookCount: 0,
+  creditsPerPage: 1,
   ...overrides,
 });
 

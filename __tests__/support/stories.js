@@ -4,6 +4,7 @@ import { buildBook, buildOutline } from './fixtures';
 import { fillField, pressControl, renderApp } from './renderApp';
 
 export const IDEA_TEXT = 'a brave little cloud';
+export const SLOW_RESPONSE_MS = 5000;
 
 /**
  * A book server that also transcribes, writes outlines and makes one book per request.
@@ -35,6 +36,10 @@ export const createStoryServer = initialState => {
   });
   return server;
 };
+
+/** A handler result: `body` arrives after `SLOW_RESPONSE_MS`. */
+export const respondSlowly = body =>
+  new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_MS, body));
 
 export const openIdea = () => pressControl('Create your first story');
 

@@ -68,6 +68,28 @@ test('a file that is not a picture gets a clear error', async ({ page }) => {
   await expect(page.getByText(/couldn't read that photo/)).toBeVisible();
 });
 
+test('accepting the look ends the request to check it', async ({ page }) => {
+  await getButton(page, /^Maya,/).click();
+  await choosePhoto(page, PHOTO_PATH);
+  await expect(page.getByText(/couldn't find a face/)).toBeVisible();
+  await getButton(page, 'Adjust look').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Maya, Child · 4')).toBeVisible();
+});
+
+test('a saved photo can be removed', async ({ page, account }) => {
+  await getButton(page, /^Maya,/).click();
+  await choosePhoto(page, PHOTO_PATH);
+  await getButton(page, 'Change photo').click();
+  await getButton(page, 'Remove photo').click();
+  await passAdultCheck(page);
+
+  await expect(getButton(page, 'Add a photo')).toBeVisible();
+  expect((await getLastMember(account)).photoUrl).toBeNull();
+});
+
 test('a member is deleted after the adult check', async ({ page, account }) => {
   await getButton(page, /^Maya,/).click();
   await getButton(page, 'Delete Maya').click();

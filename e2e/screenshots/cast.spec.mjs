@@ -45,6 +45,10 @@ test('Cast list and form', async ({ page, account }) => {
   await expect(page.getByText(/couldn't find a face/)).toBeVisible();
   await takeScreenshot(page, 'cast-no-face');
 
+  await getButton(page, 'Change photo').click();
+  await takeScreenshot(page, 'cast-photo-change');
+  await getButton(page, 'Dismiss').click();
+
   await getButton(page, 'Delete Maya').click();
   await passAdultCheck(page);
   await getButton(page, 'Keep them').waitFor();

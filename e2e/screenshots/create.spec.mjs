@@ -171,7 +171,7 @@ test('Generating', async ({ page, account }) => {
 
   await page.unrouteAll({ behavior: 'wait' });
   await expect(getButton(page, 'Read it now')).toBeVisible();
-  await takeScreenshot(page, 'generating-ready', SMALL_VIEWPORTS);
+  await takeMainScreenshots(page, 'generating-ready');
 
   await page.evaluate(() => localStorage.clear());
   await showBook({ status: 'queued', pagesDone: 0, coverId: null });
@@ -192,7 +192,7 @@ test('Generating after a failure', async ({ page, account }) => {
   await openApp(page, account);
   await getBookTile(page, book).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await takeScreenshot(page, 'generating-failed', SMALL_VIEWPORTS);
+  await takeMainScreenshots(page, 'generating-failed');
 
   await account.startBook({ child });
   await expect(getButton(page, 'Get credits')).toBeVisible();

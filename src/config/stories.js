@@ -6,8 +6,6 @@ export const MAX_STORY_CAST_COUNT = 5;
 export const MAX_CHARACTER_COUNT = 8;
 export const MAX_DESCRIPTION_LENGTH = 200;
 export const MAX_SETTING_LENGTH = 200;
-/** For the estimate beside the page count. The outline carries the cost that is charged. */
-export const CREDITS_PER_PAGE = 1;
 
 export const SUGGESTIONS_BY_AGE = [
   {
@@ -18,7 +16,7 @@ export const SUGGESTIONS_BY_AGE = [
       'A shy dinosaur',
       'A sleepy little digger',
       'A teddy at the beach',
-      'A bunny in the garden',
+      'A bunny who lost her blanket',
     ],
   },
   {

@@ -25,67 +25,63 @@ export const useCast = () => {
   });
 };
 
-/** Returns a function that adds a member to the cached cast, or replaces it there. */
-export const useStoreCastMember = () => {
+/** A mutation whose `mutationFn` resolves to a member, which is then stored in the cached cast. */
+const useMemberMutation = options => {
   const queryClient = useQueryClient();
-  return async member => {
-    // A list request that started before the change would overwrite it.
-    await queryClient.cancelQueries({ queryKey: queryKeys.cast });
-    queryClient.setQueryData(queryKeys.cast, (cast = []) =>
-      cast.some(({ id }) => id === member.id)
-        ? cast.map(other => (other.id === member.id ? member : other))
-        : [...cast, member],
-    );
-  };
+  return useMutation({
+    ...options,
+    onSuccess: async member => {
+      // A list request that started before the change would overwrite it.
+      await queryClient.cancelQueries({ queryKey: queryKeys.cast });
+      queryClient.setQueryData(queryKeys.cast, (cast = []) =>
+        cast.some(({ id }) => id === member.id)
+          ? cast.map(other => (other.id === member.id ? member : other))
+          : [...cast, member],
+      );
+    },
+  });
 };
 
 /** A mutation that takes a member's fields. However often it runs, it creates one member. */
 export const useCreateCastMember = () => {
   const { api } = useServices();
-  const storeCastMember = useStoreCastMember();
   const [id] = useState(createUuid);
-  return useMutation({
-    mutationFn: async fields => {
-      const member = await api.cast.createMember({ id, ...fields });
-      // After a lost response the server returns the first attempt's member, without later edits.
-      const isOutdated = Object.entries(fields).some(
-        ([fieldName, value]) => member[fieldName] !== value,
-      );
-      return isOutdated ? api.cast.updateMember(id, fields) : member;
-    },
-    onSuccess: storeCastMember,
-  });
-};
-
-/** A mutation that takes `{castId, photo}`, where `photo` comes from the photo picker. */
-export const useUploadCastPhoto = () => {
-  const { api } = useServices();
-  const storeCastMember = useStoreCastMember();
-  return useMutation({
-    mutationFn: ({ castId, photo }) =>
-      api.cast.uploadPhoto(castId, photo.uploadPart),
-    onSuccess: storeCastMember,
+  return useMemberMutation({
+    mutationFn: fields => api.cast.createMember({ id, ...fields }),
   });
 };
 
 /** A mutation that takes `{castId, changes}`. Calls run in order, so the last change wins. */
 export const useUpdateCastMember = () => {
   const { api } = useServices();
-  const storeCastMember = useStoreCastMember();
-  return useMutation({
+  return useMemberMutation({
     mutationFn: ({ castId, changes }) => api.cast.updateMember(castId, changes),
-    onSuccess: storeCastMember,
     scope: { id: 'updateCastMember' },
+  });
+};
+
+/** A mutation that takes `{castId, photo}`, where `photo` comes from the photo picker. */
+export const useUploadCastPhoto = () => {
+  const { api } = useServices();
+  return useMemberMutation({
+    mutationFn: ({ castId, photo }) =>
+      api.cast.uploadPhoto(castId, photo.uploadPart),
+  });
+};
+
+/** A mutation that takes a member's id. The member keeps their appearance. */
+export const useRemoveCastPhoto = () => {
+  const { api } = useServices();
+  return useMemberMutation({
+    mutationFn: castId => api.cast.removePhoto(castId),
   });
 };
 
 /** A mutation that takes the id of a member whose portrait has failed. */
 export const useRedrawPortrait = () => {
   const { api } = useServices();
-  const storeCastMember = useStoreCastMember();
-  return useMutation({
+  return useMemberMutation({
     mutationFn: castId => api.cast.redrawPortrait(castId),
-    onSuccess: storeCastMember,
   });
 };
 

@@ -78,7 +78,8 @@ export const useDictation = onTranscript => {
     isRecording.current = true;
     keepAwake.activate();
     setRecorderStatus('recording');
-    if (!isFocused.current) {
+    // The parent may have left meanwhile. Android pauses the time limit in the background.
+    if (!isFocused.current || AppState.currentState === 'background') {
       cancel();
     }
   };

@@ -3,12 +3,18 @@ import { createCastServer, renderCast } from '../../support/cast';
 import {
   CONNECTION_FAILURE,
   createErrorResponse,
+  NO_RESPONSE,
 } from '../../support/fakeServer';
 import { buildCastMember } from '../../support/fixtures';
 import { getLastBody, queryControl } from '../../support/queries';
-import { fillField, pressControl } from '../../support/renderApp';
+import {
+  fillField,
+  passAdultCheck,
+  pressControl,
+} from '../../support/renderApp';
 
 const PHOTO_ROUTE = 'POST /cast/:id/photo';
+const PHOTO_REMOVAL_ROUTE = 'DELETE /cast/:id/photo';
 const UPDATE_ROUTE = 'PATCH /cast/:id';
 
 let app;
@@ -17,6 +23,11 @@ let server;
 const choosePhoto = async (source = 'Choose from gallery') => {
   await pressControl('Add a photo');
   await pressControl(source);
+};
+
+const removePhoto = async () => {
+  await pressControl('Change photo');
+  await pressControl('Remove photo');
 };
 
 const openMember = async overrides => {
@@ -72,6 +83,22 @@ describe('a new member', () => {
 
     expect(server.getRequests('POST /cast')).toHaveLength(1);
     expect(server.getRequests(PHOTO_ROUTE)).toHaveLength(2);
+  });
+
+  test('keeps the pronouns that are being saved', async () => {
+    server.setHandler('POST /cast', NO_RESPONSE);
+    await pressControl('Save');
+    await pressControl('He', 'radio');
+
+    expect(queryControl('They', 'radio')).toBeChecked();
+  });
+
+  test('can drop a chosen photo', async () => {
+    await choosePhoto();
+    await removePhoto();
+    await pressControl('Save');
+
+    expect(server.getRequests(PHOTO_ROUTE)).toHaveLength(0);
   });
 
   test('can use the gallery when the camera is denied', async () => {
@@ -137,6 +164,40 @@ describe('an existing member', () => {
     await openMember({ portraitStatus: 'ready', isFaceMissing: true });
 
     expect(screen.getByText(/couldn't find a face/)).toBeOnTheScreen();
+  });
+
+  test('ends the invitation when the look is accepted unchanged', async () => {
+    await openMember({ portraitStatus: 'ready', isFaceMissing: true });
+    await pressControl('Adjust look');
+    await pressControl('Done');
+
+    expect(screen.queryByText(/couldn't find a face/)).toBeNull();
+  });
+});
+
+describe('removing a saved photo', () => {
+  beforeEach(() => openMember({ photoUrl: 'http://api.test/media/photo.jpg' }));
+
+  test('leaves the member without one', async () => {
+    await removePhoto();
+    await passAdultCheck();
+
+    expect(queryControl('Add a photo')).toBeOnTheScreen();
+  });
+
+  test('needs the adult check', async () => {
+    await removePhoto();
+    await pressControl('Dismiss');
+
+    expect(server.getRequests(PHOTO_REMOVAL_ROUTE)).toHaveLength(0);
+  });
+
+  test('shows a failure', async () => {
+    server.setHandler(PHOTO_REMOVAL_ROUTE, CONNECTION_FAILURE);
+    await removePhoto();
+    await passAdultCheck();
+
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   });
 });
 

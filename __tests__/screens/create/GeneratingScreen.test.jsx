@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createBookServer } from '../../support/bookServer';
 import { createErrorResponse } from '../../support/fakeServer';
 import { buildAccount, buildBook } from '../../support/fixtures';
-import { queryControl } from '../../support/queries';
+import { queryControl, TILE_NAME } from '../../support/queries';
 import {
   advanceTime,
   pressControl,
@@ -11,7 +11,6 @@ import {
   waitUntilSettled,
 } from '../../support/renderApp';
 
-const TILE_NAME = /^Maya and the Brave Little Cloud/;
 const RETRY_ROUTE = 'POST /books/:id/retry';
 const GENERATING = { status: 'generating', pagesDone: 3 };
 const FAILED = { status: 'failed', errorCode: 'illustration_failed' };

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, NO_RESPONSE } from '../../support/fakeServer';
-import { buildCastMember, buildRelative } from '../../support/fixtures';
+import {
+  buildAccount,
+  buildCastMember,
+  buildRelative,
+} from '../../support/fixtures';
 import { getLastBody, queryControl } from '../../support/queries';
 import {
   advanceTime,
@@ -156,6 +160,12 @@ describe('the hero', () => {
 
     expect(queryControl('Zoë, 4', 'radio')).toBeChecked();
   });
+});
+
+test('the cost follows the price that the server states', async () => {
+  await renderIdea({ account: buildAccount({ creditsPerPage: 2 }) });
+
+  expect(screen.getByText('16 credits')).toBeOnTheScreen();
 });
 
 describe('the cast', () => {

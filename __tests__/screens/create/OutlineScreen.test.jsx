@@ -1,16 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../support/fakeServer';
+import { buildOutline } from '../../support/fixtures';
 import { getLastBody, queryControl } from '../../support/queries';
-import { fillField, pressControl } from '../../support/renderApp';
+import { advanceTime, fillField, pressControl } from '../../support/renderApp';
 import {
   changeTitle,
   openIdea,
   renderIdea,
+  respondSlowly,
+  SLOW_RESPONSE_MS,
   submitIdea,
 } from '../../support/stories';
 
 const CREATE_BUTTON = 'Create book (8 credits)';
 const REGENERATE_BUTTON = /^Regenerate outline/;
+const REGENERATE_ROUTE = 'POST /outline/:id/regenerate';
 
 let app;
 
@@ -143,7 +147,7 @@ describe('edits', () => {
 
   test('are kept when regeneration fails', async () => {
     app.server.setHandler(
-      'POST /outline/:id/regenerate',
+      REGENERATE_ROUTE,
       createErrorResponse(500, 'server_error'),
     );
     await pressControl(REGENERATE_BUTTON);
@@ -159,4 +163,25 @@ test('regeneration ends after three outlines', async () => {
   }
 
   expect(queryControl('No regenerations left')).toBeDisabled();
+});
+
+test('Back waits for a regeneration, so that it is not lost', async () => {
+  app.server.setHandler(REGENERATE_ROUTE, () =>
+    respondSlowly(buildOutline({ title: 'A Second Try' })),
+  );
+  await pressControl(REGENERATE_BUTTON);
+  await pressControl('Back');
+  await advanceTime(SLOW_RESPONSE_MS);
+
+  expectTitle('A Second Try');
+});
+
+test('regenerating an expired outline leads back to the idea', async () => {
+  app.server.setHandler(
+    REGENERATE_ROUTE,
+    createErrorResponse(404, 'not_found'),
+  );
+  await pressControl(REGENERATE_BUTTON);
+
+  expect(queryControl('Next · free')).toBeOnTheScreen();
 });

@@ -14,6 +14,8 @@ import {
   getIdeaInput,
   IDEA_TEXT,
   renderIdea,
+  respondSlowly,
+  SLOW_RESPONSE_MS,
   submitIdea,
 } from '../../support/stories';
 
@@ -57,6 +59,19 @@ describe('a confirmed outline', () => {
   });
 });
 
+test('Back waits for the book, so that the paid idea is not left as a draft', async () => {
+  const { server } = await renderOutline();
+  server.setHandler(CREATE_ROUTE, request =>
+    respondSlowly(server.createBook(request)),
+  );
+  await pressControl(CREATE_BUTTON);
+  await pressControl('Back');
+  await advanceTime(SLOW_RESPONSE_MS);
+  await waitUntilSettled();
+
+  expect(queryControl('Back to library')).toBeOnTheScreen();
+});
+
 describe('after a lost response', () => {
   test('Retry repeats the request, although the balance has dropped', async () => {
     const { server } = await renderOutline();
@@ -66,6 +81,14 @@ describe('after a lost response', () => {
     const [first, second] = server.getRequests(CREATE_ROUTE);
     expect(second.body).toEqual(first.body);
     expect(queryControl('Back to library')).toBeOnTheScreen();
+  });
+
+  test('the outline cannot change before Retry', async () => {
+    const { server } = await renderOutline();
+    await confirmWithLostResponse(server);
+
+    expect(queryControl(/^Edit title/)).toBeDisabled();
+    expect(queryControl(/^Regenerate outline/)).toBeDisabled();
   });
 
   test('reopening the outline finds its book', async () => {

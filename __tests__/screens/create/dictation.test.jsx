@@ -83,6 +83,37 @@ test('closing the screen releases the microphone and lets the screen sleep', asy
   expect(app.adapters.keepAwake.isActive).toBe(false);
 });
 
+describe('while the recorder starts', () => {
+  let grantPermission;
+
+  beforeEach(async () => {
+    app.adapters.permissions.requestPermission.mockReturnValue(
+      new Promise(resolve => {
+        grantPermission = () => act(async () => resolve('granted'));
+      }),
+    );
+    await startRecording();
+  });
+
+  test('Next is disabled', () => {
+    expect(queryControl('Next · free')).toBeDisabled();
+  });
+
+  test('closing the screen leaves the microphone off', async () => {
+    await pressControl('Close');
+    await grantPermission();
+
+    expect(recorder.recording).toBeNull();
+  });
+
+  test('leaving the app leaves the microphone off', async () => {
+    await app.setAppState('background');
+    await grantPermission();
+
+    expect(recorder.recording).toBeNull();
+  });
+});
+
 test('a discarded recording is not sent', async () => {
   await startRecording();
   await pressControl('Discard recording');

@@ -61,6 +61,14 @@ const AdjustLookScreen = ({ navigation, route }) => {
     }
   };
 
+  const acceptLook = () => {
+    // Any `appearance`, even an empty one, clears `isFaceMissing`.
+    if (member.isFaceMissing) {
+      update.mutate({ castId: member.id, changes: { appearance: {} } });
+    }
+    navigation.goBack();
+  };
+
   return (
     <Screen
       // The portrait stays in view while the swatches scroll.
@@ -80,7 +88,7 @@ const AdjustLookScreen = ({ navigation, route }) => {
         <>
           <OfflineNotice message="Connect to change the look." />
           <PortraitFailureNotice member={member} />
-          <Button label="Done" onPress={navigation.goBack} />
+          <Button label="Done" onPress={acceptLook} />
         </>
       }
     >

@@ -5,6 +5,9 @@ import Card from '../../ui/components/Card';
 import { spacing } from '../../ui/stylesheets/theme';
 import CastPortrait from './CastPortrait';
 
+// A longer name is set smaller, so that its words fit the card's width.
+const LONG_NAME_LENGTH = 14;
+
 const describeRole = ({ role, age }) =>
   age === null ? ROLE_LABELS[role] : `${ROLE_LABELS[role]} · ${age || 'baby'}`;
 
@@ -30,7 +33,13 @@ const CastCard = ({ member, width, onPress }) => {
       onPress={onPress}
     >
       <CastPortrait member={member} size={96} />
-      <AppText variant="subheading" isCentered style={styles.name}>
+      <AppText
+        variant={
+          member.name.length > LONG_NAME_LENGTH ? 'smallStrong' : 'subheading'
+        }
+        isCentered
+        style={styles.name}
+      >
         {member.name}
       </AppText>
       <AppText variant="small" color="textSecondary" isCentered>

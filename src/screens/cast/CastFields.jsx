@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AGE_RANGES_BY_ROLE,
   MAX_CHILD_AGE,
@@ -7,6 +7,7 @@ import {
   PRONOUN_OPTIONS,
   ROLE_LABELS,
 } from '../../config/cast';
+import AppText from '../../ui/components/AppText';
 import Chip from '../../ui/components/Chip';
 import Field from '../../ui/components/Field';
 import Section from '../../ui/components/Section';
@@ -19,6 +20,8 @@ const NOTE_PLACEHOLDERS = {
   pet: 'A black labrador, or a ginger cat',
 };
 const DEFAULT_NOTE_PLACEHOLDER = 'Red curls, freckles and a yellow raincoat';
+// At the default text size. With less width, the options wrap below their label.
+const MIN_PRONOUNS_WIDTH = 140;
 
 const describeAge = age =>
   age >= MIN_CHILD_AGE && age <= MAX_CHILD_AGE
@@ -28,6 +31,7 @@ const describeAge = age =>
 /** The inputs of a `useCastForm` result. */
 const CastFields = ({ form }) => {
   const { values, errors, isSaving, changeField } = form;
+  const { fontScale } = useWindowDimensions();
   const ageRange = AGE_RANGES_BY_ROLE[values.role];
   return (
     <>
@@ -67,12 +71,22 @@ const CastFields = ({ form }) => {
           onChange={age => changeField('age', age)}
         />
       )}
-      <SegmentedControl
-        label="Pronouns in stories"
-        options={PRONOUN_OPTIONS}
-        value={values.pronouns}
-        onChange={pronouns => changeField('pronouns', pronouns)}
-      />
+      <View style={[layout.row, styles.pronouns]}>
+        <AppText aria-hidden variant="label" color="textSecondary">
+          Pronouns
+        </AppText>
+        <SegmentedControl
+          label="Pronouns in stories"
+          options={PRONOUN_OPTIONS}
+          value={values.pronouns}
+          isDisabled={isSaving}
+          style={[
+            styles.options,
+            { flexBasis: MIN_PRONOUNS_WIDTH * fontScale },
+          ]}
+          onChange={pronouns => changeField('pronouns', pronouns)}
+        />
+      </View>
       <Field
         label="Appearance note"
         placeholder={NOTE_PLACEHOLDERS[values.role] ?? DEFAULT_NOTE_PLACEHOLDER}
@@ -88,5 +102,10 @@ const CastFields = ({ form }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  pronouns: { flexWrap: 'wrap' },
+  options: { flexGrow: 1 },
+});
 
 export default CastFields;

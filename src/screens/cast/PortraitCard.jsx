@@ -32,6 +32,7 @@ const PortraitCard = ({ form }) => {
   const portraitSize = Math.min(MAX_PORTRAIT_SIZE, Math.round(width * 0.24));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { member, photo, values, errors, isSaving } = form;
+  const { unsentPhoto, hasPhoto } = photo;
 
   // The swatches are those of the saved role, and pets have their own.
   const isKindSaved = (values.role === 'pet') === (member?.role === 'pet');
@@ -51,12 +52,12 @@ const PortraitCard = ({ form }) => {
           <CastPortrait
             member={member}
             size={portraitSize}
-            isBusy={form.isUploading}
+            isBusy={photo.isPending}
           />
         ) : (
           <Avatar size={portraitSize}>
             <Image
-              source={photo ? { uri: photo.uri } : smilingStarImage}
+              source={unsentPhoto ? { uri: unsentPhoto.uri } : smilingStarImage}
               style={styles.image}
             />
           </Avatar>
@@ -66,7 +67,7 @@ const PortraitCard = ({ form }) => {
         >
           <Chip
             icon="camera-outline"
-            label={photo || member?.photoUrl ? 'Change photo' : 'Add a photo'}
+            label={hasPhoto ? 'Change photo' : 'Add a photo'}
             isDisabled={isSaving || (Boolean(member) && !isOnline)}
             onPress={openSheet}
           />
@@ -81,7 +82,7 @@ const PortraitCard = ({ form }) => {
             />
           ) : (
             <AppText variant="small" color="textSecondary">
-              {photo
+              {unsentPhoto
                 ? "We'll draw a storybook portrait from it."
                 : 'Optional, and it stays private.'}
             </AppText>
@@ -99,8 +100,8 @@ const PortraitCard = ({ form }) => {
       )}
       <PhotoSourceSheet
         isVisible={isSheetVisible}
-        onPick={form.changePhoto}
-        onRemove={photo ? () => form.changePhoto(null) : undefined}
+        onPick={photo.pick}
+        onRemove={hasPhoto ? photo.remove : undefined}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../ui/components/AppText';
 import Icon from '../../ui/components/Icon';
 import Section from '../../ui/components/Section';
@@ -16,6 +16,9 @@ const FIELD_LABELS = {
   coatColor: 'Colour',
 };
 const PREVIEW_SIZE = 64;
+// At the default text size.
+const CAPTION_WIDTH = 71;
+const MAX_CAPTION_SCALE = 1.6;
 
 const formatValue = value =>
   value === 't_shirt'
@@ -23,6 +26,7 @@ const formatValue = value =>
     : value[0].toUpperCase() + value.slice(1).replaceAll('_', ' ');
 
 const Swatch = ({ choice, groupLabel, isSelected, ...touchableProps }) => {
+  const { fontScale } = useWindowDimensions();
   const { value, color, previewUrl } = choice;
   const size = previewUrl ? PREVIEW_SIZE : sizes.touchTarget;
   return (
@@ -56,7 +60,13 @@ const Swatch = ({ choice, groupLabel, isSelected, ...touchableProps }) => {
         <AppText
           variant="small"
           color={isSelected ? 'text' : 'textSecondary'}
-          style={styles.caption}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          style={[
+            styles.caption,
+            {
+              minWidth: CAPTION_WIDTH * Math.min(MAX_CAPTION_SCALE, fontScale),
+            },
+          ]}
         >
           {formatValue(value)}
         </AppText>
@@ -118,7 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.light,
   },
-  caption: { minWidth: 71, textAlign: 'center', fontSize: 13 },
+  caption: { textAlign: 'center', fontSize: 13 },
 });
 
 export default SwatchGroup;

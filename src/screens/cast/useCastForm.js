@@ -5,10 +5,10 @@ import {
   useCastMember,
   useCreateCastMember,
   useUpdateCastMember,
-  useUploadCastPhoto,
 } from '../../hooks/useCast';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { validateName } from '../../utils/validation';
+import { useCastPhoto } from './useCastPhoto';
 
 const DEFAULT_VALUES = {
   name: '',
@@ -33,17 +33,16 @@ const normalizeValues = ({ name, role, age, pronouns, appearanceNote }) => {
 };
 
 /**
- * The state of the form for the member with `castId`, or for a new one. An existing member's photo
- * is uploaded at once, and a new member's on save. `onSaved(member)` follows a complete save.
+ * The state of the form for the member with `castId`, or for a new one. `onSaved(member)`
+ * follows a complete save, which includes the upload of an unsent photo.
  */
 export const useCastForm = ({ castId, onSaved }) => {
   const creation = useCreateCastMember();
   const update = useUpdateCastMember();
-  const upload = useUploadCastPhoto();
   const [createdId, setCreatedId] = useState(null);
   const member = useCastMember(castId ?? createdId);
+  const photo = useCastPhoto(member);
   const [edits, setEdits] = useState({});
-  const [photo, setPhoto] = useState(null);
   const [nameError, setNameError] = useState(null);
 
   const savedValues = member ?? DEFAULT_VALUES;
@@ -67,35 +66,10 @@ export const useCastForm = ({ castId, onSaved }) => {
     }
   };
 
-  const uploadPhoto = (id, pickedPhoto, onSuccess) =>
-    upload.mutate(
-      { castId: id, photo: pickedPhoto },
-      {
-        onSuccess: uploadedMember => {
-          setPhoto(null);
-          onSuccess?.(uploadedMember);
-        },
-        onError: error => {
-          // The server refused this file, so sending it again on save cannot succeed.
-          if (error.status === 400 || error.status === 413) {
-            setPhoto(null);
-          }
-        },
-      },
-    );
-
-  const changePhoto = pickedPhoto => {
-    setPhoto(pickedPhoto);
-    upload.reset();
-    if (member && pickedPhoto) {
-      uploadPhoto(member.id, pickedPhoto);
-    }
-  };
-
   const finishSave = savedMember => {
     setCreatedId(savedMember.id);
-    if (photo) {
-      uploadPhoto(savedMember.id, photo, onSaved);
+    if (photo.unsentPhoto) {
+      photo.upload(savedMember.id, onSaved);
     } else {
       onSaved(savedMember);
     }
@@ -124,7 +98,7 @@ export const useCastForm = ({ castId, onSaved }) => {
       (refusedFields.name && "We can't use that name. Please try another."),
     appearanceNote:
       refusedFields.appearanceNote && "Let's try a different description",
-    photo: getErrorMessage(upload.error),
+    photo: photo.error,
   };
   const hasFieldError = refusedFields.name || refusedFields.appearanceNote;
 
@@ -134,11 +108,9 @@ export const useCastForm = ({ castId, onSaved }) => {
     photo,
     errors,
     saveError: hasFieldError ? null : getErrorMessage(saving.error),
-    isDirty: hasChanges || photo !== null,
-    isUploading: upload.isPending,
-    isSaving: creation.isPending || update.isPending || upload.isPending,
+    isDirty: hasChanges || photo.unsentPhoto !== null,
+    isSaving: creation.isPending || update.isPending || photo.isPending,
     changeField,
-    changePhoto,
     save,
   };
 };

@@ -9,8 +9,8 @@ import BookCover from '../library/BookCover';
 import { COVER_ASPECT_RATIO } from '../library/CoverFrame';
 
 const MAX_SIZE = 480;
-const MIN_SIZE = 180;
-// The height that the top bar, title, progress and footer need.
+const MIN_SIZE = 168;
+// The height that the top bar, title, progress and footer need at the default text size.
 const RESERVED_HEIGHT = 370;
 // The animation is square, and is drawn around a centred cover of this relative width.
 const COVER_WIDTH_RATIO = 0.58;
@@ -27,14 +27,14 @@ const LoosePage = ({ width, style }) => (
 /** The cover of `book` on loose pages. While `isAnimating`, the quill leaves its moon to write. */
 const AnimatedCover = ({ book, isAnimating }) => {
   const { Lottie } = useServices().views;
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
   const isPlaying = isAnimating && isFocused && !isMotionReduced;
   const size = Math.min(
     MAX_SIZE,
     width - 2 * spacing.xl,
-    Math.max(MIN_SIZE, height - RESERVED_HEIGHT),
+    Math.max(MIN_SIZE, height - RESERVED_HEIGHT * fontScale),
   );
   const coverWidth = size * COVER_WIDTH_RATIO;
   const pageWidth = coverWidth * 0.9;

@@ -1,12 +1,32 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import AppText from '../../ui/components/AppText';
 import Avatar from '../../ui/components/Avatar';
 import ErrorText from '../../ui/components/ErrorText';
+import Icon from '../../ui/components/Icon';
 import IconButton from '../../ui/components/IconButton';
 import ListRow from '../../ui/components/ListRow';
 import layout from '../../ui/stylesheets/layout';
 import { spacing } from '../../ui/stylesheets/theme';
 import CastAvatar from '../shared/CastAvatar';
+
+// At the default text size. In a narrower window the word would squeeze the description.
+const MIN_WIDTH_FOR_HERO_LABEL = 340;
+
+const HeroTag = () => {
+  const isWindowNarrow = useIsWindowNarrow(MIN_WIDTH_FOR_HERO_LABEL);
+  return (
+    <View accessible aria-label="Hero" style={styles.hero}>
+      {isWindowNarrow ? (
+        <Icon name="star" color="accent" />
+      ) : (
+        <AppText variant="smallStrong" color="accent">
+          Hero
+        </AppText>
+      )}
+    </View>
+  );
+};
 
 /** A character of the outline. `member` is the cast member that it is linked to, if any. */
 const CharacterRow = ({
@@ -40,9 +60,7 @@ const CharacterRow = ({
           onPress={onEdit}
         />
         {isHero ? (
-          <AppText variant="smallStrong" color="accent" style={styles.hero}>
-            Hero
-          </AppText>
+          <HeroTag />
         ) : (
           <IconButton
             icon="close-circle"

@@ -31,6 +31,7 @@ const EditableText = ({
   onDone,
   ...fieldProps
 }) => {
+  const maxFontSizeMultiplier = isHeading ? 1.5 : 2;
   if (isEditing) {
     return (
       <Field
@@ -40,6 +41,7 @@ const EditableText = ({
         error={error}
         autoFocus
         multiline
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         style={isHeading && layout.fill}
@@ -70,7 +72,7 @@ const EditableText = ({
           )}
           <AppText
             variant={isHeading ? 'subheading' : 'body'}
-            maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={
               isHeading && value.length < LONG_HEADING_LENGTH && styles.heading
             }

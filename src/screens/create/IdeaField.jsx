@@ -1,10 +1,14 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_IDEA_LENGTH } from '../../config/stories';
 import AppText from '../../ui/components/AppText';
 import Field from '../../ui/components/Field';
 import IconButton from '../../ui/components/IconButton';
 import { spacing } from '../../ui/stylesheets/theme';
 import { countIdeaCharacters, validateIdea } from '../../utils/ideas';
+
+const MAX_INPUT_HEIGHT = 180;
+// At the default text size.
+const MIN_INPUT_HEIGHT = 84;
 
 const formatNumber = number => number.toLocaleString('en-US');
 
@@ -18,13 +22,15 @@ const IdeaField = ({
   onChangeText,
   onRecord,
 }) => {
+  const { fontScale } = useWindowDimensions();
+  const minHeight = Math.min(MAX_INPUT_HEIGHT, MIN_INPUT_HEIGHT * fontScale);
   const characterCount = countIdeaCharacters(value);
   const isTooLong = characterCount > MAX_IDEA_LENGTH;
   return (
     <Field
       label="Story idea"
       isLabelHidden
-      placeholder="A few words or a whole plot. Type it, or just say it."
+      placeholder="Type or say a few words, or a whole plot"
       value={value}
       error={isTooLong ? validateIdea(value) : error}
       multiline
@@ -32,7 +38,7 @@ const IdeaField = ({
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
       readOnly={isReadOnly}
-      inputStyle={styles.input}
+      inputStyle={[styles.input, { minHeight }]}
       onChangeText={onChangeText}
       footer={
         <View style={styles.footer}>
@@ -63,7 +69,7 @@ const IdeaField = ({
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: 84, maxHeight: 180, paddingBottom: 0, fontSize: 18 },
+  input: { maxHeight: MAX_INPUT_HEIGHT, paddingBottom: 0, fontSize: 18 },
   footer: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CREDITS_PER_PAGE } from '../../config/stories';
+import { useAccount } from '../../hooks/useAccount';
 import { useDictation } from '../../hooks/useDictation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoryDraft } from '../../hooks/useStoryDraft';
@@ -29,6 +29,7 @@ import { useIdeaSubmission } from './useIdeaSubmission';
 /** The Idea screen once the draft is loaded and `cast` includes a possible hero. */
 const IdeaForm = ({ topBar, cast, addedCastId, onAddMember }) => {
   const isOnline = useIsOnline();
+  const creditsPerPage = useAccount().data?.creditsPerPage;
   const scrollView = useRef(null);
   const { draft, updateDraft } = useStoryDraft();
   const selection = resolveSelection(draft, cast);
@@ -67,7 +68,7 @@ const IdeaForm = ({ topBar, cast, addedCastId, onAddMember }) => {
           <Button
             label={isOnline && requestError ? 'Retry' : 'Next · free'}
             isLoading={isSubmitting}
-            isDisabled={!isOnline || isDictating}
+            isDisabled={!isOnline || dictation.status !== 'idle'}
             onPress={submission.submit}
           />
         </>
@@ -109,7 +110,9 @@ const IdeaForm = ({ topBar, cast, addedCastId, onAddMember }) => {
       />
       <Stepper
         label="Pages"
-        caption={formatCount(pageCount * CREDITS_PER_PAGE, 'credit')}
+        caption={
+          creditsPerPage && formatCount(pageCount * creditsPerPage, 'credit')
+        }
         value={pageCount}
         min={hero.minPageCount}
         max={hero.maxPageCount}

@@ -36,7 +36,13 @@ const OutlineActions = ({ outline, requests, onShorten }) => {
 
   return (
     <>
-      <OfflineNotice message="Keep editing. Your changes are saved for later." />
+      <OfflineNotice
+        message={
+          isOutcomeUnknown
+            ? "You can retry once you're connected."
+            : 'Keep editing. Your changes are saved for later.'
+        }
+      />
       {isOnline && creationError && (
         <Notice tone="danger" message={creationError} />
       )}

@@ -1,7 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { MAX_TITLE_LENGTH } from '../../config/books';
 import { MAX_SETTING_LENGTH } from '../../config/stories';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import Button from '../../ui/components/Button';
 import Card from '../../ui/components/Card';
 import Screen from '../../ui/components/Screen';
@@ -20,16 +22,16 @@ import { useOutlineRequests } from './useOutlineRequests';
 
 // At the default text size. In a narrower window the title needs the cover's room.
 const MIN_WIDTH_FOR_COVER = 280;
+const MIN_HEIGHT_FOR_TWO_ACTIONS = 640;
 
 const OutlineScreen = ({ navigation }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const isWindowNarrow = useIsWindowNarrow(MIN_WIDTH_FOR_COVER);
+  const isWindowShort = useIsWindowShort(MIN_HEIGHT_FOR_TWO_ACTIONS);
   const scrollView = useRef(null);
   const editor = useOutlineEditor();
   const requests = useOutlineRequests(editor);
   const { outline, editingId, errors } = editor;
-  const isBusy = requests.isRegenerating || requests.isCreating;
-  const hasCover =
-    editingId !== 'title' && width / fontScale >= MIN_WIDTH_FOR_COVER;
+  const hasCover = editingId !== 'title' && !isWindowNarrow;
 
   useEffect(() => {
     if (editingId) {
@@ -42,19 +44,24 @@ const OutlineScreen = ({ navigation }) => {
     }
   }, [editingId, errors]);
 
+  // Regenerate may be below the outline, whose new title would then be out of view.
+  useEffect(() => {
+    scrollView.current.scrollTo({ y: 0 });
+  }, [outline.remainingRegenerationCount]);
+
   const getTextProps = fieldName => ({
     value: outline[fieldName],
     error: errors[fieldName],
     isEditing: editingId === fieldName,
-    isDisabled: isBusy,
+    isDisabled: requests.isLocked,
     onEdit: () => editor.startEditing(fieldName),
     onChangeText: text => editor.changeText(fieldName, text),
     onDone: editor.finishEditing,
   });
 
-  // Regenerate scrolls with the content when the footer has a notice to show.
+  // Regenerate scrolls with the content when the footer has a notice or little room.
   const isFooterFull =
-    requests.isUnaffordable || requests.creationError !== null;
+    isWindowShort || requests.isUnaffordable || requests.creationError !== null;
   const regenerateButton = (
     <RegenerateButton outline={outline} requests={requests} />
   );
@@ -101,7 +108,7 @@ const OutlineScreen = ({ navigation }) => {
             {...getTextProps('title')}
           />
         </Card>
-        <CharacterList editor={editor} isDisabled={isBusy} />
+        <CharacterList editor={editor} isDisabled={requests.isLocked} />
         <Section label="Setting">
           <EditableText
             label="Setting"

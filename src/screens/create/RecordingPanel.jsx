@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   activeBar: { backgroundColor: colors.accent },
   controls: { minHeight: 44, flexWrap: 'wrap' },
   status: { flexGrow: 1 },
-  centered: { justifyContent: 'center' },
+  centered: { flexWrap: 'nowrap', justifyContent: 'center' },
   message: { flexShrink: 1 },
 });
 

@@ -30,7 +30,7 @@ const RegenerateButton = ({ outline, requests }) => {
         icon={remainingCount > 0 ? 'refresh' : undefined}
         variant="plain"
         isLoading={requests.isRegenerating}
-        isDisabled={!isOnline || requests.isCreating || remainingCount === 0}
+        isDisabled={!isOnline || requests.isLocked || remainingCount === 0}
         onPress={outline.isEdited ? () => setIsConfirming(true) : regenerate}
       />
       <ConfirmSheet

@@ -1,4 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useToast } from '../../app/contexts/ToastContext';
 import { useAccount } from '../../hooks/useAccount';
@@ -42,6 +46,14 @@ export const useOutlineRequests = editor => {
   const bookId = (
     creation.data ?? books?.find(book => book.requestId === outline.requestId)
   )?.id;
+
+  // Leaving would drop the response, although the server has used a regeneration or credits.
+  // This precedes the effects that navigate, so that they see the guard's current value.
+  const isAwaitingResponse = regeneration.isPending || creation.isPending;
+  usePreventRemove(isAwaitingResponse && !bookId, () =>
+    showToast('Just a moment…', 'info'),
+  );
+
   useEffect(() => {
     if (bookId && isFocused) {
       updateDraft({ ideaText: '', pageCount: null, outline: null });
@@ -54,11 +66,16 @@ export const useOutlineRequests = editor => {
     }
   }, [bookId, isFocused, navigation, updateDraft]);
 
-  const returnToIdea = () => {
-    updateDraft({ outline: null });
-    showToast('That outline has expired. Tap Next for a fresh one.', 'info');
-    navigation.popTo('Idea');
-  };
+  const isExpired = [regeneration, creation].some(
+    ({ error }) => error?.code === 'not_found',
+  );
+  useEffect(() => {
+    if (isExpired) {
+      updateDraft({ outline: null });
+      showToast('That outline has expired. Tap Next for a fresh one.', 'info');
+      navigation.popTo('Idea');
+    }
+  }, [isExpired, navigation, showToast, updateDraft]);
 
   const regenerate = () => {
     creation.reset();
@@ -69,14 +86,12 @@ export const useOutlineRequests = editor => {
           pageCount: outline.pageCount,
         }),
       onError: error => {
-        if (error.code === 'not_found') {
-          returnToIdea();
-          return;
-        }
         if (error.code === 'regeneration_limit') {
           editor.applyChanges({ remainingRegenerationCount: 0 });
         }
-        showToast(getErrorMessage(error), 'danger');
+        if (error.code !== 'not_found') {
+          showToast(getErrorMessage(error), 'danger');
+        }
       },
     });
   };
@@ -90,10 +105,7 @@ export const useOutlineRequests = editor => {
       return;
     }
     creation.mutate(outline, {
-      onError: error =>
-        error.code === 'not_found'
-          ? returnToIdea()
-          : editor.setErrors(getRefusedFieldErrors(error, outline)),
+      onError: error => editor.setErrors(getRefusedFieldErrors(error, outline)),
     });
   };
 
@@ -114,6 +126,8 @@ export const useOutlineRequests = editor => {
       ? null
       : describeCreationError(creation.error),
     isOutcomeUnknown,
+    // A book that exists ignores later changes to its outline.
+    isLocked: mayBePaid || regeneration.isPending,
     creditBalance,
     isUnaffordable:
       isOnline && !mayBePaid && creditBalance < getCreditCost(outline),

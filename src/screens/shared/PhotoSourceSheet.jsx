@@ -32,7 +32,11 @@ const PhotoSourceSheet = ({ isVisible, onPick, onRemove, onClose }) => {
   };
 
   return (
-    <Sheet isVisible={isVisible} title="Add a photo" onClose={closeSheet}>
+    <Sheet
+      isVisible={isVisible}
+      title={onRemove ? 'Change photo' : 'Add a photo'}
+      onClose={closeSheet}
+    >
       <AppText color="textSecondary">
         A clear, well-lit face works best. We use it only to draw the portrait.
       </AppText>

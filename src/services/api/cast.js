@@ -5,7 +5,7 @@ export const createCastApi = client => ({
   listMembers: () => client.get('/cast'),
 
   /**
-   * With a client-made `id` in `fields`, a repeat returns the member of the first call.
+   * With a client-made `id` in `fields`, a repeat updates the member of the first call.
    * @type {(fields: Schemas['CreateCastMemberRequest']) => Promise<Schemas['CastMember']>}
    */
   createMember: fields => client.post('/cast', fields),
@@ -19,6 +19,9 @@ export const createCastApi = client => ({
   /** @type {(castId: string, uploadPart: object) => Promise<Schemas['CastMember']>} */
   uploadPhoto: (castId, uploadPart) =>
     client.upload(`/cast/${castId}/photo`, 'photo', uploadPart),
+
+  /** @type {(castId: string) => Promise<Schemas['CastMember']>} */
+  removePhoto: castId => client.delete(`/cast/${castId}/photo`),
 
   /** @type {(castId: string) => Promise<Schemas['CastMember']>} */
   redrawPortrait: castId => client.post(`/cast/${castId}/portrait`),

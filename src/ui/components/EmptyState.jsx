@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import layout from '../stylesheets/layout';
 import { spacing } from '../stylesheets/theme';
 import AppText from './AppText';
@@ -6,13 +7,11 @@ import Button from './Button';
 import Medallion from './Medallion';
 
 const MAX_IMAGE_SIZE = 248;
-// In a shorter landscape window the picture goes beside the text, so that the button is in view.
-const MIN_HEIGHT_FOR_COLUMN = 500;
 
 /** A centred `image` or `icon`, a title and a message, with an optional `action` (`Button` props). */
 const EmptyState = ({ image, icon, title, message, action, children }) => {
-  const { width, height } = useWindowDimensions();
-  const isRow = width > height && height < MIN_HEIGHT_FOR_COLUMN;
+  const { height } = useWindowDimensions();
+  const isRow = useIsPhoneLandscape();
   const imageSize = Math.min(
     MAX_IMAGE_SIZE,
     Math.round(height * (isRow ? 0.42 : 0.28)),

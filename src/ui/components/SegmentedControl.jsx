@@ -5,7 +5,14 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** A choice of one of `options` (`{value, label}`). `label` names the group for screen readers. */
-const SegmentedControl = ({ label, options, value, onChange, style }) => (
+const SegmentedControl = ({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+  style,
+}) => (
   <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
     {options.map(option => {
       const isSelected = option.value === value;
@@ -15,6 +22,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => (
           role="radio"
           aria-label={option.label}
           aria-checked={isSelected}
+          isDisabled={isDisabled}
           isRepeatable
           onPress={() => onChange(option.value)}
           style={[
