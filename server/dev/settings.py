@@ -5,9 +5,6 @@ from copy import deepcopy
 from ctypes.util import find_library
 from pathlib import Path
 
-VAR_DIRECTORY = Path(__file__).resolve().parent.parent / "var"
-VAR_DIRECTORY.mkdir(exist_ok=True)
-
 DEVELOPMENT_ENVIRONMENT = {
     "SECRET_KEY": "development-only-key-that-signs-nothing-of-value",
     "ALLOWED_HOSTS": "localhost,127.0.0.1",
@@ -15,7 +12,7 @@ DEVELOPMENT_ENVIRONMENT = {
     "REDIS_URL": "redis://localhost:6379/0",
     "EMAIL_URL": "smtp://localhost:1025",
     "DEFAULT_FROM_EMAIL": "Moonquill <hello@moonquill.test>",
-    "MEDIA_ROOT": str(VAR_DIRECTORY / "media"),
+    "MEDIA_ROOT": str(Path(__file__).resolve().parent.parent / "var" / "media"),
     "RECEIPT_VERIFIER": "dev.sandbox_verifier.SandboxReceiptVerifier",
 }
 if not find_library("RHVoice"):
@@ -35,7 +32,6 @@ SECURE_SSL_REDIRECT = False
 
 WRAPPED_WRITER_ENGINE = production.WRITER_ENGINE
 WRITER_ENGINE = "dev.failing_writer.FailOnRequestWriter"
-CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")
 
 REST_FRAMEWORK = deepcopy(production.REST_FRAMEWORK)
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["sign_in"] = "1000/minute"
