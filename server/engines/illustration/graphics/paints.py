@@ -46,7 +46,7 @@ class Light:
     x: float = 10_000
     rim_color: str = "#70583c"
     rim_opacity: float = 0.6
-    shadow_color: str = "#1f5548"
+    shadow_color: str = "#3c3854"
     ambient_color: str = "#ffffff"
 
 

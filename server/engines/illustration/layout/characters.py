@@ -1,7 +1,7 @@
 """Builds the figure of one character, with what it holds and what its medium requires."""
 
 from dataclasses import replace
-from functools import cache
+from functools import cache, lru_cache
 
 from engines.appearance import HUMAN_SPECIES
 from engines.illustration.contracts import Acting, Grip, Medium, SpeciesInfo
@@ -72,6 +72,7 @@ def build_character_figure(
     return water.put_at_waterline(figure, depth, has_pool=medium == "land")
 
 
+@lru_cache(maxsize=128)
 def build_posed_figure(character: SceneCharacter, medium: Medium, blocking: Blocking) -> Figure:
     """A creature ignores `blocking`."""
     info = get_character_info(character)

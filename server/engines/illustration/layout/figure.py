@@ -2,7 +2,6 @@
 
 import math
 from collections.abc import Callable, Iterable, Sequence
-from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Literal
@@ -25,8 +24,8 @@ FACE_MARGIN = 12
 class Figure:
     """`silhouette` is one box per horizontal band. A prop has no `faces` or `heads`.
 
-    A medium shot may crop a large figure towards `focus`. A portrait close shot crops any
-    figure to its heads, unless it `holds_prop`.
+    A medium shot may crop a large figure's sides towards `focus`. A portrait close shot crops
+    any figure to its heads, unless it `holds_prop`.
     """
 
     draw: DrawFigure
@@ -75,12 +74,9 @@ class Placement:
         x, y, scale = self.x, self.y - self.elevation, self.scale
         return Box(x + left * scale, y + box.top * scale, x + right * scale, y + box.bottom * scale)
 
-    def enter(self, canvas: Canvas) -> AbstractContextManager[None]:
-        y = self.y - self.elevation
-        return canvas.apply_transform(self.x, y, self.scale, is_flipped=self.is_flipped)
-
     def draw(self, canvas: Canvas) -> None:
-        with self.enter(canvas):
+        y = self.y - self.elevation
+        with canvas.apply_transform(self.x, y, self.scale, is_flipped=self.is_flipped):
             self.figure.draw(canvas, self.gaze)
 
 

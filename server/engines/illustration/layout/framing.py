@@ -90,11 +90,7 @@ def list_cast_views(
     spare_width = area.width - subject.width * scale
     # A lone figure stands off centre and looks into the empty side of the page.
     low, high = (-0.26, -0.1) if len(placements) == 1 else (-0.16, 0.16)
-    offset_ratios = (
-        generator.uniform(low, high),
-        low - MAX_SHIFT_RATIO,
-        high + MAX_SHIFT_RATIO,
-    )
+    offset_ratios = generator.uniform(low, high), low - MAX_SHIFT_RATIO, high + MAX_SHIFT_RATIO
     centered_x = area.center[0] - subject.center[0] * scale
     limits = _list_lower_limits(placements, page_format, shot)
     lowest_y = min(limit - y * scale for y, limit in limits)

@@ -96,10 +96,11 @@ def _lay_out_page(scene: Scene, stage: Stage, figures: Sequence[Figure]) -> Page
     # Travellers head towards the next page. Otherwise the cast turns round on every page.
     is_odd_page = (random.Random(stage.seed).getrandbits(1) + stage.variant) % 2 == 1
     is_mirrored = is_odd_page and not is_travelling
-    landmarks = {item: list_landmarks(item) for item in (stage, replace(stage, is_flipped=True))}
+    stages = stage, replace(stage, is_flipped=True)
+    landmarks = {candidate: list_landmarks(candidate) for candidate in stages}
     layouts = (
-        PageLayout(item, placements, cast_view, background_view, is_mirrored)
-        for item, cast_view, background_view in product(landmarks, cast_views, background_views)
+        PageLayout(candidate, placements, cast_view, background_view, is_mirrored)
+        for candidate, cast_view, background_view in product(stages, cast_views, background_views)
     )
     return min(layouts, key=lambda layout: get_landmark_overlap(layout, landmarks[layout.stage]))
 

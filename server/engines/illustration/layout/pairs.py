@@ -103,14 +103,14 @@ def _build_hugger(
     blocking = Blocking(is_embracing=True, is_kneeling=partner_face_y - own_face_y > KNEELING_DROP)
     gaze = 0.9, clamp((partner_face_y - own_face_y) / 300, -0.6, 0.6)
 
-    def place_parts(*parts: BodyPart) -> Placement:
+    def build_placement(*parts: BodyPart) -> Placement:
         figure = build_posed_figure(character, medium, replace(blocking, parts=parts))
         return Placement(figure, is_flipped=is_flipped, gaze=gaze)
 
     if not is_person(character) or character.held_prop:
-        return _Hugger([], [place_parts(*blocking.parts)], [])
-    body = [place_parts("body"), place_parts("head")]
-    return _Hugger([place_parts("far_arm")], body, [place_parts("near_arm")])
+        return _Hugger([], [build_placement(*blocking.parts)], [])
+    body = [build_placement("body"), build_placement("head")]
+    return _Hugger([build_placement("far_arm")], body, [build_placement("near_arm")])
 
 
 def _get_arm_index(arm: Placement, placements: list[Placement]) -> int:

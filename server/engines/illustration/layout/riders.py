@@ -48,7 +48,7 @@ def build_vehicle_figure(
     info = get_vehicle_info(vehicle)
     placements = arrange_riders(vehicle, riders, medium)
     visible_area = build_polygon(_get_visible_outline(info.cabin, info.floor_y, info.is_sealed))
-    on_top = [
+    blanket_placements = [
         placement
         for rider, placement in zip(riders, placements, strict=True)
         if _is_on_blanket(vehicle, rider, riders)
@@ -61,10 +61,10 @@ def build_vehicle_figure(
             draw_vehicle_back(canvas, vehicle, stage)
             with canvas.clip_to(visible_area):
                 for placement in placements:
-                    if placement not in on_top:
+                    if placement not in blanket_placements:
                         replace(placement, gaze=gaze).draw(canvas)
             draw_vehicle_front(canvas, vehicle, stage)
-            for placement in on_top:
+            for placement in blanket_placements:
                 placement.draw(canvas)
 
     figure = measure_figure(draw)

@@ -39,13 +39,13 @@ def build_figures(scene: Scene, stage: Stage) -> list[Figure]:
         figures.append(merge_placements(pair))
         characters = characters[2:]
     figures += [
-        build_character_figure(character, medium, has_armchair=_gets_armchair(character, scene))
+        build_character_figure(character, medium, has_armchair=_needs_armchair(character, scene))
         for character in characters
     ]
     return figures + [_build_ground_prop_figure(prop, stage) for prop in scene.props]
 
 
-def _gets_armchair(character: SceneCharacter, scene: Scene) -> bool:
+def _needs_armchair(character: SceneCharacter, scene: Scene) -> bool:
     is_at_bedside = scene.vehicle == BED and character.pose == "hold"
     is_seated = character.pose == "sit" or is_at_bedside
     return is_seated and is_grown_person(character) and scene.location in ARMCHAIR_LOCATIONS

@@ -8,7 +8,7 @@ from typing import NamedTuple
 import numpy as np
 
 from engines.illustration.contracts import PageFormat
-from engines.illustration.scenery.locations import Element, Layer, Placement, Position, Scatter
+from engines.illustration.scenery.locations import Element, Layer, PiecePlacement, Position, Scatter
 
 SCALE_JITTER = 0.18
 COVER_BACKGROUND_SCALE = 0.8
@@ -61,7 +61,7 @@ def _choose_color(element: Element, generator: random.Random) -> str | None:
 
 
 def _arrange_placement(
-    placement: Placement, page_format: PageFormat, factor: float, generator: random.Random
+    placement: PiecePlacement, page_format: PageFormat, factor: float, generator: random.Random
 ) -> Iterator[Instance]:
     values = placement.wide if page_format.name == "landscape" else placement.tall
     if values:

@@ -42,7 +42,7 @@ class Element:
 
 
 @dataclass(frozen=True, kw_only=True)
-class Placement(Element):
+class PiecePlacement(Element):
     """`wide` is the position on a landscape page, and `tall` on a portrait page or a cover."""
 
     piece: str
@@ -87,7 +87,7 @@ class Terrain:
 class Layer:
     """`elements` follow the ridge of `terrain`. `haze` runs from 0 (near) to 1 (invisible)."""
 
-    elements: Sequence[Placement | Scatter] = ()
+    elements: Sequence[PiecePlacement | Scatter] = ()
     terrain: Terrain | None = None
     haze: float = 0
     is_foreground: bool = False
@@ -151,7 +151,7 @@ def _parse_layers(tables: Sequence[Table]) -> list[Layer]:
 
 def _parse_layer(table: Table) -> Layer:
     elements = [
-        Scatter(**element) if "area" in element else Placement(**element)
+        Scatter(**element) if "area" in element else PiecePlacement(**element)
         for element in table.get("elements", ())
     ]
     terrain = Terrain(**table["terrain"]) if "terrain" in table else None

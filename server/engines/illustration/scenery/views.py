@@ -14,7 +14,7 @@ SEASONS = ("spring", "autumn")
 
 
 @dataclass(frozen=True)
-class View:
+class LocationView:
     """`flags` is what `when` and `unless` in the data files, and `data-if` in the pieces, test."""
 
     composition: Composition
@@ -24,7 +24,7 @@ class View:
     flags: frozenset[str]
 
 
-def select_view(stage: Stage) -> View:
+def select_view(stage: Stage) -> LocationView:
     """Consecutive values of `stage.variant` cycle through the compositions, then mirror them."""
     location = load_location(stage.location)
     weather = stage.weather if location.medium in MEDIA_WITH_WEATHER else "clear"
@@ -40,7 +40,7 @@ def select_view(stage: Stage) -> View:
     view_index = book_generator.randrange(2 * len(compositions)) + stage.variant
     cycle_index, composition_index = divmod(view_index, len(compositions))
     composition = compositions[composition_index]
-    return View(
+    return LocationView(
         composition=composition,
         is_mirrored=location.can_mirror and (cycle_index + stage.is_flipped) % 2 == 1,
         color_scheme=color_scheme,

@@ -236,3 +236,11 @@ def test_composition_that_hides_the_sky_is_not_selected_for_a_rainbow():
 )
 def test_location_reports_its_medium(location, medium):
     assert get_location_info(location).medium == medium
+
+
+@pytest.mark.parametrize("location", LOCATIONS)
+def test_location_has_a_composition_for_flight_in_any_weather(location):
+    for weather in get_args(Weather):
+        stage = Stage(location, PORTRAIT, weather=weather, vehicle="rocket")
+
+        assert select_view(stage).composition.layers
