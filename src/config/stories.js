@@ -27,7 +27,7 @@ export const SUGGESTIONS_BY_AGE = [
       'A pirate mystery',
       'A mermaid under the sea',
       'A surprise birthday party',
-      'A robot at the beach',
+      'Learning to ride a bike',
     ],
   },
   {

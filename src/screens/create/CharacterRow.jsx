@@ -18,7 +18,7 @@ const HeroTag = () => {
   return (
     <View accessible aria-label="Hero" style={styles.hero}>
       {isWindowNarrow ? (
-        <Icon name="star" color="accent" />
+        <Icon name="ribbon" color="accent" />
       ) : (
         <AppText variant="smallStrong" color="accent">
           Hero

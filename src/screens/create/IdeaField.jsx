@@ -30,7 +30,7 @@ const IdeaField = ({
     <Field
       label="Story idea"
       isLabelHidden
-      placeholder="Type or say a few words, or a whole plot"
+      placeholder="Type or say any idea, big or small"
       value={value}
       error={isTooLong ? validateIdea(value) : error}
       multiline
