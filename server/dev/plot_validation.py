@@ -17,6 +17,7 @@ from engines.writing.data_files import DataFileError
 from engines.writing.drafts import Draft
 from engines.writing.fields import add_prefix, get_character_fields, get_item_fields
 from engines.writing.grammar import count_words
+from engines.writing.parsing.genres import GENRES
 from engines.writing.parsing.idea import ParsedIdea
 from engines.writing.parsing.lessons import LESSONS
 from engines.writing.parsing.parser import THEME_WORDS
@@ -37,7 +38,7 @@ def get_band(path: Path) -> AgeBand:
 
 def build_single_plot_writer(path: Path) -> PlotWriter:
     """Return a writer that tells every idea with the plot in `path`."""
-    band, plot = get_band(path), replace(read_plot(path), lessons=())
+    band, plot = get_band(path), replace(read_plot(path), lessons=(), genre=None)
     return PlotWriter({band.id: replace(read_frames(band), plots={plot.id: plot})})
 
 
@@ -67,6 +68,8 @@ def find_structure_problems(plot: Plot, band: AgeBand) -> Iterator[str]:
         yield "expected the last page to be a core page with 'in bed'"
     for name in {*plot.themes} - {*THEME_WORDS} | {*plot.lessons} - {*LESSONS}:
         yield f"unknown theme or lesson {name!r}"
+    if plot.genre not in {None, *GENRES}:
+        yield f"unknown genre {plot.genre!r}"
     terms = [("friend", extra.kind) for extra in plot.extras if extra.kind != "local"]
     terms += [(name, term) for name, slot in plot.slots.items() for term in slot.defaults]
     for slot_name, term in terms:

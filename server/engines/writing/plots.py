@@ -13,7 +13,17 @@ from engines.writing.templates import curl_quotes
 
 SLOT_NAMES = ("place", "friend", "thing", "activity", "goal", "topic", "lost")
 ASIDE_KINDS = ("helper", "pet", "item")
-HEADER_KEYS = {"themes", "lessons", "title", "setting", "about", "extra", "define", *SLOT_NAMES}
+HEADER_KEYS = {
+    "genre",
+    "themes",
+    "lessons",
+    "title",
+    "setting",
+    "about",
+    "extra",
+    "define",
+    *SLOT_NAMES,
+}
 PAGE_KEYS = {"page", "scene", "text", *ASIDE_KINDS}
 
 
@@ -52,6 +62,7 @@ class Plot:
     id: str
     themes: tuple[str, ...]
     lessons: tuple[str, ...]
+    genre: str | None
     titles: tuple[str, ...]
     settings: tuple[str, ...]
     about: str
@@ -108,6 +119,7 @@ def parse_plot(plot_id: str, header: Block, page_blocks: list[Block]) -> Plot:
         id=plot_id,
         themes=get_list(header, "themes"),
         lessons=get_list(header, "lessons"),
+        genre=header["genre"][0] if "genre" in header else None,
         titles=get_templates(header, "title"),
         settings=get_templates(header, "setting"),
         about="".join(get_templates(header, "about")[:1]),

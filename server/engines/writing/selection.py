@@ -23,6 +23,7 @@ from engines.writing.templates import get_stable_hash
 SLOT_SCORES = {"friend": 14, "thing": 3, "activity": 6, "place": 0}
 USAGE_SCORE = 8
 GOAL_SCORE = 18
+GENRE_SCORE = 40
 CLASH_PENALTY = 10
 NAME_SCORE = 12
 THEME_SCORE = 6
@@ -131,6 +132,7 @@ def is_misfit(plot: Plot, idea: ParsedIdea) -> bool:
 def score_plot(plot: Plot, idea: ParsedIdea, brief: StoryBrief) -> float:
     score = score_slots(plot, idea) + THEME_SCORE * len(idea.themes.intersection(plot.themes))
     score += NAME_SCORE * any(subject.text in plot.id.split("_") for subject in idea.subjects)
+    score += GENRE_SCORE * (plot.genre is not None)
     score -= CLASH_PENALTY * count_clashes(plot, idea)
     recent_names = list_recent_names(brief)
     if plot.id in recent_names:
@@ -143,8 +145,10 @@ def rank_plots(plots: Sequence[Plot], idea: ParsedIdea, brief: StoryBrief) -> li
     return sorted(plots, key=lambda plot: -score_plot(plot, idea, brief))
 
 
-def list_general_plots(catalogue: Catalogue) -> list[Plot]:
-    return [plot for plot in catalogue.plots.values() if not plot.lessons]
+def list_general_plots(catalogue: Catalogue, genre: str | None = None) -> list[Plot]:
+    """Return the plots that suit any idea, and those written for `genre`."""
+    plots = catalogue.plots.values()
+    return [plot for plot in plots if not plot.lessons and plot.genre in {None, genre}]
 
 
 def list_lesson_plots(idea: ParsedIdea, catalogue: Catalogue) -> list[Plot]:
@@ -170,6 +174,6 @@ def select_plot(idea: ParsedIdea, brief: StoryBrief, catalogue: Catalogue) -> Pl
     plots = list_lesson_plots(idea, catalogue)
     plots.sort(key=lambda plot: plot.id in list_recent_names(brief))
     if not plots:
-        plots = rank_plots(list_general_plots(catalogue), idea, brief)
+        plots = rank_plots(list_general_plots(catalogue, idea.genre), idea, brief)
         plots = [plot for plot in plots if not is_misfit(plot, idea)] or plots
     return plots[brief.regeneration_count % len(plots)]

@@ -60,7 +60,7 @@ class ParsedIdea:
     """`subjects` and `events` are in the idea's order. `steps` are the events split at each verb.
 
     `goal` is a verb phrase in its base form, and `is_goal_stated` is True when the first event says
-    no more than that. `topic` and `lost`, who has died or is away, belong to `lesson`.
+    no more than that. `topic` belongs to `lesson` or `genre`. `lost` has died or is away.
     """
 
     subjects: tuple[Subject, ...] = ()
@@ -71,5 +71,6 @@ class ParsedIdea:
     goal: str | None = None
     is_goal_stated: bool = False
     lesson: str | None = None
+    genre: str | None = None
     topic: str | None = None
     lost: Subject | None = None
