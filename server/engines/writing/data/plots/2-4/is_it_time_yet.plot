@@ -19,7 +19,7 @@ text: "Is it time for {topic}?" said {hero}. {premise} "{wait}" said Bear. [Ther
 page: 6
 scene: place day medium | hero hold happy +lantern | bear hold happy +balloon
 text: Up went the lights. Twinkle, twinkle! "NOW is it time for {topic}?" "{wait}" {aside}
-helper: {helper} helped hang them.
+helper: {helper} helped.
 pet: {pet} watched them shine.
 
 page: 6

@@ -29,7 +29,7 @@ text: It spread. They measured their drinks with a ruler. They counted peas. A l
 
 page: 12
 scene: place day medium | hero sit sad | playmate hold content +clock | props thing
-text: The odd thing was that {hero} no longer enjoyed {hero.their} turns. {Hero.they} spent the first five minutes feeling cross about the last one, and the last five dreading the beep. In between, {hero.they} {thing.used} with grim determination, whether {hero.they} felt like it or not, because otherwise the time would be wasted. {Hero.they} had never been so certain of getting everything that {hero.they_were} owed. It was strange that it should feel so much like being robbed.
+text: The odd thing was that {hero} no longer enjoyed {hero.their} turns. {Hero.they} spent the beginning of each one feeling cross about the one before, and the end of it dreading the beep. In between, {hero.they} {thing.used} with grim determination, so as not to leave a second unused. {Hero.they} had never been so certain of getting everything that {hero.they_were} owed. It was strange that it should feel so much like losing.
 item: Between turns {hero.they} {item.used}, with one eye on the clock.
 
 page: 14
