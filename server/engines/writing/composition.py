@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from engines.writing.asides import AsideScheduler
 from engines.writing.catalogue import Catalogue
+from engines.writing.coverage import list_unnamed_subjects, write_identities, write_thought
 from engines.writing.drafts import Draft
 from engines.writing.scripts import Script
 
@@ -27,6 +28,13 @@ def add_premise(script: Script, drafts: Sequence[Draft]) -> None:
         index = add_early(drafts, sentence, index)
 
 
+def add_unnamed_subjects(script: Script, drafts: Sequence[Draft], catalogue: Catalogue) -> None:
+    text = " ".join(draft.render_text() for draft in drafts)
+    thoughts = write_thought(list_unnamed_subjects(script, text), script, catalogue)
+    for sentence in (*write_identities(script, text, catalogue), *thoughts):
+        add_early(drafts, sentence, 0)
+
+
 def add_notes(script: Script, drafts: Sequence[Draft]) -> None:
     for sentence in script.notes:
         add_early(drafts, sentence, 0)
@@ -42,6 +50,7 @@ def compose_drafts(script: Script, catalogue: Catalogue) -> list[Draft]:
     add_premise(script, drafts)
     scheduler.add_required_lines()
     add_notes(script, drafts)
+    add_unnamed_subjects(script, drafts, catalogue)
     for draft in drafts:
         draft.restore_full_names()
     scheduler.add_repeat_lines()

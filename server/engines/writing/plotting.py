@@ -8,18 +8,14 @@ from engines.writing.catalogue import Catalogue
 from engines.writing.characters import Character, build_invented_character, vary_hair
 from engines.writing.event_text import find_break_index, list_event_words, write_sentence
 from engines.writing.fields import build_fields
-from engines.writing.grammar import WORD_CLASSES, add_article, get_pronoun_forms, join_names
 from engines.writing.interface import StoryBrief
 from engines.writing.lexicon import CHARACTERS, TERMS, CharacterEntry
 from engines.writing.outlines import fill_all
 from engines.writing.parsing.idea import ParsedIdea, Subject
-from engines.writing.parsing.noun_phrases import OWNER_WORDS
 from engines.writing.plots import Extra, Plot, PlotPage
 from engines.writing.scripts import Script, ScriptPage
 
 SPARE_EXTRA_NAMES = ("Marlo", "Indy", "Sunny")
-MAX_THOUGHT_COUNT = 3
-MASS_NOUN_SUFFIXES = ("ness", "ity", "ing", "ism", "ence", "ance", "ics", "ology", "esis")
 
 
 def build_extra(extra: Extra, casting: Casting, idea: ParsedIdea, brief: StoryBrief) -> Character:
@@ -44,6 +40,7 @@ def write_premise(idea: ParsedIdea, casting: Casting, max_word_count: int) -> li
     sentences = []
     for event in idea.events[is_goal_told:]:
         words = list_event_words(event, casting.characters, is_introduced=True)
+        words = words[words[0] == "then" :]
         if words[0] in {"a", "an"}:
             words[0] = "the"
         sentences.append(write_sentence(words[: find_break_index(words, max_word_count)]))
@@ -82,32 +79,6 @@ def needs_line(subject: Subject, idea: ParsedIdea, told_text: str) -> bool:
     return subject.entry is not None and is_playable and not (idea.lesson or is_wished_for)
 
 
-def get_noun_phrase(subject: Subject, hero: Character) -> str:
-    if subject.determiner in OWNER_WORDS:
-        return f"{get_pronoun_forms(hero.pronouns)['their']} {subject.label}"
-    if subject.determiner == "the":
-        return f"the {subject.label}"
-    is_uncountable = (
-        subject.is_plural
-        or not subject.text.islower()
-        or subject.noun in WORD_CLASSES["mass_noun"] | WORD_CLASSES["occasion"]
-        or subject.noun.endswith(MASS_NOUN_SUFFIXES)
-    )
-    is_bare = is_uncountable and subject.determiner not in {"a", "an"}
-    return subject.label if is_bare else add_article(subject.label)
-
-
-def write_thought(
-    subjects: Sequence[Subject], casting: Casting, catalogue: Catalogue, offset: int
-) -> list[str]:
-    """Return a sentence for abstract nouns, such as "summer", which no slot or line can use."""
-    labels = [get_noun_phrase(subject, casting.hero) for subject in subjects[:MAX_THOUGHT_COUNT]]
-    if not labels:
-        return []
-    fields = {"hero": casting.hero.name, "subject": join_names(labels)}
-    return fill_all(catalogue.spare_lines["thought"], fields, offset)[:1]
-
-
 def build_plot_script(
     brief: StoryBrief,
     idea: ParsedIdea,
@@ -124,18 +95,13 @@ def build_plot_script(
     told_text = " ".join((*premise, casting.goal or "", casting.topic or "")).lower()
     unused_subjects = list_unused_subjects(idea, casting)
     items = [subject for subject in unused_subjects if needs_line(subject, idea, told_text)]
-    told_text += " ".join(page.texts[0] for page in pages).lower()
-    abstractions = [
-        subject
-        for subject in unused_subjects
-        if subject.entry is None and subject.text and subject.noun not in told_text
-    ]
     return Script(
         pages=tuple(ScriptPage(page, casting) for page in pages),
         casting=casting,
         variant_number=variant_number,
-        premise=(*premise, *write_thought(abstractions, casting, catalogue, variant_number)),
+        premise=tuple(premise),
         items=tuple(items),
+        subjects=idea.subjects,
         extras={e.id: build_extra(e, casting, idea, brief) for e in plot.extras},
         definitions=plot.definitions,
     )

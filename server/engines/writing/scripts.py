@@ -26,7 +26,10 @@ class ScriptPage:
 
 @dataclass(frozen=True)
 class Script:
-    """`premise` and `notes` are sentences to fit in early. `items` each need a line."""
+    """`premise` and `notes` are sentences to fit in early. `items` each need a line.
+
+    Each of `subjects` gets a spare line if the pages would otherwise never name it.
+    """
 
     pages: tuple[ScriptPage, ...]
     casting: Casting
@@ -34,5 +37,6 @@ class Script:
     premise: tuple[str, ...] = ()
     notes: tuple[str, ...] = ()
     items: tuple[Subject, ...] = ()
+    subjects: tuple[Subject, ...] = ()
     extras: Mapping[str, Character] = field(default_factory=dict)
     definitions: Mapping[str, str] = field(default_factory=dict)

@@ -8,6 +8,7 @@ from engines.writing.parsing.word_forms import get_verb_lemma
 LONG_SENTENCE_TOKEN_COUNT = 14
 SPEECH_VERBS = frozenset({"say", "ask", "shout", "cry", "whisper", "reply"})
 CLAUSE_OPENERS = frozenset({"so", "but", "when", "because", "while", "if"})
+DEPENDENT_OPENERS = frozenset({"every", "each", "as", "after", "before", "whatever", "whoever"})
 SUBJECT_HEAD_TAGS = frozenset({"noun", "name", "pronoun", "subject_pronoun"})
 SUBJECT_TAGS = frozenset(
     {"determiner", "possessive", "adjective", "noun", "name", "subject_pronoun", "pronoun"}
@@ -43,10 +44,10 @@ def starts_clause(tokens: Sequence[Token], index: int) -> bool:
         verb_index += 1
     has_subject = any(token.tag != "adverb" for token in tokens[index:verb_index])
     # In "she sees Dad and Mum waves", the "and" may join two nouns.
-    has_subject = has_subject and not (
+    is_name_pair = get_token(tokens, index - 1).word != "but" and (
         get_token(tokens, index - 2).tag == get_token(tokens, index).tag == "name"
     )
-    return has_subject and get_token(tokens, verb_index).is_finite
+    return has_subject and not is_name_pair and get_token(tokens, verb_index).is_finite
 
 
 def ends_clause(tokens: Sequence[Token]) -> bool:
@@ -55,20 +56,40 @@ def ends_clause(tokens: Sequence[Token]) -> bool:
     return any(token.is_finite for token in tokens[max(openers, default=0) :])
 
 
+def is_dependent(opener: Token) -> bool:
+    """Return whether a clause that starts with `opener` needs the clause after it."""
+    return opener.tag == "subordinator" or opener.word in DEPENDENT_OPENERS
+
+
 def split_clauses(tokens: Sequence[Token], sentence: range) -> Iterator[range]:
-    """Split `sentence` at "then", and also at its other conjunctions if it is long."""
+    """Split `sentence` at "then" and at comma splices, and also at conjunctions if it is long."""
     start = sentence.start
     is_long = len(sentence) > LONG_SENTENCE_TOKEN_COUNT
     for index in sentence:
         token = tokens[index]
-        is_boundary = token.word == "then" or (is_long and token.word in {"and", "but"})
+        is_boundary = token.word in {"then", ","} or (is_long and token.word in {"and", "but"})
         is_complete = ends_clause(tokens[start:index])
-        is_subordinate = tokens[start].tag == "subordinator"
+        is_subordinate = is_dependent(tokens[start])
         can_split = is_boundary and is_complete and not is_subordinate and not token.is_quoted
         if can_split and starts_clause(tokens, index + 1):
             yield range(start, index)
             start = index
     yield range(start, sentence.stop)
+
+
+def skip_verbless_opening(tokens: Sequence[Token], clause: range) -> range:
+    """Drop the fragment before "but" in "Christmas Eve but Santa has a cold"."""
+    for index in clause:
+        if tokens[index].is_finite:
+            break
+        if (
+            tokens[index].word == "but"
+            and index > clause.start
+            and starts_clause(tokens, index + 1)
+        ):
+            is_contrast = tokens[index - 1].tag == "adjective"
+            return clause if is_contrast else range(index + 1, clause.stop)
+    return clause
 
 
 def trim_clause(tokens: Sequence[Token], clause: range) -> range:
@@ -82,7 +103,7 @@ def trim_clause(tokens: Sequence[Token], clause: range) -> range:
 
 def find_clauses(tokens: Sequence[Token]) -> list[range]:
     clauses = [
-        trim_clause(tokens, clause)
+        trim_clause(tokens, skip_verbless_opening(tokens, clause))
         for sentence in split_sentences(tokens)
         for clause in split_clauses(tokens, sentence)
     ]
@@ -103,12 +124,12 @@ def starts_predicate(tokens: Sequence[Token], start: int, index: int) -> bool:
 
 
 def split_steps(tokens: Sequence[Token], clause: range) -> Iterator[range]:
-    """Split `clause` at each "and" or "but" that starts a new clause or a new action."""
+    """Split `clause` at each "and", "but" or comma that starts a new clause or a new action."""
     start = clause.start
     for index in clause:
-        if tokens[index].word not in {"and", "but"} or tokens[index].is_quoted:
+        if tokens[index].word not in {"and", "but", ","} or tokens[index].is_quoted:
             continue
-        is_complete = ends_clause(tokens[start:index]) and tokens[start].tag != "subordinator"
+        is_complete = ends_clause(tokens[start:index]) and not is_dependent(tokens[start])
         if is_complete and (
             starts_clause(tokens, index + 1) or starts_predicate(tokens, start, index)
         ):

@@ -25,6 +25,7 @@ FIRST_PERSON_FIELDS = {
     "mine": "theirs",
     "myself": "themself",
 }
+CONTINUATION_WORDS = frozenset({"and", "but", ",", "."})
 GROUP_PRONOUNS = {"we": "they", "us": "them", "our": "their", "ourselves": "themselves"}
 
 Part = str | Reference
@@ -59,6 +60,12 @@ class EventBuilder:
         self.parts: list[Part] = []
         self.agent_parts: list[Part] = []
 
+    def is_plural_existential(self, index: int) -> bool:
+        """Return whether the verb at `index` is the one in "there IS monkeys"."""
+        mention = self.mentions_by_start.get(index + 1)
+        is_plural = mention is not None and mention.subject.is_plural
+        return is_plural and get_token(self.tokens, index - 1).word == "there"
+
     def retell_word(self, index: int) -> str:
         token = self.tokens[index]
         if token.is_quoted or token.tag == "name":
@@ -70,6 +77,8 @@ class EventBuilder:
         if token.word in PRONOUNS_BY_WORD and self.resolver.agent:
             is_object = token.tag == "pronoun" and not token.word.endswith("self")
             self.resolver.resolve_pronoun(token.word, is_object)
+        if token.word == "is" and self.is_plural_existential(index):
+            return "were"
         return GROUP_PRONOUNS.get(token.word, get_past_text(token)).replace("'", "’")
 
     def retell_mention(self, mention: Mention, is_agent: bool) -> list[Part]:
@@ -123,7 +132,7 @@ class EventBuilder:
         if verb_offset is not None:
             return clause.start + verb_offset
         verb_index = clause.start + (tokens[0].word == "but")
-        is_continuation = get_token(self.tokens, verb_index - 1).word in {"and", "but"}
+        is_continuation = get_token(self.tokens, verb_index - 1).word in CONTINUATION_WORDS
         if not (
             is_continuation and get_token(self.tokens, verb_index).is_finite and self.agent_parts
         ):

@@ -7,6 +7,7 @@ import regex
 from wordfreq import get_frequency_dict
 
 from engines.writing.lexicon import BRANDS, TERMS
+from engines.writing.parsing.normalization import apply_rewrites
 from engines.writing.parsing.spelling import correct_word
 
 LATIN_SCRIPT_LANGUAGES = (
@@ -52,9 +53,10 @@ def is_foreign_in(words: list[str], foreign_frequencies: dict[str, float]) -> bo
 def is_english(text: str, cast_names: Collection[str]) -> bool:
     """Return False only on positive evidence of another language."""
     name_words = {word for name in cast_names for word in regex.findall(r"\w+", name.lower())}
+    text = apply_rewrites(text.lower() if text.isupper() else text, "shorthand")
     words = [
         word
-        for word in regex.findall(r"\p{L}[\p{L}\p{M}]*", text.lower() if text.isupper() else text)
+        for word in regex.findall(r"\p{L}[\p{L}\p{M}]*", text)
         if word.lower() not in name_words and word.lower() not in BRANDS
     ]
     latin_words = [word for word in words if is_latin_script(word)]

@@ -7,7 +7,8 @@ import regex
 from engines.writing.data_files import DATA_DIRECTORY, read_blocks, split_list
 
 FEELING_PATTERN = regex.compile(
-    r"\b(?:(?:is|am|feels?|gets) (?:\w+ ){0,2}?(?:worried|scared|afraid|nervous|anxious|embarrassed"
+    r"\b(?:(?:is|am|feels?|gets|and(?= \w+ (?:about|of)\b)) (?:\w+ ){0,2}?"
+    r"(?:worried|scared|afraid|nervous|anxious|embarrassed"
     r"|sad|upset|jealous|frightened|angry|cross|shy|frustrated|stressed)"
     r" (?:about|of|that|to|when|nobody|no)"
     r"|(?:doesn't|don't) (?:want|like) (?:to|it)|(?:being|is|am) the only)\b"
@@ -58,4 +59,4 @@ def find_lesson(text: str) -> Lesson | None:
 def find_feeling_clause(text: str) -> str:
     """Return the child's own feeling in `text` as a first-person clause, or "" if it has none."""
     match = FEELING_PATTERN.search(text)
-    return "I " + regex.sub(r"(?i)^being", "am", match[0]) if match else ""
+    return "I " + regex.sub(r"(?i)^(?:being|and)", "am", match[0]) if match else ""

@@ -129,4 +129,5 @@ def correct_spelling(text: str, protected_words: Collection[str]) -> str:
 def normalize_text(text: str, cast_names: Collection[str]) -> str:
     """Normalise `text`, which has been through `clean_characters`."""
     name_words = {word for name in cast_names for word in WORD_PATTERN.findall(name.lower())}
-    return correct_spelling(apply_rewrites(restore_case(text, name_words), "speech"), name_words)
+    text = apply_rewrites(restore_case(text, name_words), "shorthand")
+    return correct_spelling(apply_rewrites(text, "speech"), name_words)

@@ -25,6 +25,7 @@ from engines.writing.parsing.word_forms import get_verb_lemma
 
 MAX_MODIFIER_COUNT = 2
 OWNER_WORDS = frozenset({"my", "our", "his", "her", "their"})
+RELATIVE_DAYS = frozenset({"yesterday", "today", "tonight", "tomorrow"})
 PET_KINDS = frozenset({"animal", "water"})
 DISCARDED_MODIFIERS = frozenset({"same", "own", "whole", "first", "last", "next", "pet", "best"})
 
@@ -47,7 +48,7 @@ def is_compound(first: Token, second: Token, has_determiner: bool) -> bool:
     first_entry, second_entry = (
         find_curated_entry(get_singular(token.word)) for token in (first, second)
     )
-    if first.word != get_singular(first.word):
+    if first.word != get_singular(first.word) or second.word in RELATIVE_DAYS:
         return False
     if first_entry is None or isinstance(second_entry, CharacterEntry):
         return True

@@ -17,6 +17,7 @@ from engines.writing.lexicon import (
 from engines.writing.parsing.clauses import find_clauses, find_steps
 from engines.writing.parsing.events import EventBuilder, is_character
 from engines.writing.parsing.exclusions import extract_exclusions
+from engines.writing.parsing.genres import apply_genre
 from engines.writing.parsing.goals import find_goal
 from engines.writing.parsing.idea import Event, ParsedIdea, Subject
 from engines.writing.parsing.lesson_subjects import find_lost, list_lesson_subjects
@@ -25,8 +26,8 @@ from engines.writing.parsing.mentions import find_mentions, is_description
 from engines.writing.parsing.normalization import apply_rewrites, clean_characters, normalize_text
 from engines.writing.parsing.noun_phrases import Mention
 from engines.writing.parsing.tagger import tag_tokens
-from engines.writing.parsing.tokens import Token, tokenize_text
-from engines.writing.parsing.word_forms import get_verb_lemma
+from engines.writing.parsing.tokens import Token, get_token, is_term, tokenize_text
+from engines.writing.parsing.word_forms import get_verb_form, get_verb_lemma
 
 THEME_WORDS = read_word_lists(DATA_DIRECTORY / "parsing" / "themes.txt")
 GENERIC_CHARACTER_NOUNS = frozenset({"friend", "best friend", "creature", "pet", "animal"})
@@ -48,9 +49,30 @@ def read_phrase(text: str) -> tuple[list[Token], list[Mention]]:
     return tokens, find_mentions(tokens, ())
 
 
+def add_implied_subject(text: str, cast: Sequence[CastProfile]) -> str:
+    """Make the child the subject of an idea such as "jumping in leaves", which has none."""
+    tokens = read_tokens(text, cast)
+    first, second = get_token(tokens, 0), get_token(tokens, 1)
+    is_gerund = get_verb_form(first.word) == "gerund" and not is_term(first.word)
+    is_action = first.tag == "verb" or (is_gerund and second.word == "and")
+    is_fragment = not any(token.is_finite for token in tokens)
+    is_predicate = first.word.endswith("ing") and is_action and is_fragment
+    return f"I {text}" if is_predicate else text
+
+
+def list_colours(tokens: Sequence[Token], mentions: Sequence[Mention]) -> list[Subject]:
+    """Return the colour words that describe no noun, as abstract subjects."""
+    indexes = {index for mention in mentions for index in range(mention.start, mention.end)}
+    return [
+        Subject(token.word, token.word)
+        for index, token in enumerate(tokens)
+        if token.word in WORD_CLASSES["colour"] and index not in indexes
+    ]
+
+
 def is_empty(subject: Subject) -> bool:
     is_vague_place = subject.noun in {"world", "land", "room"} and not subject.modifiers
-    is_named_day = subject.noun == "day" and bool(subject.modifiers)
+    is_named_day = subject.noun in {"day", "night"} and bool(subject.modifiers)
     return is_vague_place or (subject.noun in WORD_CLASSES["empty_noun"] and not is_named_day)
 
 
@@ -91,7 +113,7 @@ def collect_subjects(mentions: Sequence[Mention], tokens: Sequence[Token]) -> li
         name = ACTIVITY_NAME_BY_VERB.get(get_verb_lemma(token.word) or "")
         if name and token.tag == "verb":
             subjects.setdefault(name, Subject(name, name, ACTIVITIES[name]))
-    return list(subjects.values())
+    return [*subjects.values(), *list_colours(tokens, mentions)]
 
 
 def find_themes(tokens: Sequence[Token]) -> frozenset[str]:
@@ -143,7 +165,8 @@ def parse_idea(idea_text: str, cast: tuple[CastProfile, ...]) -> ParsedIdea:
     """`cast[0]` is the child whom "I" and "me" mean."""
     text = normalize_text(clean_characters(idea_text), [member.name for member in cast])
     text, excluded_words = extract_exclusions(text)
-    tokens = read_tokens(apply_rewrites(text, "framing"), cast)
+    story_text = add_implied_subject(apply_rewrites(text, "framing"), cast)
+    tokens = read_tokens(story_text, cast)
     mentions = find_mentions(tokens, cast)
     builder = EventBuilder(tokens, mentions, cast)
     clauses = find_clauses(tokens)
@@ -167,7 +190,8 @@ def parse_idea(idea_text: str, cast: tuple[CastProfile, ...]) -> ParsedIdea:
     )
     lesson = find_lesson(text)
     if lesson is None or (is_fiction and lesson.needs_child):
-        return idea
+        is_premise = len(idea.events) <= 1 and idea.goal is None
+        return apply_genre(idea, story_text, cast[0].name) if is_premise else idea
     words = {token.word for token in tokens}
     is_parents_voice = "then" not in words and bool(words & PARENT_VOICE_WORDS)
     is_plot = sum(not event.is_state for event in events) >= MIN_PLOT_EVENT_COUNT

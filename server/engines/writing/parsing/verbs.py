@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from engines.writing.grammar import get_lemmas
+from engines.writing.grammar import WORD_CLASSES, get_lemmas
 from engines.writing.lexicon import ACTIVITIES, DOMINANT_PARTS_OF_SPEECH, PLACES
 from engines.writing.parsing.tokens import Token, is_term
 from engines.writing.parsing.word_forms import (
@@ -57,6 +57,8 @@ def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState
     is_last = candidate.next_tag in {"punctuation", "conjunction", "relative"}
     if candidate.takes_object or (candidate.form == "gerund" and previous.tag != "noun"):
         return True
+    if previous.word in WORD_CLASSES["occasion"] and "NOUN" in get_lemmas(candidate.word):
+        return candidate.is_likely
     if state.has_finite_verb:
         is_bare = {"present": is_last, "base": previous.tag == "noun"}.get(candidate.form, False)
         return candidate.is_likely and not is_bare
@@ -74,6 +76,9 @@ def is_verb_after_noun(candidate: Candidate, previous: Token, state: ClauseState
     if candidate.form == "base" and state.is_subject_singular:
         return candidate.word in {"go", "do"} or "NOUN" not in get_lemmas(candidate.word)
     is_plural = previous.word.endswith("s") or previous.tag != "noun"
+    is_after_gerund = state.last_verb is not None and state.last_verb.word.endswith("ing")
+    if is_after_gerund and not is_plural and "NOUN" in get_lemmas(candidate.word):
+        return False
     is_agreeing = is_plural and (
         candidate.takes_complement or not candidate.next_tag or state.last_verb is not None
     )
@@ -100,7 +105,7 @@ def is_verb(candidate: Candidate, previous: Token, state: ClauseState) -> bool:
     word, form = candidate.word, candidate.form
     if previous.tag in NOUN_PHRASE_OPENERS or (previous.tag == "number" and previous.word != "one"):
         return previous.word in {"all", "both"} and is_mostly_verb(word)
-    if previous.tag in {"modal", "subject_pronoun", "relative"}:
+    if word == "being" or previous.tag in {"modal", "subject_pronoun", "relative"}:
         return True
     if previous.tag == "to":
         is_destination = word in PLACES or word in {"bed", "work", "town"}
@@ -119,4 +124,7 @@ def is_verb(candidate: Candidate, previous: Token, state: ClauseState) -> bool:
     if previous.tag == "verb":
         is_attribute = form == "present" or (form == "past" and not candidate.next_tag)
         return candidate.is_likely and not is_attribute
-    return previous.tag != "preposition" and candidate.takes_object
+    is_elided_subject = previous.text == "." and form == "present" and candidate.is_likely
+    return previous.tag != "preposition" and (
+        candidate.takes_object or (is_elided_subject and candidate.takes_complement)
+    )

@@ -85,6 +85,8 @@ class Reteller:
             character = self.find_character(subject)
             if stage == "character" and self.current.friend is None:
                 self.current = replace(self.current, friend=character)
+            if stage == "thing":
+                self.current = replace(self.current, thing=subject)
             if stage and stage != "place":
                 name = character.name if character else f"the {subject.label}"
                 self.trail.setdefault(subject.key, name)
@@ -171,4 +173,4 @@ def build_retelling_script(
     told_text = " ".join(passage.text for passage in passages).lower()
     things = [subject for subject in idea.subjects if isinstance(subject.entry, ThingEntry)]
     items = tuple(thing for thing in things if thing.text.lower() not in told_text)
-    return Script(tuple(pages), casting, variant_number, items=items)
+    return Script(tuple(pages), casting, variant_number, items=items, subjects=idea.subjects)

@@ -9,6 +9,7 @@ from engines.illustration.creatures.species import list_species
 from engines.illustration.props.drawing import list_props
 from engines.illustration.scenery.drawing import list_locations
 from engines.illustration.vehicles.drawing import list_vehicles
+from engines.moderation.moderator import RuleModerator
 from engines.writing.bands import AGE_BANDS
 from engines.writing.caster import Caster
 from engines.writing.casting import build_default_subject
@@ -28,6 +29,7 @@ from engines.writing.parsing.idea import ParsedIdea
 from engines.writing.parsing.lessons import LESSONS
 from engines.writing.plots import list_plot_paths, read_plot
 from engines.writing.selection import list_general_plots
+from engines.writing.templates import resolve_variants
 
 PLOT_PATHS = [path for band in AGE_BANDS for path in list_plot_paths(band)]
 CATALOGUES = [read_catalogue(band) for band in AGE_BANDS]
@@ -165,3 +167,16 @@ def test_validation_names_an_authors_mistake(tmp_path, original, replacement, ex
 def test_a_malformed_line_is_reported_with_its_file(tmp_path):
     with pytest.raises(DataFileError, match=r"big_rumble\.plot"):
         read_plot(write_altered_plot(tmp_path, "themes:", "themes"))
+
+
+@each_catalogue
+def test_no_frame_wording_is_flagged(catalogue):
+    is_flagged = RuleModerator().is_flagged
+    texts = {
+        resolve_variants(text, variant_number)
+        for frame in catalogue.frames
+        for text in frame.page.texts
+        for variant_number in range(4)
+    }
+
+    assert [text for text in texts if is_flagged(text)] == []

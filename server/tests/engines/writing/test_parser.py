@@ -150,3 +150,24 @@ def test_another_language_is_detected(text):
 )
 def test_short_misspelt_or_foreign_named_english_is_accepted(text):
     assert is_english(text, [])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("jumping in leaves", "Mia jumped in leaves."),
+        ("Let's go on a bear hunt", "Mia went on a bear hunt."),
+        ("Mia as a superhero", "Mia was a superhero."),
+        ("teach her to listen", "Mia was learning to listen."),
+        ("Christmas Eve but Santa has a cold", "Santa had a cold."),
+        ("a kind witch, her broom is broken", "A kind witch’s broom was broken."),
+        ("there's monkeys", "There were monkeys."),
+        ("the cat like jumps on the like moon", "The cat jumped on the moon."),
+        ("teh dog n a cat dig unda a tree", "The dog and a cat dug under a tree."),
+        ("the tide comes, Mia saves a crab", "The tide came. Mia saved a crab."),
+        ("Mia shrinks. Rides a beetle.", "Mia shrank. Mia rode a beetle."),
+        ("1. Mia finds a key 2. Mia opens a shed", "Mia found a key. Mia opened a shed."),
+    ],
+)
+def test_informal_idea_becomes_whole_sentences(text, expected_text):
+    assert retell(text) == expected_text

@@ -108,3 +108,16 @@ def test_parent_who_is_away_does_not_join_in(write_book):
     story = write_book("Mum is going away for work and Sam misses her", 7, FAMILY_CAST)
 
     assert not any(c.cast_id == "cast-1" for page in story.pages for c in page.scene.characters)
+
+
+@pytest.mark.parametrize(
+    ("idea_text", "expected_phrase"),
+    [
+        ("red and yellow and blue", "red, yellow and blue"),
+        ("a yeti on a rainy day", "rainy day"),
+        ("ninja grandmas", "ninja grandma"),
+        ("detective Mia and a trophy", "detective"),
+    ],
+)
+def test_subject_that_fills_no_slot_is_named(write_text, idea_text, expected_phrase):
+    assert expected_phrase in write_text(idea_text, 7)
