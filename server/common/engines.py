@@ -1,5 +1,6 @@
 """The engines that settings name, each built once per process."""
 
+import gc
 from functools import cache
 from typing import Any, cast
 
@@ -50,3 +51,5 @@ def preload_engines() -> None:
     get_illustrator()
     get_narrator()
     get_appearance_analyzer()
+    # Their data lives as long as the process, and scanning it would pause requests.
+    gc.freeze()
