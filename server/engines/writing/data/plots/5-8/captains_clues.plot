@@ -44,7 +44,7 @@ scene: place day close | friend sit happy | hero sit curious | props map
 text: They stopped to get their breath back. "What was your granny like?" asked {hero}. "The best treasure hunter there ever was," said {friend}. "She worried about me. She said I was too much on my own." "Ahem," said the parrot. ["Apart from you, {parrot}."]
 
 page: 8
-scene: place sunset wide | hero stand surprised | friend stand sad | props treasure_chest
+scene: place sunset wide | hero stand surprised | friend stand sad
 text: After exactly twenty paces they started digging, and there was an enormous chest! But it had two handles, far apart, and it would not open. {friend} tugged one, then rushed round and tugged the other. "Eleven years," {friend.they} wailed, "and it's stuck!" [Even the parrot was quiet.]
 
 page: 10
